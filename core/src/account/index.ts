@@ -1,0 +1,4 @@
+export * from './account';
+export * from './age';
+export * from './interests';
+export * from './leaving';

@@ -1,0 +1,3 @@
+export * from './audience';
+export * from './contracts';
+export * from './roll-up';

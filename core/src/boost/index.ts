@@ -1,0 +1,2 @@
+export * from './boost';
+export * from './delivery';

@@ -1,0 +1,109 @@
+import {
+  filterToDrop,
+  hashtagAsWritten,
+  reworded,
+  search,
+  SEARCH_GROUPS,
+  SEARCH_PAGE_SIZE,
+  suggest,
+} from '../search';
+import type {
+  SearchAnswer,
+  SearchGroup,
+  SearchHit,
+  SearchQuery,
+  SearchRequest,
+  Suggestion,
+} from '../search';
+import type { CatalogueDocument } from './entry';
+import type { Sight } from './sight';
+
+type Hit = SearchHit<CatalogueDocument>;
+type Proposal = Pick<SearchAnswer, 'group' | 'correction' | 'elsewhere'> & {
+  hits: Hit[];
+  witnesses: CatalogueDocument[];
+};
+
+function documentsOf(hits: Hit[]): CatalogueDocument[] {
+  return hits.flatMap(({ document, witness }) => (witness ? [document, witness] : [document]));
+}
+
+function likeliestGroup(text: string): SearchGroup {
+  if (/^@\w+$/.test(text)) return 'creators';
+  return text.startsWith('#') ? 'videos' : 'recipes';
+}
+
+function propose({ index, allowed }: Sight, { query, group, cursor }: SearchRequest): Proposal {
+  // One more than a page, so that even "there is more" rests on a document that was read.
+  const limit = SEARCH_PAGE_SIZE + 1;
+  const first = group ?? likeliestGroup(query.text);
+  const result = search(index, query, allowed);
+  const { correction, witnesses } = result;
+  const proposal = {
+    group: first,
+    correction,
+    witnesses,
+    hits: result.hits(first, limit, cursor),
+    elsewhere: null,
+  };
+  if (proposal.hits.length > 0) return proposal;
+  // A correction is shown only beside a result that was read.
+  if (cursor !== null) return { ...proposal, correction: null };
+
+  for (const other of SEARCH_GROUPS) {
+    const hits = other === first ? [] : result.hits(other, group === null ? limit : 1);
+    if (hits.length === 0) continue;
+    if (group === null) return { ...proposal, group: other, hits };
+    return { ...proposal, elsewhere: other, witnesses: [...witnesses, ...documentsOf(hits)] };
+  }
+  return proposal;
+}
+
+async function settledDrop(sight: Sight, query: SearchQuery): Promise<SearchAnswer['drop']> {
+  const best = await sight.settle(
+    () => filterToDrop(sight.index, query, sight.allowed),
+    (drop) => drop?.witnesses ?? [],
+  );
+  return best ? { filter: best.filter, text: best.query.text } : null;
+}
+
+async function settledRewording(sight: Sight, query: SearchQuery): Promise<string | null> {
+  const best = await sight.settle(
+    () => reworded(sight, query),
+    (rewording) => rewording?.witnesses ?? [],
+  );
+  return best?.text ?? null;
+}
+
+export async function answerSearch(sight: Sight, request: SearchRequest): Promise<SearchAnswer> {
+  const { group, correction, elsewhere, hits } = await sight.settle(
+    () => propose(sight, request),
+    (proposal) => [...proposal.witnesses, ...documentsOf(proposal.hits)],
+  );
+  const page = hits.slice(0, SEARCH_PAGE_SIZE);
+  const hasNoDish =
+    page.length === 0 && request.cursor === null && (elsewhere ?? 'creators') === 'creators';
+  const drop = hasNoDish ? await settledDrop(sight, request.query) : null;
+  const isDeadEnd = hasNoDish && !elsewhere && !drop;
+  return {
+    group,
+    correction,
+    elsewhere,
+    items: page.map((hit) => sight.found(hit.document, hit.explain())),
+    next: hits.length > page.length ? (page.at(-1)?.cursor() ?? null) : null,
+    drop,
+    rewording: isDeadEnd ? await settledRewording(sight, request.query) : null,
+  };
+}
+
+export async function answerSuggestions(sight: Sight, query: SearchQuery): Promise<Suggestion[]> {
+  const suggestions = await sight.settle(
+    () => suggest(sight.index, query, sight.allowed),
+    (proposed) => proposed.flatMap(({ witnesses }) => witnesses),
+  );
+  return suggestions.map(({ witnesses, ...suggestion }) => {
+    if (suggestion.kind !== 'hashtag') return suggestion;
+    const written = witnesses.flatMap((witness) => sight.found(witness).post?.hashtags ?? []);
+    return { ...suggestion, label: `#${hashtagAsWritten(suggestion.id, written)}` };
+  });
+}

@@ -1,0 +1,6 @@
+export * from './answers';
+export * from './catalogue';
+export * from './entry';
+export * from './indexing';
+export * from './sight';
+export * from './trends';

@@ -1,0 +1,3 @@
+export * from './callable';
+export * from './fields';
+export * from './refusal';

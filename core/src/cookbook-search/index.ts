@@ -1,0 +1,51 @@
+import { titleOf, wholeNote, type Collection, type Content, type Item } from '../cookbook';
+import { recipeDocument, SEARCH_DOCUMENT_VERSION } from '../search';
+import type { SearchableRecipe, SearchDocument, SearchExtras } from '../search';
+
+/** `madeFrom` tells whether a stored document still fits its item, without reading the recipe. */
+export type ItemDocument = SearchDocument & { madeFrom: string };
+
+type Collections = ReadonlyMap<string, Collection>;
+
+function extrasOf(item: Item, collections: Collections): SearchExtras {
+  const labels = item.collectionIds.flatMap((id) => {
+    const collection = collections.get(id);
+    return collection && !collection.deleted ? collection.name : [];
+  });
+  // My own name would match everything that I wrote or imported.
+  const author = item.own ? null : item.face?.author;
+  return { labels, author, notes: wholeNote(item), rating: item.rating };
+}
+
+export function madeFrom(item: Item, collections: Collections): string {
+  const extras = Object.values(extrasOf(item, collections));
+  // A post does not say when its caption was edited.
+  const version = item.kind === 'video' ? item.fetchedAt : item.version;
+  return JSON.stringify([SEARCH_DOCUMENT_VERSION, item.face && version, titleOf(item), ...extras]);
+}
+
+function withoutRecipe(item: Item, post?: Content['post']): SearchableRecipe {
+  return {
+    id: item.id,
+    authorId: item.face?.author.id ?? '',
+    createdAt: item.savedAt,
+    title: titleOf(item),
+    description: post?.caption ?? '',
+    language: null,
+    cuisine: post?.cuisine ?? null,
+    diets: post?.diets ?? [],
+    totalMinutes: item.face?.minutes ?? null,
+    ingredients: [],
+  };
+}
+
+/** Without content, as for a placeholder, it is found by its title and by what is mine on it. */
+export function itemDocument(
+  item: Item,
+  content: Content | undefined,
+  collections: Collections,
+): ItemDocument {
+  const extras = { ...extrasOf(item, collections), hashtags: content?.post?.hashtags };
+  const document = recipeDocument(content?.recipe ?? withoutRecipe(item, content?.post), extras);
+  return { ...document, kind: item.kind, madeFrom: madeFrom(item, collections) };
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { idSchema } from '../contract';
+import { requiredText } from '../text';
+import { VISIBILITIES } from '../visibility';
+import { COOKBOOK_LIMITS } from './entry';
+import { clipped } from './item';
+
+export const COLLECTION_AUDIENCES = ['private', 'friends', 'followers', 'everyone'] as const;
+
+/** `collections/{id}`. Its recipes name it; it does not list them. */
+export const collectionSchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  name: z.string(),
+  visibility: z.enum(['private', ...VISIBILITIES]),
+  coverId: z.string().nullable(),
+  position: z.number(),
+  /** The document stays, so that other devices hear of it and Undo loses nothing. */
+  deleted: z.boolean(),
+});
+export type Collection = z.infer<typeof collectionSchema>;
+
+// Accents stay: "Pâté" and "Pâte" are different shelves.
+function nameKey(name: string): string {
+  return name.trim().replace(/\s+/g, ' ').normalize('NFKC').toUpperCase().toLowerCase();
+}
+
+export function collectionNamed(
+  collections: readonly Collection[],
+  name: string,
+): Collection | undefined {
+  const key = nameKey(name);
+  return collections.find((collection) => nameKey(collection.name) === key);
+}
+
+/** For a new collection beside `others`, or one that is renamed. */
+export function collectionNameSchema(others: readonly Collection[]): z.ZodString {
+  const limit = COOKBOOK_LIMITS.collections;
+  return requiredText(COOKBOOK_LIMITS.collectionName)
+    .refine((name) => !collectionNamed(others, name), 'collection-exists')
+    .refine(() => others.length < limit, `too-many:${limit}`);
+}
+
+/**
+ * Two devices can each take one name while apart. All but the first then get a number, the same on
+ * every device. Merging them instead would lose what the other device has yet to file.
+ */
+export function numberedNamesakes(
+  ordered: readonly Collection[],
+): Pick<Collection, 'id' | 'name'>[] {
+  const taken = new Set(ordered.map(({ name }) => nameKey(name)));
+  if (taken.size === ordered.length) return [];
+  const unclaimed = new Set(taken);
+  return ordered.flatMap(({ id, name }) => {
+    if (unclaimed.delete(nameKey(name))) return [];
+    for (let number = 2; ; number++) {
+      const ending = ` (${number})`;
+      const numbered = clipped(name, COOKBOOK_LIMITS.collectionName - ending.length) + ending;
+      if (taken.has(nameKey(numbered))) continue;
+      taken.add(nameKey(numbered));
+      return { id, name: numbered };
+    }
+  });
+}
+
+/** Those that are not deleted, in the owner's order. */
+export function orderedCollections(collections: Iterable<Collection>): Collection[] {
+  return [...collections]
+    .filter(({ deleted }) => !deleted)
+    .sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
+}
+
+export function newCollection(
+  fields: Pick<Collection, 'id' | 'ownerId' | 'name' | 'visibility'>,
+  ordered: readonly Collection[],
+): Collection {
+  const position = (ordered.at(-1)?.position ?? -1) + 1;
+  return { ...fields, coverId: null, position, deleted: false };
+}
+
+/** The positions that change when one collection moves to another place in the order. */
+export function positionsAfterMove(
+  ordered: readonly Collection[],
+  from: number,
+  to: number,
+): Pick<Collection, 'id' | 'position'>[] {
+  const moved = [...ordered];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return moved.flatMap(({ id, position }, at) => (position === at ? [] : { id, position: at }));
+}

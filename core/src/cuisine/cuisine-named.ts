@@ -1,0 +1,27 @@
+import { nameLookup } from '../text/name-lookup';
+import { CUISINE_IDS, type CuisineId } from './cuisine';
+import { CUISINE_ALIASES } from './cuisine-aliases';
+import { CUISINE_TABLE } from './cuisine-table';
+
+// Folded, as the lookup compares them.
+const FILLERS =
+  'cuisine cuisines food cooking recipe recipes dish dishes style inspired cocina comida receta recetas platos estilo recette recettes plats مطبخ اكل اكلات طعام وصفات اطباق';
+
+function namesOf(id: CuisineId): string[] {
+  const [, english, spanish, french, arabic] = CUISINE_TABLE[id];
+  const genders = [spanish, spanish.replace(/a$/, 'o'), french, french.replace(/(n)ne$|e$/, '$1')];
+  return [
+    english,
+    ...genders.flatMap((name) => [name, name.endsWith('í') ? `${name}es` : `${name}s`]),
+    arabic,
+    arabic.replace(/ي(?= |$)/g, 'ية'),
+    ...CUISINE_ALIASES[id].split(', '),
+  ];
+}
+
+/** The cuisine that the whole text names, in any of the app's languages: "cocina italiana". */
+export const cuisineNamed: (text: string) => CuisineId | null = nameLookup(
+  CUISINE_IDS,
+  namesOf,
+  FILLERS,
+);

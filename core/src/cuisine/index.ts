@@ -1,0 +1,2 @@
+export * from './cuisine';
+export * from './cuisine-named';

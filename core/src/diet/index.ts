@@ -1,0 +1,2 @@
+export * from './diet';
+export * from './diet-named';

@@ -1,0 +1,97 @@
+import { decodeHTMLAttribute } from 'entities';
+import { Parser } from 'htmlparser2';
+import { linesOf } from '../plain-text';
+import { refusal } from '../problem';
+
+export type HtmlElement = {
+  tag: string;
+  attributes: Partial<Record<string, string>>;
+  children: (HtmlElement | string)[];
+};
+
+// The parser slows with the square of the depth.
+const DEEPEST = 1000;
+// Reading an element costs its depth. A heavy real page has 20,000 elements, 30 deep.
+const MOST_DEPTH_IN_ALL = 3_000_000;
+const BLOCKS = 'p|div|br|hr|li|ul|ol|dl|dt|dd|h[1-6]|table|tr|section|article|blockquote|figure';
+const BLOCK_TAG = new RegExp(`^(?:${BLOCKS}|head|body|header|footer|main|nav|aside|form)$`);
+const MARKUP = new RegExp(
+  `</?(?:${BLOCKS}|a|b|i|u|em|strong|span|font|img|sub|sup|small)(?:\\s[^<>]*)?/?>`,
+  'i',
+);
+const UNSEEN_TAGS = new Set(['script', 'style', 'noscript', 'template', 'svg']);
+
+export function isBlock({ tag }: HtmlElement): boolean {
+  return BLOCK_TAG.test(tag);
+}
+
+/** Recipe cards put a box to tick before each line, labelled for screen readers alone. */
+export function isUnseen({ tag, attributes }: HtmlElement): boolean {
+  // A hidden span is the amount in other units. A hidden block is only a tab that is not open.
+  const isHidden = 'hidden' in attributes || /display: ?none/.test(attributes.style ?? '');
+  return (
+    UNSEEN_TAGS.has(tag) ||
+    (isHidden && tag === 'span') ||
+    /sr-only|screen-reader|visually-?hidden/.test(attributes.class ?? '')
+  );
+}
+
+/** The document's root, and all its elements in order. */
+export function parseHtml(html: string): { root: HtmlElement; elements: HtmlElement[] } {
+  const root: HtmlElement = { tag: '', attributes: {}, children: [] };
+  const elements: HtmlElement[] = [];
+  const open = [root];
+  let depthInAll = 0;
+  new Parser({
+    onopentag(tag, attributes) {
+      const element = { tag, attributes, children: [] };
+      open.at(-1)?.children.push(element);
+      elements.push(element);
+      depthInAll += open.push(element);
+      if (open.length > DEEPEST || depthInAll > MOST_DEPTH_IN_ALL) throw refusal('nested-too-deep');
+    },
+    ontext: (text) => open.at(-1)?.children.push(text),
+    onclosetag: () => open.pop(),
+  }).end(html);
+  return { root, elements };
+}
+
+/** A cell, or a span that the page's styles set apart: `<span class="amount">`. */
+function isField(node?: HtmlElement | string): boolean {
+  if (typeof node !== 'object') return false;
+  return node.tag === 'td' || node.tag === 'th' || (node.tag === 'span' && !!node.attributes.class);
+}
+
+function textWithin(element: HtmlElement, spaces: RegExp): string {
+  const parts = element.children.map((child, index, siblings) => {
+    if (typeof child === 'string') return child.replace(spaces, ' ');
+    if (isUnseen(child)) return '';
+    const text = textWithin(child, spaces);
+    if (isBlock(child)) return `\n${text}\n`;
+    // A button is part of the text as a heading that unfolds, or as a timer inside a step.
+    if (child.tag === 'button' && !/^h\d$/.test(element.tag) && !/^\d+\s\p{L}/u.test(text))
+      return '';
+    // Without a space, 1<sup>1</sup>/<sub>2</sub> would read as eleven halves.
+    const standsApart =
+      (child.tag === 'sup' && /^\d/.test(text)) ||
+      (isField(child) && isField(siblings[index - 1]) && /^[\p{L}\p{N}(]/u.test(text));
+    const following = siblings[index + 1];
+    const leadsWords =
+      isField(child) &&
+      typeof following === 'string' &&
+      /\d\p{L}/u.test(text.slice(-1) + following.charAt(0));
+    return `${standsApart ? ' ' : ''}${text}${leadsWords ? ' ' : ''}`;
+  });
+  return parts.join('');
+}
+
+/** An element's words as a browser shows them, one block a line. */
+export function visibleText(element: HtmlElement): string {
+  return linesOf(textWithin(element, /\s+/g)).join('\n');
+}
+
+/** A string from a site's data without its tags and entities, which are often escaped twice. */
+export function withoutMarkup(text: string): string {
+  const decoded = decodeHTMLAttribute(decodeHTMLAttribute(text));
+  return (MARKUP.test(decoded) ? textWithin(parseHtml(decoded).root, /\t/g) : decoded).trim();
+}

@@ -1,0 +1,15 @@
+export { type ByteSource, sourceOfBytes } from './archive/byte-source';
+export type { CookbookItem, ImportedRecipe, Shelves } from './cookbook-item';
+export { ENGLISH_IMPORT_LABELS, type ImportLabels } from './labels';
+export { type ImportItem, openImport, type RecipeImport } from './open-import';
+export { type ImportedPhoto, type Photo, photoOf, storableType } from './photo';
+export { webAddressIn } from './plain-text';
+export {
+  IMPORT_LIMITS,
+  type ImportProblem,
+  type ImportProblemCode,
+  problemOf,
+  requireImportableSize,
+} from './problem';
+export { type ImportResult, type ReportLine, runImport } from './run-import';
+export { startArchive } from './write-archive';

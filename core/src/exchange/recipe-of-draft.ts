@@ -1,0 +1,117 @@
+import { cuisineNamed } from '../cuisine';
+import { dietNamed } from '../diet';
+import { type Language, languageSchema } from '../language';
+import { RECIPE_LIMITS, type RecipeContent, recipeContentSchema } from '../recipe';
+import { guessLanguage, looksLikeHeading, readYield } from '../recipe-text';
+import { fold } from '../text';
+import type { ReadRecipe } from './cookbook-item';
+import { detailsOf } from './details';
+import type { Draft, DraftLine } from './draft';
+import { fingerprintOfDraft } from './fingerprint';
+import { fitLimits, requireWorkableSize, splitAt } from './fit-limits';
+import type { ImportLabels } from './labels';
+import { totalMinutesOf } from './minutes';
+import { joinPresent, oneLine } from './plain-text';
+
+const LONGEST_STEP_HEADING = 6;
+const urlSchema = recipeContentSchema.shape.source.unwrap().shape.url;
+
+function distinctNames(names: string[]): string[] {
+  const byKey = new Map<string, string>();
+  for (const name of names.map(oneLine))
+    if (name && !byKey.has(fold(name))) byKey.set(fold(name), name);
+  return [...byKey.values()];
+}
+
+/** Nextcloud marks a heading as "## Dough", and RecipeSage as "[Dough]". */
+function tidy(lines: DraftLine[]): DraftLine[] {
+  return lines.flatMap((line) => {
+    const text = oneLine(line.text);
+    const [, hashed, bracketed] = /^(?:#{2,6} (.+)|\[([^\]]+)\])$/.exec(text) ?? [];
+    const heading = hashed ?? bracketed;
+    if (heading) return { text: heading, heading: true };
+    return text ? { ...line, text } : [];
+  });
+}
+
+function languageOf({ languageTag, title, ingredients, steps }: Draft): Language | null {
+  const stated = languageSchema.safeParse(languageTag.slice(0, 2).toLowerCase()).data ?? null;
+  if (languageTag && !stated) return null;
+  // Blogs in every language leave their theme's "en" in place.
+  return (
+    guessLanguage([title, ...[...ingredients, ...steps].map(({ text }) => text)].join('\n')) ??
+    stated
+  );
+}
+
+function sourceOf({ authorName, siteName, url: address }: Draft): RecipeContent['source'] {
+  const url = urlSchema.safeParse(address.replace(/^www\./i, 'https://$&')).data ?? null;
+  const names = distinctNames([authorName, siteName, url ? '' : address]).join(', ');
+  const host = /\/\/(?:www\.)?([^/?#]+)/.exec(url ?? '')?.[1] ?? '';
+  return names || url ? { name: splitAt(names || host, RECIPE_LIMITS.sourceName)[0], url } : null;
+}
+
+function contentOf(draft: Draft, keywords: string[], labels: ImportLabels): RecipeContent {
+  const otherCuisines = draft.cuisines.filter((name) => !cuisineNamed(name));
+  const details = detailsOf(
+    { ...draft, tags: distinctNames([...otherCuisines, ...draft.tags]) },
+    labels,
+  );
+  return {
+    title: oneLine(draft.title) || labels.untitled,
+    description: joinPresent([draft.description, details], '\n\n'),
+    language: languageOf(draft),
+    cuisine: [...draft.cuisines, ...keywords].map(cuisineNamed).find(Boolean) ?? null,
+    diets: [...new Set([...draft.diets, ...keywords].flatMap((name) => dietNamed(name) ?? []))],
+    ...readYield(oneLine(draft.yield)),
+    totalMinutes: totalMinutesOf(draft.times),
+    ingredients: tidy(draft.ingredients).map(({ text, heading }, index, lines) => ({
+      id: '',
+      text,
+      heading: heading ?? looksLikeHeading(text, lines[index + 1]?.text),
+    })),
+    steps: tidy(draft.steps).map(({ text, heading, timerSec = null }, index, lines) => ({
+      id: '',
+      text,
+      heading:
+        heading ??
+        (text.split(' ').length <= LONGEST_STEP_HEADING &&
+          looksLikeHeading(text, lines[index + 1]?.text)),
+      timerSec,
+      videoSec: null,
+    })),
+    photoPath: null,
+    source: sourceOf(draft),
+  };
+}
+
+export function recipeOfDraft(draft: Draft, labels: ImportLabels): ReadRecipe {
+  requireWorkableSize(draft);
+  const keywords = distinctNames([...draft.tags, ...draft.categories]);
+  const { content, note } = fitLimits(contentOf(draft, keywords, labels), draft.note);
+  const [photo] = draft.photos;
+  return {
+    recipeId: null,
+    fingerprint: fingerprintOfDraft(draft),
+    title: content.title,
+    content,
+    savedFrom: null,
+    photos: draft.photos,
+    personal: {
+      note,
+      rating: draft.rating && Math.min(5, Math.max(1, Math.round(draft.rating))),
+      usualServings: null,
+      cookedAt: draft.lastCookedAt ? [draft.lastCookedAt] : [],
+      savedAt: draft.savedAt,
+      collections: distinctNames([...draft.categories, draft.favourite ? labels.favourites : '']),
+    },
+    stated: {
+      identifier: draft.identifier,
+      authorName: draft.authorName,
+      description: draft.description,
+      keywords,
+      image: photo && 'reference' in photo ? photo.reference : '',
+      video: draft.video,
+    },
+  };
+}

@@ -1,0 +1,103 @@
+export const DAIRY = `
+egg, hen's egg, chicken egg | huevo | œuf | بيض | has:egg
+egg yolk, yolk | yema, yema de huevo | jaune d'œuf | صفار, صفار بيض | is:egg
+egg white | clara, clara de huevo | blanc d'œuf | بياض بيض, بياض | is:egg
+quail egg, quail's egg | huevo de codorniz | œuf de caille | بيض سمان | is:egg
+duck egg | huevo de pato | œuf de cane | بيض بط | is:egg
+egg replacer, egg substitute | sustituto de huevo | substitut d'œuf | بديل البيض | may:egg,soybean,wheat,lupin
+milk, cow's milk, cow milk | leche, leche de vaca | lait, lait de vache | حليب, لبن حليب, حليب بقري, حليب بقر | has:milk,dairy
+whole milk | leche entera | lait entier | حليب كامل الدسم, لبن كامل الدسم | is:milk
+skimmed milk, skim milk, semi-skimmed milk | leche desnatada, leche descremada, leche semidesnatada | lait écrémé, lait demi-écrémé | حليب خالي الدسم, حليب قليل الدسم | is:milk
+goat's milk, goat milk | leche de cabra | lait de chèvre | حليب ماعز | is:milk
+sheep's milk, sheep milk, ewe's milk | leche de oveja | lait de brebis | حليب غنم | is:milk
+milk powder, powdered milk, dry milk, dried milk, milk solids | leche en polvo | lait en poudre | حليب بودرة, حليب مجفف, لبن بودرة | of:milk
+condensed milk | leche condensada | lait concentré sucré | حليب مكثف, حليب مركز | of:milk,sugar
+evaporated milk | leche evaporada | lait concentré | حليب مبخر | of:milk
+malted milk, Ovaltine, Horlicks | leche malteada | lait malté | حليب الشعير | of:milk,barley
+buttermilk | suero de mantequilla, suero de leche | babeurre, lait ribot, lait fermenté | لبن رائب, لبن رايب, مخيض, عيران | of:milk
+kefir | kéfir | kéfir | كفير | of:milk
+whey, whey protein, casein | lactosuero | lactosérum, petit-lait | مصل اللبن, شرش | of:milk may:rennet
+butter, sweet cream butter, buttered | mantequilla | beurre | زبدة, زبد | of:milk
+unsalted butter, sweet butter | mantequilla sin sal | beurre doux | زبدة غير مملحة | is:butter
+salted butter | mantequilla salada, mantequilla con sal | beurre demi-sel, beurre salé | زبدة مملحة | is:butter
+ghee, clarified butter | ghee, mantequilla clarificada | ghee, beurre clarifié, smen | سمن, سمن بلدي, سمن بقري, سمن حيواني | of:butter
+margarine, oleo, buttery spread, sunflower spread, olive oil spread, baking spread | margarina | margarine, beurre végétal | مارغرين, مارجرين, زبدة نباتية | may:milk,soybean
+cream | nata, crema, crema de leche | crème | كريمة, قشدة | of:milk
+heavy cream, double cream, whipping cream, heavy whipping cream | nata para montar, crema para batir | crème entière, crème fleurette, crème liquide | كريمة خفق | is:cream
+single cream, light cream, cooking cream, half-and-half | nata para cocinar, nata de cocina, media crema | crème légère | كريمة طبخ, كريمة طهي | is:cream
+whipped cream, Chantilly, Cool Whip | nata montada, crema batida | chantilly, crème fouettée | كريمة مخفوقة, كريم شانتيه | is:cream
+clotted cream, kaymak | nata cuajada | crème caillée | قشطة, قيمر | is:cream
+sour cream, soured cream, crema, smetana | crema agria, nata agria, crema ácida | crème aigre, crème sure | كريمة حامضة, قشدة حامضة | of:cream
+crème fraîche | nata fresca, crema fresca | crème fraîche, crème épaisse | كريم فريش | of:cream
+yogurt, yoghurt, yogourt, curd, dahi, milk yogurt, milk yoghurt, whole milk yogurt, whole milk yoghurt | yogur, yogurt | yaourt, yogourt | زبادي, لبن, لبن زبادي, روب, ياغورت | of:milk
+Greek yogurt, Greek yoghurt, Greek style yogurt, Greek style yoghurt, skyr | yogur griego | yaourt grec, yaourt à la grecque, skyr | زبادي يوناني, لبن يوناني | is:yogurt
+labneh, labne | labneh | labné | لبنة | of:yogurt
+jameed, kashk | jameed | jameed | جميد, إقط | of:yogurt
+kishk | kishk | kishk | كشك | of:yogurt,bulgur
+custard, pastry cream, crème anglaise, crème pâtissière | natillas, crema pastelera, crema inglesa | crème anglaise, crème pâtissière | كاسترد, كاستر | of:milk may:egg,wheat
+cheese | queso | fromage | جبن, أجبان | of:milk may:rennet
+parmesan, Parmigiano, Parmigiano-Reggiano, parm, Reggiano | parmesano | parmesan | بارميزان, بارمزان, بارميجان | is:cheese of:rennet
+Grana Padano, grana | grana padano | grana padano | غرانا بادانو | is:cheese of:rennet,egg
+pecorino, pecorino Romano, Romano cheese, Romano | pecorino | pecorino | بيكورينو | is:cheese of:rennet
+cheddar, Red Leicester, Colby | cheddar | cheddar | شيدر, تشيدر | is:cheese
+mozzarella, buffalo mozzarella, bocconcini, fior di latte | mozzarella, mozarela | mozzarella | موزاريلا, موتزاريلا, موزريلا | is:cheese
+burrata, stracciatella | burrata | burrata | بوراتا | is:cheese
+ricotta, ricotta salata | requesón, ricota | ricotta, brousse | ريكوتا | is:cheese
+mascarpone | mascarpone | mascarpone | ماسكاربوني, ماسكربون | is:cheese not:rennet
+paneer | paneer | paneer | بانير | is:cheese not:rennet
+cream cheese, Philadelphia, Boursin | queso crema, queso de untar, queso para untar | fromage à tartiner, fromage à la crème, Saint-Môret | جبن كريمي, جبن كريم, كيري | is:cheese
+cottage cheese, farmer cheese, curd cheese | queso cottage | cottage | جبن قريش, قريش | is:cheese
+quark, fromage blanc, fromage frais | quark, queso batido | fromage blanc, fromage frais, séré, faisselle, petit-suisse | كوارك | is:cheese
+feta | feta | feta | فيتا | is:cheese
+halloumi | halloumi | halloumi | حلوم, حلومي | is:cheese
+akkawi, Nabulsi | akkawi | akkawi | جبن عكاوي, جبن نابلسي, عكاوي | is:cheese
+queso fresco, queso blanco | queso fresco, queso blanco, queso panela, queso de Burgos | queso fresco | جبن أبيض, جبن بيضاء | is:cheese
+Cotija | cotija | cotija | كوتيخا | is:cheese
+Oaxaca cheese | queso Oaxaca, quesillo | fromage Oaxaca | جبن واهاكا | is:cheese
+goat's cheese, goat cheese, goat's milk cheese, goat milk cheese, chèvre | queso de cabra, rulo de cabra | fromage de chèvre, chèvre | جبن ماعز | is:cheese
+blue cheese | queso azul, cabrales | fromage bleu, bleu, fourme d'Ambert | جبن أزرق, جبن زرقاء | is:cheese
+Gorgonzola, dolcelatte | gorgonzola | gorgonzola | غورغونزولا | is:blue-cheese of:rennet
+Roquefort | roquefort | roquefort | روكفور, ريكفورد | is:blue-cheese of:rennet
+Stilton | stilton | stilton | ستيلتون | is:blue-cheese
+Gruyère | gruyer | gruyère | غرويير | is:cheese of:rennet
+Comté, Beaufort | comté | comté, beaufort | كونتيه | is:cheese of:rennet
+Emmental, Emmenthal, Emmentaler, Swiss cheese, Jarlsberg | emmental | emmental | إيمنتال | is:cheese
+Appenzeller | appenzeller | appenzell | أبنزلر | is:cheese of:rennet
+raclette | raclette | raclette, fromage à raclette | راكليت | is:cheese
+Reblochon | reblochon | reblochon | ريبلوشون | is:cheese of:rennet
+Brie | brie | brie | جبن بري | is:cheese
+Camembert | camembert | camembert | كاممبير | is:cheese
+Gouda | gouda | gouda | غودا, جبن جودة | is:cheese
+Edam | edam | édam, mimolette | إيدام | is:cheese
+Manchego | manchego | manchego | مانشيغو | is:cheese may:egg
+provolone, scamorza, caciocavallo | provolone | provolone | بروفولون | is:cheese
+fontina | fontina | fontine | فونتينا | is:cheese of:rennet
+Taleggio | taleggio | taleggio | تاليجيو | is:cheese of:rennet
+Asiago | asiago | asiago | أسياغو | is:cheese
+Monterey Jack, Jack cheese, pepper Jack | Monterey Jack | Monterey Jack | مونتيري جاك | is:cheese
+Havarti | havarti | havarti | هافارتي | is:cheese
+Munster, Muenster | munster | munster, maroilles | مونستر | is:cheese
+Cantal, tomme | cantal | cantal, tomme | كانتال | is:cheese
+kashkaval, kasseri, kefalotyri | kashkaval | kachkaval | قشقوان, جبن رومي | is:cheese
+processed cheese, American cheese, Velveeta | quesito, queso fundido | fromage fondu, Vache qui rit | جبن مطبوخ, جبن مثلثات | is:cheese
+plant milk, plant-based milk, non-dairy milk, nondairy milk, vegan milk | leche vegetal, bebida vegetal | lait végétal, boisson végétale | حليب نباتي | any:soybean,nut,oats
+soy milk, soya milk, soymilk | leche de soja, leche de soya, bebida de soja, bebida de soya | lait de soja | حليب صويا | is:plant-milk of:soybean
+almond milk | leche de almendra, bebida de almendra | lait d'amande | حليب لوز | is:plant-milk of:almond
+cashew milk, cashew cream | leche de anacardo | lait de cajou | حليب كاجو | is:plant-milk of:cashew
+nut milk, hazelnut milk, macadamia milk, walnut milk | leche de avellana | lait de noisette | حليب مكسرات, حليب بندق | is:plant-milk of:nut
+oat milk, oat cream | leche de avena, bebida de avena | lait d'avoine, crème d'avoine | حليب شوفان | is:plant-milk of:oats
+rice milk | leche de arroz, bebida de arroz | lait de riz | حليب أرز | is:plant-milk of:rice
+coconut milk | leche de coco | lait de coco, lait de noix de coco | حليب جوز الهند, لبن جوز الهند | is:plant-milk of:coconut
+coconut cream, cream of coconut, creamed coconut | crema de coco, nata de coco | crème de coco | كريمة جوز الهند | of:coconut
+soy cream, soya cream | nata de soja | crème de soja, crème soja | كريمة الصويا | of:soybean
+plant cream | nata vegetal | crème végétale | كريمة نباتية | may:plant-milk,milk
+soy yogurt, soya yogurt, soya yoghurt | yogur de soja | yaourt de soja, yaourt au soja | زبادي الصويا | of:soybean
+coconut yogurt, coconut yoghurt | yogur de coco | yaourt de coco | زبادي جوز الهند | of:coconut may:milk
+coconut milk powder | leche de coco en polvo | lait de coco en poudre | مسحوق حليب جوز الهند | of:coconut may:milk
+hemp milk | leche de cáñamo | lait de chanvre | حليب القنب | is:plant-milk of:hemp-seed
+nut cheese, cashew cheese, almond cheese | queso de anacardo | fromage de cajou | جبن الكاجو | of:nut may:soybean
+sheep's cheese, sheep cheese, sheep's milk cheese, sheep milk cheese | queso de oveja | fromage de brebis | جبن غنم | is:cheese
+Vacherin, Mont d'Or | vacherin | mont-d'or | فاشران | is:cheese of:rennet
+Wensleydale, Lancashire cheese, Caerphilly | wensleydale | wensleydale | وينسليديل | is:cheese
+omelette, omelet, Spanish tortilla, frittata | tortilla francesa, tortilla de patata, tortilla española | omelette | أومليت, عجة | of:egg may:milk
+`;

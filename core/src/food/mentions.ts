@@ -1,0 +1,44 @@
+import type { Language } from '../language';
+import { chooseName, languageJudge, type LanguageJudge } from './choose-name';
+import { IN } from './language-set';
+import { foodNameTree, NO_FOOD } from './lexicon';
+import { settleNeighbours, type Mention } from './neighbours';
+import { longestPhrase } from './phrase-tree';
+import { foodTraits } from './relations';
+import { completeAlternatives } from './shared-words';
+import type { Span, Token } from './tokens';
+
+function nameAt(tokens: readonly Token[], first: number, judge: LanguageJudge): Mention | null {
+  const match = longestPhrase(foodNameTree(), tokens, first);
+  const id = match && chooseName(match.entries, tokens, { first, last: match.last }, judge);
+  return id ? { id, first, last: match.last } : null;
+}
+
+/** English names end in their noun: "brown rice flour" is rice flour, not brown rice and flour. */
+function withoutAdjective(tokens: readonly Token[], name: Mention, judge: LanguageJudge): Mention {
+  const startsHarmlessly = (tokens[name.first]?.word.harmlessIn ?? 0) & IN.en;
+  if (name.first === name.last || !startsHarmlessly) return name;
+  const later = nameAt(tokens, name.first + 1, judge);
+  if (!later || later.last <= name.last || later.id === NO_FOOD) return name;
+  return foodTraits(name.id).certain & ~foodTraits(later.id).certain ? name : later;
+}
+
+/** The foods that a text names, and the idioms that only seem to name one. */
+export function findMentions(
+  text: string,
+  tokens: readonly Token[],
+  language?: Language | null,
+): { foods: Mention[]; idioms: Span[] } {
+  const judge = languageJudge(tokens, language);
+  const names: Mention[] = [];
+  const idioms: Span[] = [];
+  for (let first = 0; first < tokens.length; first++) {
+    const longest = nameAt(tokens, first, judge);
+    if (!longest) continue;
+    const name = withoutAdjective(tokens, longest, judge);
+    (name.id === NO_FOOD ? idioms : names).push(name);
+    first = name.last;
+  }
+  const foods = completeAlternatives(text, tokens, settleNeighbours(text, tokens, names));
+  return { foods, idioms };
+}

@@ -1,0 +1,4 @@
+export * from './grammar';
+export * from './harmless';
+export * from './parts';
+export * from './qualifiers';

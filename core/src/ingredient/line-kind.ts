@@ -1,0 +1,28 @@
+import { fold } from '../text';
+
+const OPTIONAL =
+  /\b(?:optional(?:ly)?|if (?:desired|you like|you want|liked|using)|opcional(?:es|mente)?|si se desea|facultati(?:f|ve)s?|optionnel(?:le)?s?|en option|si desire)\b|اختياري|حسب الرغبه/;
+// In "50 g butter, plus more for the top (optional)" only the extra is optional.
+const ONLY_THE_EXTRA = /\bplus (?:more|extra)\b|\bnot $/;
+/** Spares most lines the folding. Outside ASCII, any letter might fold into one of those words. */
+const MAY_BE_OPTIONAL = /op[tc]io|if |facul|si [sd]|[^ -~¼-¾]/i;
+const DECORATED = /^(?:#{1,6}\s|(?:\*\*|__)[^*_]+(?:\*\*|__):?$|[-=]{2}.*[-=]{2}$|\[[^\]]+\]$)/;
+const FOR_THE =
+  /^(?:for the|pour (?:la|le|les)|para (?:la|el|los|las)|لتحضير|لعمل) [^,:\d]+$|^pour l['’][^,:\d]+$|^لل\p{L}+$/iu;
+const PURPOSE =
+  /^(?:(?:for|para) \p{L}+|pour (?:servir|d[eé]corer|garnir|finir)|to (?:serve|garnish|finish|decorate|assemble))$/iu;
+
+/** Cheap enough to ask of every line of every recipe: it does not parse the line. */
+export function isOptional(line: string): boolean {
+  if (!MAY_BE_OPTIONAL.test(line)) return false;
+  const folded = fold(line);
+  const match = OPTIONAL.exec(folded);
+  return match !== null && !ONLY_THE_EXTRA.test(folded.slice(0, match.index));
+}
+
+/** "Topping:", "For the sauce", "To serve", "## Dough". */
+export function isHeading(line: string): boolean {
+  if (/^\s*[*_]{0,2}\p{N}+[\s/.,]/u.test(line) || !/\p{L}/u.test(line)) return false;
+  const text = line.trim();
+  return /[:：]$/.test(text) || DECORATED.test(text) || FOR_THE.test(text) || PURPOSE.test(text);
+}

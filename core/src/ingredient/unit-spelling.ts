@@ -1,0 +1,111 @@
+import { LANGUAGES, type Language } from '../language';
+import { isJoined, keyAt, tokenize, type Token } from './tokens';
+import {
+  ARABIC_SINGLES,
+  COUNTS,
+  MEASURES,
+  PACKS,
+  PROPERTIES,
+  TIMES,
+  TOUCHES,
+  type SpellingRow,
+} from './unit-table';
+import { definitionOf, isMeasure, type AnyUnitId, type UnitId } from './units';
+
+/** `language` is null for a spelling that several languages share, such as "g". */
+export type Forms = { one: string; many: string; language: Language | null };
+export type Spelling = Forms & { unit: AnyUnitId | null; form: 'one' | 'two' | 'many' };
+export type UnitMatch = { spelling: Spelling; first: number; next: number };
+
+const ROWS: Record<AnyUnitId, SpellingRow> = {
+  ...MEASURES,
+  ...PACKS,
+  ...COUNTS,
+  ...TOUCHES,
+  ...TIMES,
+  ...PROPERTIES,
+};
+
+export function formsIn(list: string, language: Language): Forms[] {
+  return list.split(',').map((entry) => {
+    const [one = '', rest = ''] = entry.trim().split(/[+/]/);
+    return { one, many: entry.includes('/') ? rest : one + rest, language };
+  });
+}
+
+export function formFor({ one, many }: Forms, count: number, language: Language | null): string {
+  if (language === 'ar') return count >= 3 && count < 11 ? many : one;
+  return (language === 'fr' ? count >= 2 : count > 1) ? many : one;
+}
+
+export function unitName(unit: UnitId, count: number, language: Language): string {
+  const [usual] = formsIn(ROWS[unit][LANGUAGES.indexOf(language)] ?? unit, language);
+  return usual ? formFor(usual, count, language) : unit;
+}
+
+/** "ملعقة كبيرة" gives "ملعقتان كبيرتان", "ملعقتين كبيرة" and so on. */
+function arabicDuals(singular: string): string[] {
+  return ['ان', 'ين', 'ي', ...(singular.includes('ة') ? ['ا'] : [])].flatMap((ending) => {
+    const words = singular.split(' ');
+    const duals = words.map((word) => word.replace(/ة$/, 'ت') + ending);
+    return [duals.join(' '), [duals[0], ...words.slice(1)].join(' ')];
+  });
+}
+
+/** Spellings by their words, so that the longest is found in one walk. */
+type SpellingTree = { spelling: Spelling | null; longer: Map<string, SpellingTree> };
+let tree: SpellingTree | undefined;
+
+function buildTree(): SpellingTree {
+  const root: SpellingTree = { spelling: null, longer: new Map() };
+  const add = (text: string, spelling: Spelling) => {
+    let node = root;
+    for (const { key } of tokenize(text.replace(/[.-]/g, ' '))) {
+      const child = node.longer.get(key) ?? { spelling: null, longer: new Map() };
+      node.longer.set(key, child);
+      node = child;
+    }
+    if (!node.spelling) node.spelling = spelling;
+    else if (node.spelling.language !== spelling.language) node.spelling.language = null;
+  };
+  const addAll = (unit: AnyUnitId | null, list: string, language: Language) => {
+    for (const forms of formsIn(list, language)) {
+      add(forms.one, { ...forms, unit, form: 'one' });
+      if (forms.one === forms.many) continue;
+      add(forms.many, { ...forms, unit, form: 'many' });
+      if (language !== 'ar') continue;
+      add(`${forms.one}ا`, { ...forms, unit, form: 'one' });
+      for (const dual of arabicDuals(forms.one)) add(dual, { ...forms, unit, form: 'two' });
+    }
+  };
+  for (const unit of Object.keys(ROWS) as AnyUnitId[]) {
+    LANGUAGES.forEach((language, column) => addAll(unit, ROWS[unit][column] ?? '', language));
+    if (!isMeasure(unit)) continue;
+    const { short, alternates = [] } = definitionOf(unit);
+    addAll(unit, [short, ...alternates].join(), 'en');
+  }
+  addAll(null, ARABIC_SINGLES, 'ar');
+  return root;
+}
+
+/** The longest unit that starts at this token, whatever dots, dashes and slashes stand inside it. */
+export function unitAt(tokens: readonly Token[], first: number): UnitMatch | null {
+  let match: UnitMatch | null = null;
+  let node = (tree ??= buildTree()).longer.get(keyAt(tokens, first));
+  for (let next = first + 1; node; next += 1) {
+    const { spelling, longer } = node;
+    const mark = tokens[next]?.kind === 'mark' ? keyAt(tokens, next) : '';
+    const dotted = mark === '.' && isJoined(tokens, next);
+    if (spelling) {
+      const abbreviated =
+        dotted &&
+        isMeasure(spelling.unit) &&
+        next + 1 < tokens.length &&
+        keyAt(tokens, next - 1).length <= 4;
+      match = { spelling, first, next: abbreviated ? next + 1 : next };
+    }
+    if (dotted || mark === '-' || mark === '/') next += 1;
+    node = longer.size > 0 ? longer.get(keyAt(tokens, next)) : undefined;
+  }
+  return match;
+}

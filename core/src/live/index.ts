@@ -1,0 +1,4 @@
+export * from './chat';
+export * from './contracts';
+export * from './live';
+export * from './video';

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { callable } from '../contract';
+
+export const MEGABYTE = 1024 * 1024;
+
+export const MEDIA_TYPES = {
+  jpg: { contentType: 'image/jpeg', maxBytes: 10 * MEGABYTE },
+  png: { contentType: 'image/png', maxBytes: 10 * MEGABYTE },
+  webp: { contentType: 'image/webp', maxBytes: 10 * MEGABYTE },
+  mp4: { contentType: 'video/mp4', maxBytes: 30 * MEGABYTE },
+} as const;
+export type MediaExtension = keyof typeof MEDIA_TYPES;
+
+/** `ownerId/token.extension`. The random token is what makes a file's address unguessable. */
+export const mediaPathSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9-]{1,128}\/[A-Za-z0-9-]{32,64}\.(jpg|png|webp|mp4)$/);
+
+export function mediaPath(ownerId: string, token: string, extension: MediaExtension): string {
+  return `${ownerId}/${token}.${extension}`;
+}
+
+export function mediaOwnerId(path: string): string {
+  return path.slice(0, path.indexOf('/'));
+}
+
+export function mediaTypeOf(path: string): (typeof MEDIA_TYPES)[MediaExtension] {
+  return MEDIA_TYPES[path.slice(path.lastIndexOf('.') + 1) as MediaExtension];
+}
+
+export type MediaRefusalCode = 'file-too-large';
+
+/** Answers with where to PUT the file's bytes, and the headers to send. */
+export const requestUpload = callable(
+  'requestUpload',
+  z.object({
+    path: mediaPathSchema,
+    bytes: z.int().positive(),
+    /** The file is removed unless a post takes it within a day. */
+    forPost: z.boolean().optional(),
+  }),
+  z.object({ url: z.string(), headers: z.record(z.string(), z.string()) }),
+);
+
+/** Refused while the caller's profile, or a post or recipe of theirs, still shows the file. */
+export const removeMedia = callable('removeMedia', z.object({ path: mediaPathSchema }), z.null());

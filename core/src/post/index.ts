@@ -1,0 +1,2 @@
+export * from './decor';
+export * from './post';

@@ -1,0 +1,4 @@
+export * from './contracts';
+export * from './details';
+export * from './draft';
+export * from './remix';

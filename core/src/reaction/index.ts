@@ -1,0 +1,3 @@
+export * from './contracts';
+export * from './reaction';
+export * from './tally';

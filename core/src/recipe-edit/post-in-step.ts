@@ -1,0 +1,28 @@
+import type { Post } from '../post';
+import type { Recipe, RecipeContent } from '../recipe';
+import { uncontradictedDiets } from './check';
+
+/** Whether the post shows nothing but its recipe and that recipe's photo. */
+export function isOnlyItsRecipe(post: Post, { photoPath }: RecipeContent): boolean {
+  return post.type === 'recipe' && post.mediaPaths.every((path) => path === photoPath);
+}
+
+/**
+ * What changes on a post when its recipe is edited. A cuisine or diet that was chosen for the post
+ * alone stays, unless an ingredient now contradicts it.
+ */
+export function postInStep(post: Post, before: Recipe, after: RecipeContent): Partial<Post> {
+  const { title, totalMinutes, photoPath } = after;
+  const ownDiets = post.diets.filter((diet) => !before.diets.includes(diet));
+  const followsPhoto = photoPath !== before.photoPath && isOnlyItsRecipe(post, before);
+  return {
+    recipe: { id: before.id, title, totalMinutes },
+    cuisine: after.cuisine === before.cuisine ? post.cuisine : after.cuisine,
+    diets: [...new Set([...after.diets, ...uncontradictedDiets(after, ownDiets)])],
+    ...(followsPhoto && {
+      mediaPaths: photoPath === null ? [] : [photoPath],
+      thumbPath: photoPath,
+      aspectRatio: null,
+    }),
+  };
+}

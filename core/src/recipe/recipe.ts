@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { idSchema, timeSchema } from '../contract';
+import { cuisineIdSchema } from '../cuisine';
+import { DIET_IDS, dietIdSchema } from '../diet';
+import { languageSchema } from '../language';
+import { mediaPathSchema } from '../media';
+import { limitedText, requiredText } from '../text';
+
+export const RECIPE_LIMITS = {
+  title: 200,
+  description: 5000,
+  yieldText: 100,
+  servings: 12,
+  ingredients: 200,
+  ingredientText: 1000,
+  steps: 200,
+  stepText: 5000,
+  minutes: 366 * 24 * 60,
+  morePhotos: 20,
+  sourceName: 200,
+  sourceUrl: 2000,
+} as const;
+
+// A line keeps its id through edits, so that ticks, timers and comments can point at it.
+const lineSchema = z.object({ id: idSchema, heading: z.boolean() });
+
+/** Only the line as typed is stored. Its amount, unit and foods are read from it when needed. */
+export const ingredientLineSchema = lineSchema.extend({
+  text: requiredText(RECIPE_LIMITS.ingredientText),
+});
+export type IngredientLine = z.infer<typeof ingredientLineSchema>;
+
+export const stepLineSchema = lineSchema.extend({
+  text: requiredText(RECIPE_LIMITS.stepText),
+  timerSec: z
+    .int()
+    .positive()
+    .max(RECIPE_LIMITS.minutes * 60)
+    .nullable(),
+  /** Where this step starts in the source video. */
+  videoSec: z.number().min(0).max(86_400).nullable(),
+});
+export type StepLine = z.infer<typeof stepLineSchema>;
+
+/** What an author writes or an import brings. */
+export const recipeContentSchema = z.object({
+  title: requiredText(RECIPE_LIMITS.title),
+  description: limitedText(RECIPE_LIMITS.description),
+  /** Null when it is unknown, or none of the app's four. */
+  language: languageSchema.nullable(),
+  cuisine: cuisineIdSchema.nullable(),
+  diets: z.array(dietIdSchema).max(DIET_IDS.length),
+  /** Null when the yield is not 1 to 12 servings: such a recipe scales by a multiplier. */
+  servings: z.int().min(1).max(RECIPE_LIMITS.servings).nullable(),
+  /** A yield that says more than a number of servings, as typed: "24 biscuits", "4–6". */
+  yieldText: requiredText(RECIPE_LIMITS.yieldText).nullable(),
+  totalMinutes: z.int().positive().max(RECIPE_LIMITS.minutes).nullable(),
+  ingredients: z
+    .array(ingredientLineSchema)
+    .max(RECIPE_LIMITS.ingredients, `too-many:${RECIPE_LIMITS.ingredients}`),
+  steps: z.array(stepLineSchema).max(RECIPE_LIMITS.steps, `too-many:${RECIPE_LIMITS.steps}`),
+  photoPath: mediaPathSchema.nullable(),
+  /** An import's further photos. An edit can remove them, but add none. */
+  morePhotoPaths: z.array(mediaPathSchema).max(RECIPE_LIMITS.morePhotos).optional(),
+  /** Whom an import or a copy credits. */
+  source: z
+    .object({
+      name: limitedText(RECIPE_LIMITS.sourceName),
+      url: z
+        .url({ protocol: /^https?$/ })
+        .max(RECIPE_LIMITS.sourceUrl)
+        .nullable(),
+    })
+    .nullable(),
+});
+export type RecipeContent = z.infer<typeof recipeContentSchema>;
+
+export function photoPathsOf({ photoPath, morePhotoPaths = [] }: RecipeContent): string[] {
+  return photoPath === null ? morePhotoPaths : [photoPath, ...morePhotoPaths];
+}
+
+/** The same recipe with these photos, the main one first. */
+export function withPhotos(
+  { morePhotoPaths, ...content }: RecipeContent,
+  [photoPath, ...more]: readonly string[],
+): RecipeContent {
+  return {
+    ...content,
+    photoPath: photoPath ?? null,
+    ...(more.length > 0 && { morePhotoPaths: more }),
+  };
+}
+
+/** `recipes/{id}`: private until attached to a post, then as visible as that post. */
+export const recipeSchema = recipeContentSchema.extend({
+  id: idSchema,
+  authorId: idSchema,
+  postId: idSchema.nullable(),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+});
+export type Recipe = z.infer<typeof recipeSchema>;

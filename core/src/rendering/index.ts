@@ -1,0 +1,4 @@
+export * from './ffmpeg';
+export * from './music';
+export * from './pixels';
+export * from './plan';

@@ -1,0 +1,145 @@
+import { cuisineLineage, cuisineNamed } from '../cuisine';
+import { dietNamed } from '../diet';
+import { linesToCheck, readRecipeFoods, type CheckedLine } from '../diet-check';
+import { ingredientFoods } from '../food';
+import type { Post } from '../post';
+import type { Profile } from '../profile';
+import type { Recipe } from '../recipe';
+import { checkedFacts, uncheckedFacts } from './diet-facts';
+import { SEARCH_DOCUMENT_VERSION, type SearchDocument } from './document';
+import { ingredientPlaces } from './ingredient-places';
+import { packTerms, SIGN, signed } from './terms';
+import { hashtagKey, indexedWords, meaningfulWords, phraseKey } from './words';
+
+type Dish = Pick<
+  Recipe,
+  'title' | 'description' | 'language' | 'cuisine' | 'diets' | 'totalMinutes'
+> & {
+  ingredients: readonly CheckedLine[];
+  steps?: readonly CheckedLine[];
+  source?: { name: string } | null;
+};
+
+export type SearchableRecipe = Dish & Pick<Recipe, 'id' | 'authorId' | 'createdAt'>;
+
+/** What is known of a recipe or a video from outside it. */
+export type SearchExtras = {
+  saves?: number;
+  hashtags?: readonly string[];
+  /** Collections, categories or keywords. */
+  labels?: readonly string[];
+  /** For an index without creator documents, such as a cookbook's. */
+  author?: Pick<Profile, 'handle' | 'displayName'> | null;
+  /** Notes and a rating are private: give them only for an index on the owner's device. */
+  notes?: string;
+  rating?: number | null;
+};
+
+export function recipeDocument(
+  recipe: SearchableRecipe,
+  extras: SearchExtras = {},
+): SearchDocument {
+  const { title, description, language, ingredients, steps = [] } = recipe;
+  const { saves = 0, hashtags = [], labels = [], author, notes = '', rating } = extras;
+  const foodsIn = (text: string): string[] => signed(SIGN.food, ingredientFoods(text, language));
+
+  const tags = [...hashtags, ...labels];
+  const tagText = tags.join('; ').replace(/_/g, ' ');
+  const diets = [...recipe.diets, ...tags.flatMap((tag) => dietNamed(tag) ?? [])];
+  const cuisines = recipe.cuisine
+    ? [recipe.cuisine]
+    : tags.flatMap((tag) => (foodsIn(tag).length === 0 && cuisineNamed(tag)) || []);
+  const read = readRecipeFoods(linesToCheck({ ingredients, steps }), language);
+  const { places, ...needs } = ingredientPlaces(ingredients, read, language);
+  const caption = [title, tagText, description].map((text) => ({ text }));
+  const titleKey = phraseKey(title);
+
+  const fields = {
+    facts: [
+      ...(titleKey ? [SIGN.fullTitle + titleKey] : []),
+      ...(author ? [SIGN.handle + hashtagKey(author.handle)] : []),
+      ...signed(SIGN.hashtag, hashtags.map(hashtagKey).filter(Boolean)),
+      ...signed(SIGN.cuisine, cuisines.flatMap(cuisineLineage)),
+      ...(read.length > 0
+        ? checkedFacts(read, diets)
+        : uncheckedFacts(readRecipeFoods(caption, language), diets)),
+    ],
+    title: [...indexedWords(title), ...foodsIn(title)],
+    tags: [...indexedWords(tagText), ...foodsIn(tagText)],
+    creator: indexedWords([author?.handle, author?.displayName, recipe.source?.name].join(' ')),
+    notes: meaningfulWords(notes),
+    description: [...meaningfulWords(description), ...foodsIn(description)],
+  };
+  return {
+    v: SEARCH_DOCUMENT_VERSION,
+    kind: 'recipe',
+    id: recipe.id,
+    authorId: recipe.authorId,
+    title,
+    titleWords: meaningfulWords(title).length,
+    createdAt: recipe.createdAt,
+    popularity: saves,
+    ...(rating ? { rating } : {}),
+    minutes: recipe.totalMinutes,
+    terms: packTerms(fields, places),
+    ...needs,
+  };
+}
+
+export type SearchablePost = Pick<
+  Post,
+  | 'id'
+  | 'authorId'
+  | 'createdAt'
+  | 'caption'
+  | 'hashtags'
+  | 'cuisine'
+  | 'diets'
+  | 'durationSec'
+  | 'saveCount'
+>;
+
+/** A post and its recipe are one document, under the post's id. Any other post is a "video". */
+export function postedDocument(post: SearchablePost, recipe: Dish | null): SearchDocument {
+  const dish: SearchableRecipe = {
+    id: post.id,
+    authorId: post.authorId,
+    createdAt: post.createdAt,
+    title: recipe?.title ?? '',
+    description: [post.caption, recipe?.description].join('\n'),
+    language: recipe?.language ?? null,
+    cuisine: recipe?.cuisine ?? post.cuisine,
+    diets: [...post.diets, ...(recipe?.diets ?? [])],
+    totalMinutes: recipe?.totalMinutes ?? null,
+    ingredients: recipe?.ingredients ?? [],
+    steps: recipe?.steps,
+  };
+  const document = recipeDocument(dish, { saves: post.saveCount, hashtags: post.hashtags });
+  return recipe
+    ? { ...document, filmed: post.durationSec !== null }
+    : { ...document, kind: 'video' };
+}
+
+export function creatorDocument(
+  profile: Pick<Profile, 'id' | 'handle' | 'displayName' | 'bio' | 'followerCount'>,
+): SearchDocument {
+  const { id, handle, displayName, bio, followerCount } = profile;
+  const names = indexedWords(`${displayName} ${handle} ${handle.replace(/_/g, '')}`);
+  return {
+    v: SEARCH_DOCUMENT_VERSION,
+    kind: 'creator',
+    id,
+    authorId: id,
+    title: displayName,
+    titleWords: 0,
+    createdAt: 0,
+    popularity: followerCount,
+    minutes: null,
+    terms: packTerms({
+      facts: [SIGN.handle + hashtagKey(handle)],
+      creator: signed(SIGN.profileWord, names),
+      description: signed(SIGN.profileWord, meaningfulWords(bio)),
+    }),
+    needs: null,
+  };
+}

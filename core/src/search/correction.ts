@@ -1,0 +1,190 @@
+import { z } from 'zod';
+import { findFoods, foodName, foodNamed } from '../food';
+import type { SearchDocument } from './document';
+import { kindTerms } from './food-terms';
+import { foodMeant, ingredientPattern } from './ingredient-pattern';
+import { allergenNamed, knownWords } from './lexicon';
+import { anyMatch, match, type Match } from './match';
+import { foodsNear, knownWordsNear, mayBeSlip, mayBeTypo, SHORTEST_TYPO } from './near-words';
+import type { IsDoubtful } from './near-words';
+import { witnessesOf, type Scope } from './pattern';
+import type { SearchQuery } from './query';
+import { SIGN } from './terms';
+import { isMinorWord, overlaps, wordsIn, type Word } from './words';
+
+/** The results are those of `text`. `changes` were made to it, or to the ingredient filters. */
+export const correctionSchema = z.object({
+  text: z.string(),
+  changes: z.array(z.object({ from: z.string(), to: z.string() })),
+});
+export type Correction = z.infer<typeof correctionSchema>;
+
+export type Corrected<Document extends SearchDocument> = {
+  found: Match<Document>;
+  correction: Correction | null;
+  /** The documents because of which a word was corrected, or was not. Any match is one too. */
+  witnesses: Document[];
+};
+
+const SHORTEST_FOR_TWO_SLIPS = 7;
+const MOST_TYPOS = 3;
+const SPELLINGS_PER_WORD = 3;
+const MOST_TRIES = 6;
+const ENOUGH_USES = 50;
+
+/** What the word may have been meant as: fewest slips first, then the most used. */
+function spellingsOf<Document extends SearchDocument>(
+  found: Match<Document>,
+  word: string,
+): string[] {
+  const usesOf = (spelling: string, enough: number): number => {
+    const food = foodNamed(spelling, found.query.language);
+    const terms = [spelling, SIGN.profileWord + spelling, ...(food ? kindTerms(food) : [])];
+    return witnessesOf(found, [terms], enough).length;
+  };
+  const near = (slips: number): string[] =>
+    [...new Set([...found.index.wordsNear(word, slips), ...knownWordsNear(word, slips)])]
+      .filter((spelling) => !isMinorWord(spelling) || spelling.length > SHORTEST_TYPO)
+      .filter((spelling) => knownWords().has(spelling) || usesOf(spelling, 1) > 0);
+  const closest = near(1);
+  const spellings =
+    closest.length === 0 && word.length >= SHORTEST_FOR_TWO_SLIPS ? near(2) : closest;
+  if (spellings.length < 2) return spellings;
+  return spellings
+    .map((spelling) => ({ spelling, uses: usesOf(spelling, ENOUGH_USES) }))
+    .sort((a, b) => b.uses - a.uses || (a.spelling < b.spelling ? -1 : 1))
+    .slice(0, SPELLINGS_PER_WORD)
+    .map(({ spelling }) => spelling);
+}
+
+/**
+ * The words that no vocabulary knows, each with a document that uses it, if any does. A search
+ * with results has none, except after "without", where a typo would quietly exclude nothing.
+ */
+function doubtfulWords<Document extends SearchDocument>(
+  found: Match<Document>,
+  isDoubtful: IsDoubtful,
+): { word: Word; user: Document | undefined }[] {
+  const { text, language } = found.query;
+  const isEmpty = !anyMatch(found);
+  const isExcluded = ({ start, end, text: word }: Word): boolean =>
+    found.chips.some(
+      ({ filter }) => filter.kind === 'without' && filter.value === text.slice(start, end),
+    ) && !(end === text.length && [...knownWords().keys()].some((known) => known.startsWith(word)));
+  const clauses = found.clauses.filter(
+    ({ word, required }) =>
+      (required ? isEmpty : isExcluded(word)) && isDoubtful(word.text, language),
+  );
+  const foods = clauses.length > 0 ? findFoods(text, language) : [];
+  return clauses
+    .filter(({ word }) => !foods.some((food) => overlaps(food, word)))
+    .map(({ word, options }) => {
+      const asName = found.index.termsStarting(SIGN.profileWord + word.text);
+      const meanings = options.map(({ pattern }) => (pattern.length === 1 && pattern[0]) || []);
+      return { word, user: witnessesOf(found, [asName.concat(...meanings)])[0] };
+    });
+}
+
+function rewrite(text: string, typos: Word[], spellings: string[]): Correction {
+  const changes = typos.map(({ start, end }, at) => ({
+    from: text.slice(start, end),
+    to: spellings[at] ?? '',
+  }));
+  const corrected = typos.reduceRight(
+    (rest, { start, end }, at) => rest.slice(0, start) + spellings[at] + rest.slice(end),
+    text,
+  );
+  return { text: corrected, changes };
+}
+
+type Spelling<Document> = { written: string; users: Document[] };
+
+/** Terms are folded; a known name or a title shows the word with its accents. */
+function spellingOf<Document extends SearchDocument>(
+  found: Match<Document>,
+  term: string,
+): Spelling<Document> {
+  const known = knownWords().get(term);
+  if (known) return { written: known, users: [] };
+  const users = witnessesOf(found, [[term, SIGN.profileWord + term]]);
+  const title = users[0]?.title ?? '';
+  const word = wordsIn(title).find(({ text }) => text === term);
+  return { written: word ? title.slice(word.start, word.end).toLowerCase() : term, users };
+}
+
+/** Corrects only words that nothing allowed uses, and only if that finds something. */
+function withTextCorrected<Document extends SearchDocument>(
+  typed: Match<Document>,
+  isDoubtful: IsDoubtful,
+): Corrected<Document> {
+  const { query } = typed;
+  const doubtful = query.correctTypos && query.text !== '' ? doubtfulWords(typed, isDoubtful) : [];
+  const witnesses = [...typed.handleWitnesses];
+  const typos: Word[] = [];
+  for (const { word, user } of doubtful) {
+    if (user) witnesses.push(user);
+    else typos.push(word);
+  }
+  if (typos.length > 0 && typos.length <= MOST_TYPOS) {
+    const tries = typos
+      .map(({ text }) => spellingsOf(typed, text).map((term) => spellingOf(typed, term)))
+      .reduce<Spelling<Document>[][]>(
+        (heads, spellings) => spellings.flatMap((one) => heads.map((head) => [...head, one])),
+        [[]],
+      );
+    for (const spellings of tries.slice(0, MOST_TRIES)) {
+      const correction = rewrite(
+        query.text,
+        typos,
+        spellings.map(({ written }) => written),
+      );
+      const found = match(typed, { ...query, text: correction.text });
+      const users = spellings.flatMap((spelling) => spelling.users);
+      if (anyMatch(found)) return { found, correction, witnesses: [...witnesses, ...users] };
+    }
+  }
+  return { found: typed, correction: null, witnesses };
+}
+
+/** Matches a query, with its typos corrected. A mistyped "without" would quietly exclude nothing. */
+export function corrected<Document extends SearchDocument>(
+  scope: Scope<Document>,
+  query: SearchQuery,
+): Corrected<Document> {
+  const { correctTypos, language } = query;
+  const changes: Correction['changes'] = [];
+  const users: Document[] = [];
+
+  function meant(name: string): string {
+    if (!correctTypos || foodMeant(name, language) || allergenNamed(name)) return name;
+    const [food, ...others] = foodsNear(name, language, mayBeTypo);
+    if (!food || others.length > 0) return name;
+    const [user] = witnessesOf(scope, ingredientPattern(scope.index, name, language, kindTerms));
+    if (user) users.push(user);
+    else changes.push({ from: name, to: foodName(food, language) });
+    return user ? name : food;
+  }
+
+  const foods = {
+    ingredients: query.ingredients.map(meant),
+    without: query.without.map(meant),
+    pantry: query.pantry.map(meant),
+  };
+  const { found, correction, witnesses } = withTextCorrected(
+    match(scope, changes.length > 0 ? { ...query, ...foods } : query),
+    mayBeTypo,
+  );
+  changes.push(...(correction?.changes ?? []));
+  return {
+    found,
+    correction: changes.length > 0 ? { text: found.query.text, changes } : null,
+    witnesses: [...witnesses, ...users],
+  };
+}
+
+/** Corrects even a real word, "desert" to "dessert", so it is only ever offered. */
+export function respelled<Document extends SearchDocument>(
+  typed: Match<Document>,
+): Corrected<Document> {
+  return withTextCorrected(typed, mayBeSlip);
+}

@@ -1,0 +1,149 @@
+import { lazy } from '../food/lazy';
+import { corrected, type Correction } from './correction';
+import type { SearchDocument } from './document';
+import type { SearchChip } from './filter';
+import { EXACT_SCORE, matchProfiles, type Match } from './match';
+import { cursorAt, type Order } from './order';
+import type { MissingIngredient } from './pantry';
+import type { Allowed } from './pattern';
+import { searchQuerySchema } from './query';
+import type { SearchGroup, SearchQuery, SearchQueryInput } from './query';
+import { contentOrder, creatorOrder } from './ranking';
+import { explainer, type MatchReason } from './reasons';
+import type { SearchIndex } from './search-index';
+
+/** A result costs the server up to four reads: the post, its author and a follow each way. */
+export const SEARCH_PAGE_SIZE = 10;
+
+/** `missing` is null unless the query has a pantry. */
+export type Explanation = { reasons: MatchReason[]; missing: MissingIngredient[] | null };
+
+export type SearchHit<Document> = {
+  document: Document;
+  /** For a creator who cooks what was asked, one of the dishes. */
+  witness?: Document;
+  /** Continues the list after this hit. */
+  cursor: () => string;
+  explain: () => Explanation;
+};
+
+/** The chips' spans are in the corrected text, if there is one. */
+export type QueryReading = { chips: SearchChip[]; correction: Correction | null };
+
+export type SearchResult<Document> = QueryReading & {
+  /** The documents on which the reading rests. If one proves stale, search again without it. */
+  witnesses: Document[];
+  /** A page of one group, to be asked for before the index changes. */
+  hits: (group: SearchGroup, limit?: number, cursor?: string | null) => SearchHit<Document>[];
+};
+
+type Listing<Document extends SearchDocument> = {
+  order: Order<Document>;
+  explain: (document: Document) => Explanation;
+  witnessOf?: (document: Document) => Document | undefined;
+};
+
+function contentListing<Document extends SearchDocument>(
+  found: Match<Document>,
+  group?: 'recipes' | 'videos',
+): Listing<Document> {
+  const reasons = lazy(() => explainer(found));
+  return {
+    order: contentOrder(found, group),
+    explain: (document) => ({
+      reasons: reasons()(document),
+      missing: found.pantry?.missing(document) ?? null,
+    }),
+  };
+}
+
+/** What a creator cooks is counted from the matches, so only what this viewer may see counts. */
+function creatorListing<Document extends SearchDocument>(
+  found: Match<Document>,
+): Listing<Document> {
+  const { index, allowed, candidates, scores } = found;
+  const dishes = new Map<string, { count: number; best: Document; score: number }>();
+  for (let at = 0; at < candidates.length; at += 1) {
+    const dish = index.slots[candidates[at] ?? 0];
+    if (!dish || !found.accepts(at)) continue;
+    const score = scores?.[at] ?? 0;
+    const tally = dishes.get(dish.authorId) ?? { count: 0, best: dish, score };
+    if (tally.count === 0) dishes.set(dish.authorId, tally);
+    tally.count += 1;
+    if (score > tally.score) Object.assign(tally, { best: dish, score });
+  }
+  const counts = new Map<number, number>();
+  for (const [authorId, { count }] of dishes) {
+    const slot = index.slotOf('creator', authorId) ?? -1;
+    const creator = index.slots[slot];
+    if (creator && allowed(creator)) counts.set(slot, count);
+  }
+  const profiles = matchProfiles(found);
+  return {
+    order: creatorOrder(index, profiles, counts),
+    witnessOf: ({ id }) => dishes.get(id)?.best,
+    explain: ({ id }) => {
+      const dish = dishes.get(id)?.best;
+      const reasons: MatchReason[] = [];
+      const score = profiles.get(index.slotOf('creator', id) ?? -1);
+      if (score) reasons.push({ kind: score === EXACT_SCORE ? 'handle' : 'profile' });
+      if (dish) reasons.push({ kind: 'cooks', dish: dish.title });
+      return { reasons, missing: null };
+    },
+  };
+}
+
+/** The answer is the one that an index of only the allowed would give. */
+export function search<Document extends SearchDocument>(
+  index: SearchIndex<Document>,
+  query: SearchQuery,
+  allowed: Allowed<Document>,
+): SearchResult<Document> {
+  const { found, correction, witnesses } = corrected({ index, allowed }, query);
+  return {
+    chips: found.chips,
+    correction,
+    witnesses,
+    hits(group, limit = SEARCH_PAGE_SIZE, cursor = null) {
+      const listing = group === 'creators' ? creatorListing(found) : contentListing(found, group);
+      return listing.order.first(limit, cursor).map(({ document, keys }) => ({
+        document,
+        witness: listing.witnessOf?.(document),
+        cursor: () => cursorAt({ keys, id: document.id }),
+        explain: () => listing.explain(document),
+      }));
+    },
+  };
+}
+
+export type FullResult<Document> = QueryReading & {
+  documents: Document[];
+  /** Works for any of `documents`, also after the index has changed. */
+  explain: (document: Document) => Explanation;
+};
+
+/** The matching recipes and videos in order, for a list that explains only the rows on screen. */
+export function searchAll<Document extends SearchDocument>(
+  index: SearchIndex<Document>,
+  query: SearchQueryInput,
+  allowed: Allowed<Document>,
+  limit = Infinity,
+): FullResult<Document> {
+  const { found, correction } = corrected({ index, allowed }, searchQuerySchema.parse(query));
+  const { order, explain } = contentListing(found);
+  const documents =
+    limit === Infinity ? order.all() : order.first(limit).map(({ document }) => document);
+  return { chips: found.chips, correction, documents, explain };
+}
+
+/** The matching recipes and videos, for a caller with an order of its own. */
+export function matchingDishes<Document extends SearchDocument>(
+  index: SearchIndex<Document>,
+  query: SearchQuery,
+  allowed: Allowed<Document>,
+): Document[] {
+  const { candidates, accepts } = corrected({ index, allowed }, query).found;
+  return [...candidates.filter((_, at) => accepts(at))]
+    .map((slot) => index.slots[slot])
+    .filter((document) => document !== undefined);
+}

@@ -1,0 +1,2 @@
+export { removing, type ShoppingItem, shoppingItems } from './items';
+export { type Aisle, aislesOf, shoppingText } from './aisles';

@@ -1,0 +1,4 @@
+export * from './ledger';
+export * from './products';
+export * from './region';
+export * from './withdrawal';
