@@ -1,0 +1,4 @@
+import { everyMinute } from '../shared/jobs';
+import { payLastPeriod } from './pay';
+
+export const payCreatorProgramme = everyMinute(payLastPeriod);

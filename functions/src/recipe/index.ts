@@ -1,0 +1,9 @@
+import * as contracts from '@cooking/core/recipe';
+import { serve } from '../shared/serve';
+import { handleDeleteRecipe } from './delete-recipe';
+import { handleGetRecipe } from './get-recipe';
+import { handleSaveRecipe } from './save-recipe';
+
+export const getRecipe = serve(contracts.getRecipe, handleGetRecipe);
+export const saveRecipe = serve(contracts.saveRecipe, handleSaveRecipe);
+export const deleteRecipe = serve(contracts.deleteRecipe, handleDeleteRecipe);

@@ -1,0 +1,37 @@
+import { isRefusal } from '@cooking/core/contract';
+import {
+  HttpsError,
+  onCall,
+  type CallableFunction,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
+import type { Served } from './serve';
+
+// Firebase's own "unavailable" means "try again", which a refusal never does.
+const STATUS_OF_REFUSAL = new Map<string, FunctionsErrorCode>([
+  ['signed-out', 'unauthenticated'],
+  ['invalid-input', 'invalid-argument'],
+  ['not-allowed', 'permission-denied'],
+  ['unavailable', 'not-found'],
+  ['too-fast', 'resource-exhausted'],
+]);
+
+/**
+ * One Cloud Function that answers every callable, by the last part of the request's path. They then
+ * share one cold start and one copy of the catalogue.
+ */
+export function gateway(callables: Served[]): CallableFunction<unknown, Promise<unknown>> {
+  const byName = new Map(callables.map((served) => [served.contract.name, served]));
+  return onCall({ memory: '1GiB' }, async (request) => {
+    const served = byName.get(request.rawRequest.path.split('/').at(-1) ?? '');
+    if (!served) throw new HttpsError('unimplemented', 'There is no callable of that name.');
+    try {
+      return await served(request);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      const { code, values } = error;
+      const status = STATUS_OF_REFUSAL.get(code) ?? 'failed-precondition';
+      throw new HttpsError(status, code, { code, values });
+    }
+  });
+}

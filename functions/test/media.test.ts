@@ -1,0 +1,122 @@
+import { MEDIA_TYPES, requestUpload } from '@cooking/core/media';
+import sharp from 'sharp';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { handleRemoveMedia } from '../src/media/remove';
+import { removeReplacedAvatar } from '../src/profile/avatar';
+import { callAs, callerOf, db, functionUrl, makePost, makeRecipe, makeUser, uniqueId } from './kit';
+
+let owner, picture;
+
+beforeAll(async () => {
+  owner = await makeUser();
+  const create = { width: 40, height: 40, channels: 3, background: 'tomato' };
+  picture = await sharp({ create }).jpeg().toBuffer();
+});
+
+const newPath = (extension = 'jpg') => `${owner.id}/${uniqueId()}.${extension}`;
+const get = (path, init?) => fetch(functionUrl(`media/${path}`), init);
+const statusOf = async (path, init?) => (await get(path, init)).status;
+const put = async ({ url, headers }, body) =>
+  (await fetch(url, { method: 'PUT', headers, body })).status;
+const targetFor = (path, bytes = picture.length) => callAs(owner, requestUpload, { path, bytes });
+
+async function uploaded() {
+  const path = newPath();
+  expect(await put(await targetFor(path), picture)).toBe(204);
+  return path;
+}
+
+describe('serving', () => {
+  it('gives the file with its type, to any origin, to be cached for good', async () => {
+    const path = await uploaded();
+    const response = await get(path, { headers: { origin: 'http://localhost:8000' } });
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(picture);
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'content-type': 'image/jpeg',
+      'accept-ranges': 'bytes',
+      'access-control-allow-origin': '*',
+      'cache-control': 'public, max-age=31536000, immutable',
+      'x-content-type-options': 'nosniff',
+    });
+    const head = await get(path, { method: 'HEAD' });
+    expect(head.headers.get('content-length')).toBe(String(picture.length));
+  });
+
+  it('has nothing but files at their own paths', async () => {
+    const path = await uploaded();
+    for (const other of [newPath(), '', owner.id, `${owner.id}/..%2F${path}`]) {
+      expect(await statusOf(other)).toBe(404);
+    }
+    expect(await statusOf(path, { method: 'DELETE' })).toBe(405);
+  });
+});
+
+describe('uploading', () => {
+  it('is for people with an account, to their own paths, within the size of the type', async () => {
+    await expect(targetFor(`other/${uniqueId()}.jpg`)).rejects.toThrow('not-allowed');
+    await expect(targetFor(newPath(), MEDIA_TYPES.jpg.maxBytes + 1)).rejects.toMatchObject({
+      code: 'file-too-large',
+      values: { megabytes: 10 },
+    });
+    const id = uniqueId();
+    await expect(
+      callAs({ id }, requestUpload, { path: `${id}/${id}.jpg`, bytes: 1 }),
+    ).rejects.toThrow('no-account');
+  });
+
+  it('refuses another size, or bytes that are not what the path says', async () => {
+    const path = newPath();
+    const target = await targetFor(path);
+    expect(await put(target, Buffer.concat([picture, picture]))).toBe(403);
+    expect(await put(target, undefined)).toBe(403);
+    expect(await put(target, Buffer.from('<html>'.padEnd(picture.length)))).toBe(415);
+    expect(await put(await targetFor(newPath('mp4')), picture)).toBe(415);
+    expect(await statusOf(path)).toBe(404);
+  });
+
+  it('can be repeated, but never replaces a file', async () => {
+    const path = newPath();
+    const target = await targetFor(path);
+    expect(await Promise.all([put(target, picture), put(target, picture)])).toEqual([204, 204]);
+    expect(await put(target, Buffer.from(picture).fill(1, picture.length - 5))).toBe(412);
+    expect(Buffer.from(await (await get(path)).arrayBuffer())).toEqual(picture);
+  });
+
+  it('takes a video of the largest size', async () => {
+    const video = Buffer.alloc(MEDIA_TYPES.mp4.maxBytes);
+    video.write('\0\0\0\x10ftypisom');
+    expect(await put(await targetFor(newPath('mp4'), video.length), video)).toBe(204);
+  });
+});
+
+describe('removing', () => {
+  const remove = (path, user = owner) => handleRemoveMedia({ path }, callerOf(user));
+
+  it('is for the owner, and can be repeated', async () => {
+    const path = await uploaded();
+    await expect(remove(path, await makeUser())).rejects.toThrow('not-allowed');
+    expect(await statusOf(path)).toBe(200);
+    await remove(path);
+    await remove(path);
+    expect(await statusOf(path)).toBe(404);
+  });
+
+  it('spares a file that a post or recipe shows', async () => {
+    const paths = [await uploaded(), await uploaded(), await uploaded(), await uploaded()];
+    await makePost(owner, { mediaPaths: [paths[0]], thumbPath: paths[1] });
+    await makeRecipe(owner, { photoPath: paths[2], morePhotoPaths: [paths[3]] });
+    for (const path of paths) await expect(remove(path)).rejects.toThrow('not-allowed');
+  });
+
+  it('happens to a replaced avatar, unless a late event finds it back in use', async () => {
+    const profile = db.doc(`profiles/${owner.id}`);
+    const [first, second] = [await uploaded(), await uploaded()];
+    await profile.update({ avatarPath: first });
+    const withFirst = await profile.get();
+    await profile.update({ avatarPath: second });
+    await expect.poll(() => statusOf(first)).toBe(404);
+
+    await removeReplacedAvatar({ id: owner.id, before: await profile.get(), after: withFirst });
+    expect(await statusOf(second)).toBe(200);
+  });
+});

@@ -1,0 +1,76 @@
+import { recordView } from '@cooking/core/feed';
+import { beforeEach, expect, it } from 'vitest';
+import { handleRecordView } from '../src/feed/record-view';
+import { loadSeenIds } from '../src/feed/seen';
+import { callAs, callerOf, makeBlock, makePost, makeUser, stored, uniqueId } from './kit';
+
+let author, viewer, post;
+
+beforeEach(async () => {
+  [author, viewer] = await Promise.all([makeUser(), makeUser()]);
+  post = await makePost(author, { durationSec: 10 });
+});
+
+const stay = (changes = {}) => ({
+  id: uniqueId(),
+  postId: post.id,
+  watchedSec: 10,
+  completed: true,
+  ...changes,
+});
+const watch = (user, input = stay()) => handleRecordView(input, callerOf(user));
+
+async function tallies() {
+  const { viewCount, completionCount } = await stored(`posts/${post.id}`);
+  return [viewCount, completionCount];
+}
+
+it('records the watch time and completion of a stay', async () => {
+  const input = stay({ watchedSec: 12.5 });
+  await callAs(viewer, recordView, input);
+  expect(await stored(`views/${viewer.id}_${input.id}`)).toMatchObject({
+    userId: viewer.id,
+    postId: post.id,
+    authorId: author.id,
+    watchedSec: 12.5,
+    completed: true,
+    replay: false,
+  });
+  expect(await tallies()).toEqual([1, 1]);
+  expect(await loadSeenIds(viewer.id)).toEqual(new Set([post.id]));
+});
+
+it('counts one person once, through repeats and replays at the same moment', async () => {
+  const repeated = stay();
+  await Promise.all([repeated, repeated, stay()].map((input) => watch(viewer, input)));
+  expect(await tallies()).toEqual([1, 1]);
+});
+
+it('counts a completion on a later visit, once', async () => {
+  const glance = () => stay({ watchedSec: 1, completed: false });
+  await watch(viewer, glance());
+  expect(await tallies()).toEqual([1, 0]);
+  for (const input of [stay(), glance(), stay()]) await watch(viewer, input);
+  expect(await tallies()).toEqual([1, 1]);
+});
+
+it('counts many people at once exactly', async () => {
+  const crowd = await Promise.all(Array.from({ length: 20 }, () => makeUser()));
+  await Promise.all(crowd.map((user, index) => watch(user, stay({ completed: index < 5 }))));
+  expect(await tallies()).toEqual([20, 5]);
+});
+
+it("ignores the author's own views", async () => {
+  await watch(author);
+  expect(await tallies()).toEqual([0, 0]);
+});
+
+it('refuses a view of what cannot be seen, or by someone without an account', async () => {
+  const hidden = await makePost(author, { visibility: 'friends' });
+  await expect(watch(viewer, stay({ postId: hidden.id }))).rejects.toThrow('unavailable');
+  await expect(watch(viewer, stay({ postId: uniqueId() }))).rejects.toThrow('unavailable');
+  await makeBlock(author, viewer);
+  await expect(watch(viewer)).rejects.toThrow('unavailable');
+  await expect(watch({ id: uniqueId() })).rejects.toThrow('no-account');
+  expect(await tallies()).toEqual([0, 0]);
+});
