@@ -1,0 +1,1 @@
+export { NotFoundScreen as default } from '@/pages/shell/ui/not-found-screen';

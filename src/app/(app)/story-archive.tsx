@@ -1,0 +1,3 @@
+import { deferredScreen } from '@/widgets/deferred-screen';
+
+export default deferredScreen('ArchiveScreen');

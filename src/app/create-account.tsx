@@ -1,0 +1,1 @@
+export { CreateAccountScreen as default } from '@/pages/create-account/ui/create-account-screen';

@@ -1,0 +1,1 @@
+export { OnboardingScreen as default } from '@/pages/onboarding/ui/onboarding-screen';

@@ -1,0 +1,2 @@
+export * from './hooks/use-boosts';
+export { refreshBoosts } from './api/boost-api';

@@ -1,0 +1,53 @@
+import { addComment, afterAction, afterEdit, type Comment } from '@cooking/core/comment';
+import { useCallback, useMemo } from 'react';
+import { useBlockedSince } from '@/entities/relation';
+import { outdates, useEntries, type Entry } from '@/modules/outbox';
+import { CHANGE_WISH, NEW_WISH, type ChangeWish, type ShownComment } from '../api/comment-api';
+
+// An entry gives the same object each time, so that a new comment redraws no other row.
+const shownByEntry = new WeakMap<Entry, ShownComment[]>();
+
+function commentsOf(entry: Entry<Comment>): ShownComment[] {
+  const known = shownByEntry.get(entry);
+  if (known) return known;
+  const { value, outcome } = entry;
+  const pending = outcome.state !== 'sent';
+  const comment = pending ? value : addComment.output.safeParse(outcome.answer).data;
+  // Dated 0, it gives way to any other word from the server.
+  const shown = comment ? [{ ...comment, pending, fetchedAt: 0 }] : [];
+  shownByEntry.set(entry, shown);
+  return shown;
+}
+
+/** What I wrote, on one post or on any, that a list asked for at `fetchedAt` cannot hold. */
+export function useWrittenSince(fetchedAt: number, postId?: string): ShownComment[] {
+  const prefix = postId ? `${NEW_WISH}${postId}/` : NEW_WISH;
+  const entries = useEntries<Comment>(
+    (entry) => entry.key.startsWith(prefix) && outdates(entry, fetchedAt),
+  );
+  return useMemo(() => entries.flatMap(commentsOf), [entries]);
+}
+
+export type WithOwnChanges = <Shown extends ShownComment>(comment: Shown) => Shown | null;
+
+/** Applies my edits and actions that came after a comment was fetched. Null if I blocked its author. */
+export function useOwnChanges(): WithOwnChanges {
+  const changes = useEntries<ChangeWish>(({ key }) => key.startsWith(CHANGE_WISH));
+  const blockedSince = useBlockedSince();
+  return useCallback(
+    (comment) => {
+      const { id, author, fetchedAt } = comment;
+      if (author && blockedSince(author.id, fetchedAt)) return null;
+      return changes
+        .filter((entry) => outdates(entry, fetchedAt) && entry.value.ids.includes(id))
+        .reduce(
+          (changed, { value, queuedAt }) =>
+            'text' in value
+              ? afterEdit(changed, value.text, queuedAt)
+              : afterAction(changed, value.action, queuedAt),
+          comment,
+        );
+    },
+    [changes, blockedSince],
+  );
+}

@@ -1,0 +1,51 @@
+import { isOnShelf, SHELVES, type Item } from '@cooking/core/cookbook';
+import type { ItemDocument } from '@cooking/core/cookbook-search';
+import { searchAll, searchQuerySchema } from '@cooking/core/search';
+import type { FullResult, SearchQuery } from '@cooking/core/search';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+import { useFromCookbook } from '@/entities/cookbook';
+import { useMyId } from '@/entities/session';
+import { updateFinder, useFinder } from '../store/finder-store';
+
+/** With nothing asked yet, the index waits until the screen has drawn. */
+const WARM_UP_MS = 600;
+
+export type CookbookSearch = {
+  /** Null with no query, or one that is past a limit. `items` and `documents` are in step. */
+  found: (FullResult<ItemDocument> & { items: Item[] }) | null;
+  /** False while results may still be missing. */
+  ready: boolean;
+};
+
+/** Searches my cookbook on this device. A null query only gets the index ready. */
+export function useCookbookSearch(
+  query: SearchQuery | null,
+  shelfId: string = SHELVES.all,
+  limit = Infinity,
+): CookbookSearch {
+  const uid = useMyId();
+  const focused = useIsFocused();
+  const items = useFromCookbook((cookbook) => cookbook.items);
+  const collections = useFromCookbook((cookbook) => cookbook.collections);
+  const finder = useFinder();
+  const asked = query !== null;
+
+  useEffect(() => {
+    if (!focused) return;
+    const timer = setTimeout(() => updateFinder(uid), asked ? 0 : WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, [uid, focused, asked, items, collections]);
+
+  const found = useMemo(() => {
+    if (!query || !searchQuerySchema.safeParse(query).success) return null;
+    const onShelf = ({ id }: ItemDocument): boolean => {
+      const item = items.get(id);
+      return item !== undefined && isOnShelf(item, shelfId);
+    };
+    const result = searchAll(finder.index, query, onShelf, limit);
+    return { ...result, items: result.documents.flatMap(({ id }) => items.get(id) ?? []) };
+  }, [finder, query, items, shelfId, limit]);
+
+  return { found, ready: finder.ready };
+}

@@ -1,0 +1,10 @@
+export * from './api/exchange-api';
+export * from './hooks/use-cookbook';
+export * from './hooks/use-cookbook-actions';
+export * from './hooks/use-keep-copy';
+export * from './hooks/use-kept';
+export * from './hooks/use-shown-collections';
+export { readContent } from './store/contents';
+export { useCookbookStore } from './store/cookbook-store';
+export { oneAtATime } from './store/one-at-a-time';
+export { syncCookbookOf } from './store/open-cookbook';

@@ -1,0 +1,108 @@
+import { COOKBOOK_LIMITS, importedId } from '@cooking/core/cookbook';
+import type { ImportedRecipe, ImportResult, ReportLine } from '@cooking/core/exchange';
+import { removeMedia } from '@cooking/core/media';
+import { RECIPE_LIMITS, withPhotos } from '@cooking/core/recipe';
+import { addImported, idInCookbook, restoreShelves, syncCookbookOf } from '@/entities/cookbook';
+import { callStep, wish } from '@/modules/outbox';
+import { loadEngine, openJob, pausing } from './engine';
+import type { ImportJob } from './import-job';
+import { importPhoto } from './import-photo';
+
+const PHOTOS_AT_ONCE = 6;
+
+/** The server keeps the file if a recipe turns out to show it. */
+function releasePhoto(path: string): void {
+  void wish({ key: `import-photo/${path}`, value: null, steps: [callStep(removeMedia, { path })] });
+}
+
+async function uploadPhotos(
+  uid: string,
+  recipes: ImportedRecipe[],
+  signal: AbortSignal,
+): Promise<Map<ImportedRecipe, string[]>> {
+  const pause = pausing(signal);
+  const paths = new Map<ImportedRecipe, string[]>();
+  const waiting = [...recipes];
+  const uploaders = Array.from({ length: PHOTOS_AT_ONCE }, async () => {
+    for (let recipe = waiting.shift(); recipe; recipe = waiting.shift()) {
+      const uploaded: string[] = [];
+      paths.set(recipe, uploaded);
+      for (const photo of recipe.photos.slice(0, 1 + RECIPE_LIMITS.morePhotos)) {
+        const path = await importPhoto(uid, photo, signal);
+        if (path) uploaded.push(path);
+        await pause();
+      }
+    }
+  });
+  const failure = (await Promise.allSettled(uploaders)).find((end) => end.status === 'rejected');
+  if (!failure) return paths;
+  [...paths.values()].flat().forEach(releasePhoto);
+  throw failure.reason;
+}
+
+async function addBatch(
+  uid: string,
+  recipes: ImportedRecipe[],
+  signal: AbortSignal,
+): Promise<ImportResult[]> {
+  const paths = await uploadPhotos(uid, recipes, signal);
+  const outcomes = await addImported(
+    uid,
+    recipes.map((recipe) => ({
+      ...recipe,
+      content: recipe.content && withPhotos(recipe.content, paths.get(recipe) ?? []),
+    })),
+  );
+  return recipes.flatMap((recipe, at): ImportResult | [] => {
+    const [answer, uploaded = []] = [outcomes[at], paths.get(recipe)];
+    if (!answer) return [];
+    const isNewCopy =
+      answer.outcome === 'added' && answer.id === importedId(uid, recipe.fingerprint);
+    if (!isNewCopy) uploaded.forEach(releasePhoto);
+    if (answer.outcome === 'refused') return { status: 'failed', code: answer.code };
+    const { outcome: status, id } = answer;
+    if (!isNewCopy || recipe.photos.length === uploaded.length) return { status, id };
+    return {
+      status: 'added',
+      id,
+      remark: uploaded.length > 0 ? 'some-photos-missing' : 'photo-missing',
+    };
+  });
+}
+
+type Run = {
+  job: ImportJob;
+  /** The lines of an earlier run, after which this one starts. */
+  report: readonly ReportLine[];
+  signal: AbortSignal;
+  onLines: (lines: ReportLine[], from: number) => Promise<void>;
+};
+
+export async function performImport(
+  uid: string,
+  { job, report, signal, onLines }: Run,
+): Promise<void> {
+  const [{ runImport }, source] = await Promise.all([
+    loadEngine(),
+    openJob(job, signal),
+    syncCookbookOf(uid),
+  ]);
+  await restoreShelves(uid, { collections: source.collections, savedVideos: [] });
+  const target = {
+    batchSize: COOKBOOK_LIMITS.importBatch,
+    idOf: (recipe: ImportedRecipe) => idInCookbook(uid, recipe),
+    add: (recipes: ImportedRecipe[]) => addBatch(uid, recipes, signal),
+    pause: pausing(signal),
+  };
+  const all = [...report];
+  for await (const lines of runImport(source, target, all.length)) {
+    await onLines(lines, all.length);
+    all.push(...lines);
+  }
+  await target.pause();
+  const newIds = all.flatMap((line) =>
+    line.formerId && 'id' in line ? [[line.formerId, line.id] as const] : [],
+  );
+  await restoreShelves(uid, source, new Map(newIds));
+  await syncCookbookOf(uid);
+}

@@ -1,0 +1,68 @@
+import { Refusal } from '@cooking/core/contract';
+import type { ImportItem } from '@cooking/core/exchange';
+import { idInCookbook } from '@/entities/cookbook';
+import type { PickedFile } from '@/modules/files';
+import { deviceMediaStore, type MediaFile } from '@/modules/media-store';
+import { fetchBytes } from '@/modules/web-fetch';
+import { translate } from '@/shared/i18n';
+import { loadEngine, openJob, pausing } from './engine';
+import { storeJob, type ImportJob } from './import-job';
+
+const PREVIEWED = 50;
+const LONGEST_SHARED_LINK = 500;
+
+export type ImportInput = { files: PickedFile[] } | { address: string } | { text: string };
+
+export type PreviewItem = ImportItem & { id: string; alreadyThere: boolean };
+export type ImportPreview = { job: ImportJob; total: number; items: PreviewItem[] };
+
+type Arrival = { name: string; address?: string; contents: MediaFile };
+
+async function arrivalsOf(input: ImportInput, signal: AbortSignal): Promise<Arrival[]> {
+  const { IMPORT_LIMITS, requireImportableSize, webAddressIn } = await loadEngine();
+  if ('files' in input) {
+    input.files.forEach(requireImportableSize);
+    return input.files.map(({ name, uri }) => ({ name, contents: { uri } }));
+  }
+  const typed = ('text' in input ? input.text : input.address).trim();
+  const mayBeLink =
+    'address' in input || (typed.length < LONGEST_SHARED_LINK && !/[\n{<]/.test(typed));
+  const address = mayBeLink ? webAddressIn(typed) : null;
+  if (address) {
+    const bytes = await fetchBytes(address, { mostBytes: IMPORT_LIMITS.entryBytes, signal });
+    return [{ name: address, address, contents: { bytes } }];
+  }
+  if ('address' in input) throw new Refusal<string>('not-an-address');
+  return [
+    { name: translate('exchange.textLabel'), contents: { bytes: new TextEncoder().encode(typed) } },
+  ];
+}
+
+/** Copies the input to where the app can find it again, and reads its first recipes. */
+export async function prepareImport(
+  uid: string,
+  input: ImportInput,
+  signal: AbortSignal,
+): Promise<ImportPreview> {
+  const pause = pausing(signal);
+  const copies = (await arrivalsOf(input, signal)).map((arrival, index) => ({
+    ...arrival,
+    path: `${uid}/import-${index}`,
+  }));
+  const job = { files: copies.map(({ contents, ...file }) => file), total: null };
+  await pause();
+  await storeJob(uid, job);
+  for (const { path, contents } of copies) {
+    await deviceMediaStore.put(path, contents);
+    await pause();
+  }
+
+  const source = await openJob(job, signal);
+  const items: PreviewItem[] = [];
+  for await (const item of source.items()) {
+    await pause();
+    const alreadyThere = item.recipe !== null && idInCookbook(uid, item.recipe) !== null;
+    if (items.push({ ...item, alreadyThere, id: String(items.length) }) === PREVIEWED) break;
+  }
+  return { job, total: source.total, items };
+}

@@ -1,0 +1,53 @@
+import {
+  conversationId,
+  MESSAGES_A_PAGE,
+  messageSchema,
+  type Message,
+} from '@cooking/core/message';
+import {
+  collection,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+} from 'firebase/firestore';
+import type { DocumentSnapshot, Query } from 'firebase/firestore';
+import { firestore, parseSnapshot, readSnapshots } from '@/modules/firebase';
+
+export function conversationPath(myId: string, friendId: string): string {
+  return `conversations/${conversationId(myId, friendId)}`;
+}
+
+function newestIn(path: string): Query {
+  return query(
+    collection(firestore, path, 'messages'),
+    orderBy('createdAt', 'desc'),
+    limit(MESSAGES_A_PAGE),
+  );
+}
+
+function messagesIn(snapshots: DocumentSnapshot[]): Message[] {
+  return snapshots.map((snapshot) => parseSnapshot(snapshot, messageSchema));
+}
+
+export async function fetchMessages(path: string, before?: Message): Promise<Message[]> {
+  const bounds = before ? [startAfter(Timestamp.fromMillis(before.createdAt))] : [];
+  return messagesIn(await readSnapshots(query(newestIn(path), ...bounds)));
+}
+
+export function watchMessages(
+  path: string,
+  onPage: (page: Message[]) => void,
+  onError: () => void,
+): () => void {
+  return onSnapshot(
+    newestIn(path),
+    { includeMetadataChanges: true },
+    ({ metadata, docs }) => {
+      if (!metadata.fromCache) onPage(messagesIn(docs));
+    },
+    onError,
+  );
+}

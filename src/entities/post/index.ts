@@ -1,0 +1,11 @@
+export * from './hooks/use-feed';
+export * from './hooks/use-live-post';
+export * from './hooks/use-more-posts';
+export * from './hooks/use-post';
+export * from './hooks/use-post-grid';
+export * from './hooks/use-still-shown';
+export * from './hooks/use-video-cache';
+export * from './hooks/use-videos-ahead';
+export * from './hooks/use-view';
+export { noteMediaFailed } from './store/not-kept-store';
+export type { LivePost } from './store/post-news-store';

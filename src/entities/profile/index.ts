@@ -1,0 +1,2 @@
+export { profileKeys, type ProfileView } from './api/profile-api';
+export * from './hooks/use-profile';

@@ -1,0 +1,2 @@
+export * from './hooks/use-lists';
+export * from './hooks/use-tally';

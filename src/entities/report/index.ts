@@ -1,0 +1,2 @@
+export { wishReport } from './api/report-api';
+export * from './hooks/use-reported';

@@ -1,0 +1,2 @@
+export * from './api/share-api';
+export * from './hooks/use-preview';

@@ -1,0 +1,3 @@
+export * from './hooks/use-now';
+export * from './hooks/use-ringing';
+export { changeTimer, openTimers, removeTimer, startTimer, useTimers } from './store/timer-store';

@@ -1,0 +1,3 @@
+import '@/shared/platform/prepare-runtime';
+import '@/modules/crash-reports';
+import 'expo-router/entry';

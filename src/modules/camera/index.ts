@@ -1,0 +1,7 @@
+export type { CameraHandle, CameraStatus, Facing } from './types';
+export {
+  openCameraSettings,
+  UNSEEN_IN_VIEWFINDER,
+  Viewfinder,
+  VIEWFINDER_KEYS,
+} from './viewfinder';

@@ -1,0 +1,5 @@
+export * from './call';
+export * from './read';
+export * from './read-page';
+export * from './refusals';
+export { auth, firestore } from './services';

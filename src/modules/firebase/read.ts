@@ -1,0 +1,52 @@
+import { doc, getDocFromServer, getDocsFromServer, onSnapshot } from 'firebase/firestore';
+import type { DocumentSnapshot, Query } from 'firebase/firestore';
+import type { z } from 'zod';
+import { asRefusal } from './refusals';
+import { firestore } from './services';
+
+// Reads go to the server: offline, the SDK's cache would answer that there is nothing.
+
+function rethrow(error: unknown): never {
+  throw asRefusal(error);
+}
+
+export function parseSnapshot<Schema extends z.ZodType>(
+  snapshot: DocumentSnapshot,
+  schema: Schema,
+): z.output<Schema> {
+  return schema.parse({ ...snapshot.data({ serverTimestamps: 'estimate' }), id: snapshot.id });
+}
+
+export async function readDocument<Schema extends z.ZodType>(
+  path: string,
+  schema: Schema,
+): Promise<z.output<Schema> | null> {
+  const snapshot = await getDocFromServer(doc(firestore, path)).catch(rethrow);
+  return snapshot.exists() ? parseSnapshot(snapshot, schema) : null;
+}
+
+export async function documentExists(path: string): Promise<boolean> {
+  return (await getDocFromServer(doc(firestore, path)).catch(rethrow)).exists();
+}
+
+export async function readSnapshots(query: Query): Promise<DocumentSnapshot[]> {
+  return (await getDocsFromServer(query).catch(rethrow)).docs;
+}
+
+/** Follows what the server holds at a path, until the returned function is called. */
+export function watchDocument<Schema extends z.ZodType>(
+  path: string,
+  schema: Schema,
+  onChange: (value: z.output<Schema> | null) => void,
+  onError: (error: unknown) => void,
+): () => void {
+  return onSnapshot(
+    doc(firestore, path),
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
+      onChange(snapshot.exists() ? parseSnapshot(snapshot, schema) : null);
+    },
+    (error) => onError(asRefusal(error)),
+  );
+}

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Entries, Entry } from './types';
+
+type OutboxState = {
+  entries: Entries;
+  /** Media paths that exist only on this device so far. */
+  uploads: ReadonlySet<string>;
+};
+
+export const useOutbox = create<OutboxState>(() => ({ entries: new Map(), uploads: new Set() }));
+
+/** Whether an answer asked for at `fetchedAt` cannot know of this wish. */
+export function outdates({ outcome }: Entry, fetchedAt: number): boolean {
+  return outcome.state === 'waiting' || (outcome.state === 'sent' && outcome.sentAt >= fetchedAt);
+}
+
+/** The wish for a key, unless it was refused or what the screen fetched is newer. */
+export function useWish<Value>(key: string, fetchedAt: number): Entry<Value> | undefined {
+  return useOutbox(({ entries }) => {
+    const entry = entries.get(key);
+    return entry && outdates(entry, fetchedAt) ? (entry as Entry<Value>) : undefined;
+  });
+}
+
+/** In the order they were made. */
+export function useEntries<Value>(matches: (entry: Entry) => boolean): Entry<Value>[] {
+  return useOutbox(
+    useShallow(({ entries }) => [...entries.values()].filter(matches) as Entry<Value>[]),
+  );
+}

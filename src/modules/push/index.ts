@@ -1,0 +1,2 @@
+export * from './local-gateway';
+export type { Push, PushGateway } from './types';

@@ -1,0 +1,2 @@
+export { renderer } from './renderer';
+export type { Job, Renderer } from './types';

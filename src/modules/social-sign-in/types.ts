@@ -1,0 +1,3 @@
+export type SocialProvider = 'google' | 'apple';
+
+export type AppleButtonProps = { busy: boolean; disabled: boolean; onPress: () => void };

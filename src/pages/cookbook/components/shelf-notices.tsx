@@ -1,0 +1,99 @@
+import { SHELVES } from '@cooking/core/cookbook';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Button, Notice, QueryState, type NoticeProps } from '@/shared/components';
+import { space } from '@/shared/design';
+import { useText, type Translate } from '@/shared/i18n';
+import { routes } from '@/shared/navigation';
+import { useOnline } from '@/shared/query';
+import { correctionText } from '@/widgets/search-filters';
+import { NO_QUERY, type Shelf } from '../hooks/use-shelf';
+import { CardsSkeleton } from './card';
+
+type Remark = Pick<NoticeProps, 'hint' | 'action'>;
+
+function remarkOn(t: Translate, shelf: Shelf, online: boolean): Remark | null {
+  const { cookbook, correction, query, setQuery } = shelf;
+  if (!cookbook.data) return null;
+  if (cookbook.error && online) {
+    return {
+      hint: t('cookbook.outOfDate'),
+      action: { label: t('common.retry'), onPress: cookbook.refetch },
+    };
+  }
+  if (!cookbook.complete) return { hint: t('cookbook.incomplete') };
+  if (!shelf.searched) return { hint: t('cookbook.preparing') };
+  if (shelf.id === SHELVES.removed) return { hint: t('cookbook.removedHint') };
+  if (!correction) return null;
+  const searchAsTyped = (): void => setQuery({ ...query, correctTypos: false });
+  return {
+    hint: correctionText(t, correction),
+    action: { label: t('common.undo'), onPress: searchAsTyped },
+  };
+}
+
+/** One line above the cards, when they are not simply all that there is. */
+export function ShelfRemark({ shelf }: { shelf: Shelf }): ReactElement | null {
+  const remark = remarkOn(useText(), shelf, useOnline());
+  if (!remark) return null;
+  return (
+    <View style={{ flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.lg }}>
+      <AppText
+        aria-live="polite"
+        variant="small"
+        color="secondary"
+        style={{ flex: 1, paddingVertical: space.xs }}
+      >
+        {remark.hint}
+      </AppText>
+      {remark.action && <Button compact look="plain" {...remark.action} />}
+    </View>
+  );
+}
+
+type EmptyShelfProps = { shelf: Shelf; onSelect: () => void };
+
+export function EmptyShelf({ shelf, onSelect }: EmptyShelfProps): ReactElement {
+  const t = useText();
+  const { cookbook, id, open } = shelf;
+  const reading = !cookbook.loaded && !cookbook.error;
+  if (reading || !shelf.searched) return <CardsSkeleton />;
+  if (!cookbook.complete) return <QueryState query={cookbook} skeleton={<CardsSkeleton />} />;
+  if (shelf.searching) {
+    const action =
+      id === SHELVES.all
+        ? { label: t('cookbook.clearSearch'), onPress: () => shelf.setQuery(NO_QUERY) }
+        : { label: t('cookbook.searchAll'), onPress: () => open(SHELVES.all) };
+    return (
+      <Notice
+        icon="search-outline"
+        title={t('cookbook.noMatch')}
+        hint={t('cookbook.noMatchHint')}
+        action={action}
+      />
+    );
+  }
+  if (shelf.counts.has(SHELVES.all)) {
+    const choose = (): void => {
+      open(SHELVES.all);
+      onSelect();
+    };
+    return (
+      <Notice
+        icon="albums-outline"
+        title={t('cookbook.emptyShelf')}
+        hint={t('cookbook.emptyShelfHint')}
+        action={{ label: t('cookbook.chooseRecipes'), onPress: choose }}
+      />
+    );
+  }
+  return (
+    <Notice
+      icon="book-outline"
+      title={t('cookbook.empty')}
+      hint={t('cookbook.emptyHint')}
+      action={{ label: t('cookbook.import'), onPress: () => router.push(routes.importRecipes) }}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { MIN_INTERESTS } from '@cooking/core/account';
+import type { ReactElement } from 'react';
+import { useAccount, useChangeSettings } from '@/entities/account';
+import { Screen, ScreenHeader } from '@/shared/components';
+import { useText } from '@/shared/i18n';
+import { useOnline } from '@/shared/query';
+import { InterestPicker } from '@/widgets/interest-picker';
+
+export function OnboardingScreen(): ReactElement {
+  const t = useText();
+  const online = useOnline();
+  const changeSettings = useChangeSettings();
+  const onTheirWay = useAccount().data?.interests ?? [];
+  return (
+    <Screen>
+      <ScreenHeader title={t('account.interestsTitle')} back={false} />
+      <InterestPicker
+        saveLabel={t('account.startWatching')}
+        busy={onTheirWay.length >= MIN_INTERESTS}
+        error={online ? undefined : t('common.offlineHint')}
+        onSave={(interests) => changeSettings({ interests })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { checkAllDiets, linesToCheck } from '@cooking/core/diet-check';
+import { ALLERGEN_IDS, allergenName } from '@cooking/core/food';
+import type { Recipe } from '@cooking/core/recipe';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Icon, Tappable } from '@/shared/components';
+import { corners, space, useColors } from '@/shared/design';
+import { useLanguage, useText } from '@/shared/i18n';
+import { FindingsSheet } from './findings-sheet';
+
+export function DietFindings({ recipe }: { recipe: Recipe }): ReactElement {
+  const t = useText();
+  const colors = useColors();
+  const language = useLanguage();
+  const [open, setOpen] = useState(false);
+  const findings = useMemo(() => checkAllDiets(linesToCheck(recipe), recipe.language), [recipe]);
+
+  const allergens = ALLERGEN_IDS.filter((id) => findings[id].verdict === 'contains')
+    .map((id) => allergenName(id, language))
+    .join(' · ');
+  const inDoubt = ALLERGEN_IDS.some((id) => findings[id].verdict === 'check-label');
+  const summary = [
+    allergens && t('recipe.containsList', { allergens }),
+    inDoubt && t('recipe.someLabels'),
+    !allergens && !inDoubt && t('recipe.noAllergens'),
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Tappable
+        label={[t('recipe.findings'), ...summary].join('. ')}
+        style={{
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: space.md,
+          padding: space.md,
+          borderRadius: corners.card,
+          backgroundColor: colors.surface,
+        }}
+        onPress={() => setOpen(true)}
+      >
+        <Icon name="nutrition-outline" color="accent" />
+        <View style={{ flex: 1 }}>
+          <AppText variant="label">{t('recipe.findings')}</AppText>
+          <AppText variant="small" color="secondary">
+            {summary.join('\n')}
+          </AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      </Tappable>
+      {open && <FindingsSheet recipe={recipe} findings={findings} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

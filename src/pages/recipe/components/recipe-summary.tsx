@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/shared/components';
+import { space } from '@/shared/design';
+import { AvoidWarning } from '@/widgets/avoid-warning';
+import { ChangedBanner } from '@/widgets/mine';
+import type { Cooking } from '@/widgets/recipe';
+import { Byline } from './byline';
+import { Description } from './description';
+import { DietFindings } from './diet-findings';
+import { RecipeActions } from './recipe-actions';
+import { RecipeTags } from './recipe-tags';
+
+export function RecipeSummary({ cooking }: { cooking: Cooking }): ReactElement {
+  const { view } = cooking;
+  const { recipe } = view;
+  return (
+    <View style={{ gap: space.sm }}>
+      <AppText role="heading" variant="title">
+        {recipe.title}
+      </AppText>
+      <Byline view={view} />
+      <RecipeActions cooking={cooking} />
+      <AvoidWarning recipe={recipe} />
+      <ChangedBanner recipeId={recipe.id} />
+      {recipe.description !== '' && <Description text={recipe.description} />}
+      <RecipeTags recipe={recipe} />
+      {recipe.ingredients.length > 0 && <DietFindings recipe={recipe} />}
+    </View>
+  );
+}

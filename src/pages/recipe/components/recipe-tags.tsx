@@ -1,0 +1,43 @@
+import { cuisineName } from '@cooking/core/cuisine';
+import { CLAIMED_DIET_IDS, dietName, type DietId } from '@cooking/core/diet';
+import type { Recipe } from '@cooking/core/recipe';
+import { uncontradictedDiets } from '@cooking/core/recipe-edit';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { Chip, ChipWrap } from '@/shared/components';
+import { useLanguage, useText } from '@/shared/i18n';
+import { routes } from '@/shared/navigation';
+
+export function RecipeTags({ recipe }: { recipe: Recipe }): ReactElement | null {
+  const t = useText();
+  const language = useLanguage();
+  const { cuisine } = recipe;
+  const diets = useMemo(() => uncontradictedDiets(recipe, recipe.diets), [recipe]);
+  if (cuisine === null && diets.length === 0) return null;
+
+  function labelOf(diet: DietId): string {
+    const name = dietName(diet, language);
+    return CLAIMED_DIET_IDS.some((id) => id === diet) ? t('recipe.claimed', { diet: name }) : name;
+  }
+
+  return (
+    <ChipWrap>
+      {cuisine && (
+        <Chip
+          role="link"
+          icon="earth-outline"
+          label={cuisineName(cuisine, language)}
+          onPress={() => router.push(routes.search({ cuisine }))}
+        />
+      )}
+      {diets.map((diet) => (
+        <Chip
+          key={diet}
+          role="link"
+          label={labelOf(diet)}
+          onPress={() => router.push(routes.search({ diet }))}
+        />
+      ))}
+    </ChipWrap>
+  );
+}

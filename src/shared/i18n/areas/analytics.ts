@@ -1,0 +1,90 @@
+import type { Phrases } from '../phrases';
+
+export const analytics = {
+  title: { en: 'Analytics', es: 'Estadísticas', fr: 'Statistiques', ar: 'الإحصاءات' },
+  period: { en: 'Period', es: 'Periodo', fr: 'Période', ar: 'الفترة' },
+  chart: { en: 'Chart', es: 'Gráfico', fr: 'Graphique', ar: 'الرسم البياني' },
+  chartSummary: {
+    en: '{{name}} by day, {{from}} to {{to}}. Lowest {{lowest}}, highest {{highest}}.',
+    es: '{{name}} por día, del {{from}} al {{to}}. Mínimo {{lowest}}, máximo {{highest}}.',
+    fr: '{{name}} par jour, du {{from}} au {{to}}. Minimum {{lowest}}, maximum {{highest}}.',
+    ar: '{{name}} يوميًا من {{from}} إلى {{to}}. الأدنى {{lowest}} والأعلى {{highest}}.',
+  },
+  views: { en: 'Views', es: 'Visualizaciones', fr: 'Vues', ar: 'المشاهدات' },
+  watchSec: { en: 'Watch time', es: 'Tiempo visto', fr: 'Visionnage', ar: 'وقت المشاهدة' },
+  followers: { en: 'Followers', es: 'Seguidores', fr: 'Abonnés', ar: 'المتابعون' },
+  diamonds: { en: 'Earnings', es: 'Ingresos', fr: 'Revenus', ar: 'الأرباح' },
+  viewCount: {
+    en: { one: '{{amount}} view', other: '{{amount}} views' },
+    es: { one: '{{amount}} visualización', other: '{{amount}} visualizaciones' },
+    fr: { one: '{{amount}} vue', other: '{{amount}} vues' },
+    ar: {
+      one: 'مشاهدة واحدة',
+      two: 'مشاهدتان',
+      few: '{{amount}} مشاهدات',
+      many: '{{amount}} مشاهدة',
+      other: '{{amount}} مشاهدة',
+    },
+  },
+  topVideos: {
+    en: 'Top videos',
+    es: 'Vídeos más vistos',
+    fr: 'Vidéos les plus vues',
+    ar: 'الفيديوهات الأكثر مشاهدة',
+  },
+  noViews: {
+    en: 'No views in this period. Post or share a video to be seen.',
+    es: 'Sin visualizaciones en este periodo. Publica o comparte un vídeo para que te vean.',
+    fr: 'Aucune vue sur cette période. Publiez ou partagez une vidéo pour en obtenir.',
+    ar: 'لا مشاهدات في هذه الفترة. انشر فيديو أو شاركه ليراك الناس.',
+  },
+  byCountry: {
+    en: 'Audience by country',
+    es: 'Audiencia por país',
+    fr: 'Audience par pays',
+    ar: 'الجمهور حسب البلد',
+  },
+  byAge: {
+    en: 'Audience by age',
+    es: 'Audiencia por edad',
+    fr: 'Audience par âge',
+    ar: 'الجمهور حسب العمر',
+  },
+  others: { en: 'Others', es: 'Otros', fr: 'Autres', ar: 'آخرون' },
+  merged: {
+    en: 'For privacy, groups of fewer than {{size}} people are counted under Others.',
+    es: 'Por privacidad, los grupos de menos de {{size}} personas se cuentan en Otros.',
+    fr: 'Par discrétion, les groupes de moins de {{size}} personnes sont comptés dans Autres.',
+    ar: 'حفاظًا على الخصوصية، تُحسب المجموعات الأقل من {{size}} أشخاص ضمن «آخرون».',
+  },
+  outOf: {
+    en: '{{value}} of {{goal}}',
+    es: '{{value}} de {{goal}}',
+    fr: '{{value}} sur {{goal}}',
+    ar: '{{value}} من {{goal}}',
+  },
+  recentViews: {
+    en: 'Views in {{windowDays}} days',
+    es: 'Visualizaciones en {{windowDays}} días',
+    fr: 'Vues en {{windowDays}} jours',
+    ar: 'المشاهدات في {{windowDays}} يومًا',
+  },
+  qualified: {
+    en: 'You qualify. Earned this month: {{diamonds}}.',
+    es: 'Cumples los requisitos. Este mes llevas {{diamonds}}.',
+    fr: 'Vous êtes éligible. Gains ce mois-ci : {{diamonds}}.',
+    ar: 'أنت مؤهل. أرباح هذا الشهر: {{diamonds}}.',
+  },
+  notQualified: {
+    en: 'Reach both goals to be paid for your views.',
+    es: 'Alcanza las dos metas para cobrar por tus visualizaciones.',
+    fr: 'Atteignez les deux objectifs pour que vos vues soient payées.',
+    ar: 'حقق الهدفين لتربح من مشاهداتك.',
+  },
+  rate: {
+    en: 'It pays {{diamonds}} per 1,000 views, once a month, if you meet both goals as the month ends. Your own views and replays don’t count.',
+    es: 'Paga {{diamonds}} por cada 1000 visualizaciones, una vez al mes, si cumples las dos metas al terminar el mes. No cuentan tus propias visualizaciones ni las repeticiones.',
+    fr: 'Il verse {{diamonds}} pour 1 000 vues, une fois par mois, si les deux objectifs sont atteints en fin de mois. Vos propres vues et les revisionnages ne comptent pas.',
+    ar: 'يدفع {{diamonds}} لكل 1,000 مشاهدة مرة في الشهر، إن حققت الهدفين عند نهايته. لا تُحسب مشاهداتك ولا إعادات المشاهدة.',
+  },
+} satisfies Phrases;

@@ -1,0 +1,107 @@
+import type { Phrases } from '../phrases';
+
+export const battle = {
+  battle: { en: 'Battle', es: 'Batalla', fr: 'Duel', ar: 'تحدٍّ' },
+  choose: {
+    en: 'Start a battle',
+    es: 'Empezar una batalla',
+    fr: 'Lancer un duel',
+    ar: 'ابدأ تحديًا',
+  },
+  rules: {
+    en: 'Five minutes side by side. Whoever gets more coins in gifts wins.',
+    es: 'Cinco minutos lado a lado. Gana quien reciba más monedas en regalos.',
+    fr: 'Cinq minutes côte à côte. Qui reçoit le plus de pièces en cadeaux l’emporte.',
+    ar: 'خمس دقائق جنبًا إلى جنب. يفوز من يحصل على عملات أكثر من الهدايا.',
+  },
+  nobody: {
+    en: 'Nobody to invite',
+    es: 'Nadie a quien invitar',
+    fr: 'Personne à inviter',
+    ar: 'لا أحد لدعوته',
+  },
+  nobodyHint: {
+    en: 'Cooks who are live for everyone show here.',
+    es: 'Aquí aparecen quienes emiten para todos.',
+    fr: 'Les directs ouverts à tous s’affichent ici.',
+    ar: 'يظهر هنا الطهاة الذين يبثون للجميع.',
+  },
+  invite: { en: 'Invite', es: 'Invitar', fr: 'Inviter', ar: 'دعوة' },
+  invitePerson: {
+    en: 'Invite {{name}}',
+    es: 'Invitar a {{name}}',
+    fr: 'Inviter {{name}}',
+    ar: 'دعوة {{name}}',
+  },
+  waiting: {
+    en: 'Waiting for {{name}}…',
+    es: 'Esperando a {{name}}…',
+    fr: 'En attente de {{name}}…',
+    ar: 'في انتظار {{name}}…',
+  },
+  invited: {
+    en: 'Battle invitation from {{name}}',
+    es: 'Invitación a una batalla de {{name}}',
+    fr: 'Invitation à un duel de {{name}}',
+    ar: 'دعوة إلى تحدٍّ من {{name}}',
+  },
+  accept: { en: 'Accept', es: 'Aceptar', fr: 'Accepter', ar: 'قبول' },
+  decline: { en: 'Decline', es: 'Rechazar', fr: 'Refuser', ar: 'رفض' },
+  declined: {
+    en: 'No battle with {{name}} this time.',
+    es: 'Esta vez no hay batalla con {{name}}.',
+    fr: 'Pas de duel avec {{name}} cette fois.',
+    ar: 'لا تحدي مع {{name}} هذه المرة.',
+  },
+  expired: {
+    en: 'Your invitation to {{name}} has expired.',
+    es: 'Tu invitación a {{name}} ha caducado.',
+    fr: 'Votre invitation à {{name}} a expiré.',
+    ar: 'انتهت صلاحية دعوتك إلى {{name}}.',
+  },
+  someCook: { en: 'Another cook', es: 'Otra persona', fr: 'Une autre personne', ar: 'طاهٍ آخر' },
+  score: {
+    en: 'Score of {{name}}: {{score}}',
+    es: 'Puntos de {{name}}: {{score}}',
+    fr: 'Score de {{name}} : {{score}}',
+    ar: 'نقاط {{name}}: {{score}}',
+  },
+  won: {
+    en: 'Winner: {{name}}',
+    es: 'Gana {{name}}',
+    fr: 'Victoire de {{name}}',
+    ar: 'الفوز من نصيب {{name}}',
+  },
+  tie: { en: 'It’s a tie', es: 'Empate', fr: 'Égalité', ar: 'تعادل' },
+  leave: { en: 'Leave battle', es: 'Dejar la batalla', fr: 'Quitter le duel', ar: 'مغادرة التحدي' },
+  leaveTitle: {
+    en: 'Leave the battle?',
+    es: '¿Dejar la batalla?',
+    fr: 'Quitter le duel ?',
+    ar: 'مغادرة التحدي؟',
+  },
+  leaveHint: {
+    en: 'It ends with the score as it stands. Your live goes on.',
+    es: 'Termina con el marcador actual. Tu directo continúa.',
+    fr: 'Il se termine sur le score actuel. Votre direct continue.',
+    ar: 'ينتهي بالنتيجة الحالية، ويستمر بثك.',
+  },
+  'error-battle-restricted': {
+    en: 'A battle shows each live to the other’s viewers, so both must be open to everyone.',
+    es: 'Una batalla muestra cada directo al público del otro, así que ambos deben ser para todos.',
+    fr: 'Un duel montre chaque direct au public de l’autre : les deux doivent être ouverts à tous.',
+    ar: 'يعرض التحدي كل بث لجمهور الآخر، لذا يجب أن يكون كلاهما متاحًا للجميع.',
+  },
+  'error-battle-busy': {
+    en: 'One of you already has a battle or an invitation.',
+    es: 'Uno de los dos ya tiene una batalla o una invitación.',
+    fr: 'L’un de vous a déjà un duel ou une invitation.',
+    ar: 'لدى أحدكما تحدٍّ أو دعوة بالفعل.',
+  },
+  'error-invitation-over': {
+    en: 'That invitation is no longer open.',
+    es: 'Esa invitación ya no está abierta.',
+    fr: 'Cette invitation n’est plus valable.',
+    ar: 'لم تعد تلك الدعوة قائمة.',
+  },
+} satisfies Phrases;

@@ -1,0 +1,108 @@
+import type { Phrases } from '../phrases';
+
+export const message = {
+  message: { en: 'Message', es: 'Mensaje', fr: 'Message', ar: 'رسالة' },
+  send: { en: 'Send', es: 'Enviar', fr: 'Envoyer', ar: 'إرسال' },
+  sending: { en: 'Sending…', es: 'Enviando…', fr: 'Envoi…', ar: 'جارٍ الإرسال…' },
+  sent: { en: 'Sent', es: 'Enviado', fr: 'Envoyé', ar: 'أُرسلت' },
+  seen: { en: 'Seen', es: 'Visto', fr: 'Vu', ar: 'قُرئت' },
+  typing: { en: 'Typing…', es: 'Escribiendo…', fr: 'Écrit…', ar: 'يكتب الآن…' },
+  yours: {
+    en: 'You: {{summary}}',
+    es: 'Tú: {{summary}}',
+    fr: 'Vous : {{summary}}',
+    ar: 'أنت: {{summary}}',
+  },
+  photo: { en: 'Photo', es: 'Foto', fr: 'Photo', ar: 'صورة' },
+  addPhoto: { en: 'Add a photo', es: 'Añadir una foto', fr: 'Ajouter une photo', ar: 'إضافة صورة' },
+  removePhoto: {
+    en: 'Remove the photo',
+    es: 'Quitar la foto',
+    fr: 'Retirer la photo',
+    ar: 'إزالة الصورة',
+  },
+  older: {
+    en: 'Earlier messages',
+    es: 'Mensajes anteriores',
+    fr: 'Messages précédents',
+    ar: 'رسائل أقدم',
+  },
+  noPreview: {
+    en: 'The preview didn’t load',
+    es: 'No se cargó la vista previa',
+    fr: 'L’aperçu n’a pas chargé',
+    ar: 'تعذّر تحميل المعاينة',
+  },
+  'shared-post': {
+    en: 'Shared a post',
+    es: 'Publicación compartida',
+    fr: 'Publication partagée',
+    ar: 'مشاركة منشور',
+  },
+  'shared-recipe': {
+    en: 'Shared a recipe',
+    es: 'Receta compartida',
+    fr: 'Recette partagée',
+    ar: 'مشاركة وصفة',
+  },
+  'shared-comment': {
+    en: 'Shared a comment',
+    es: 'Comentario compartido',
+    fr: 'Commentaire partagé',
+    ar: 'مشاركة تعليق',
+  },
+  'shared-collection': {
+    en: 'Shared a collection',
+    es: 'Colección compartida',
+    fr: 'Collection partagée',
+    ar: 'مشاركة مجموعة',
+  },
+  'shared-profile': {
+    en: 'Shared a profile',
+    es: 'Perfil compartido',
+    fr: 'Profil partagé',
+    ar: 'مشاركة ملف شخصي',
+  },
+  empty: {
+    en: 'No messages yet',
+    es: 'Aún no hay mensajes',
+    fr: 'Pas encore de messages',
+    ar: 'لا رسائل بعد',
+  },
+  emptyHint: {
+    en: 'Send a friend a recipe, a photo or a hello.',
+    es: 'Envía a un amigo una receta, una foto o un saludo.',
+    fr: 'Envoyez à un ami une recette, une photo ou un bonjour.',
+    ar: 'أرسل إلى صديق وصفة أو صورة أو تحية.',
+  },
+  private: {
+    en: 'Only the two of you can read this conversation.',
+    es: 'Solo vosotros dos podéis leer esta conversación.',
+    fr: 'Vous deux seulement pouvez lire cette conversation.',
+    ar: 'لا يقرأ هذه المحادثة أحد غيركما.',
+  },
+  chooseFriend: {
+    en: 'Choose a friend',
+    es: 'Elegir un amigo',
+    fr: 'Choisir un ami',
+    ar: 'اختر صديقًا',
+  },
+  closed: {
+    en: 'This conversation is closed',
+    es: 'Esta conversación está cerrada',
+    fr: 'Cette conversation est fermée',
+    ar: 'هذه المحادثة مغلقة',
+  },
+  closedHint: {
+    en: 'Messages can’t be read or sent here.',
+    es: 'Aquí no se pueden leer ni enviar mensajes.',
+    fr: 'On ne peut ni lire ni envoyer de messages ici.',
+    ar: 'لا يمكن قراءة الرسائل أو إرسالها هنا.',
+  },
+  'error-thread-closed': {
+    en: 'Only people who follow each other can send messages.',
+    es: 'Solo pueden escribirse quienes se siguen mutuamente.',
+    fr: 'Il faut se suivre mutuellement pour s’écrire.',
+    ar: 'لا يتراسل إلا من يتابع كل منهما الآخر.',
+  },
+} satisfies Phrases;

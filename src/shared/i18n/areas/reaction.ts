@@ -1,0 +1,91 @@
+import type { Phrases } from '../phrases';
+
+export const reaction = {
+  like: { en: 'Like', es: 'Me gusta', fr: 'J’aime', ar: 'إعجاب' },
+  likeWithCount: {
+    en: { one: 'Like, {{count}} like', other: 'Like, {{count}} likes' },
+    es: { one: 'Me gusta, {{count}} en total', other: 'Me gusta, {{count}} en total' },
+    fr: { one: 'J’aime, {{count}} mention', other: 'J’aime, {{count}} mentions' },
+    ar: {
+      one: 'إعجاب، إعجاب واحد',
+      two: 'إعجاب، إعجابان',
+      few: 'إعجاب، {{count}} إعجابات',
+      many: 'إعجاب، {{count}} إعجابًا',
+      other: 'إعجاب، {{count}} إعجاب',
+    },
+  },
+  reaction: { en: 'Reaction', es: 'Reacción', fr: 'Réaction', ar: 'تفاعل' },
+  reactions: { en: 'Reactions', es: 'Reacciones', fr: 'Réactions', ar: 'التفاعلات' },
+  reactWithCount: {
+    en: { one: 'React, {{count}} reaction', other: 'React, {{count}} reactions' },
+    es: { one: 'Reaccionar, {{count}} reacción', other: 'Reaccionar, {{count}} reacciones' },
+    fr: { one: 'Réagir, {{count}} réaction', other: 'Réagir, {{count}} réactions' },
+    ar: {
+      one: 'تفاعل، تفاعل واحد',
+      two: 'تفاعل، تفاعلان',
+      few: 'تفاعل، {{count}} تفاعلات',
+      many: 'تفاعل، {{count}} تفاعلًا',
+      other: 'تفاعل، {{count}} تفاعل',
+    },
+  },
+  yum: { en: 'Yum', es: 'Qué rico', fr: 'Miam', ar: 'لذيذ' },
+  love: { en: 'Love', es: 'Me encanta', fr: 'J’adore', ar: 'أحببته' },
+  fire: { en: 'Fire', es: 'Fuego', fr: 'Ça chauffe', ar: 'ناري' },
+  bravo: { en: 'Bravo', es: 'Bravo', fr: 'Bravo', ar: 'أحسنت' },
+  wow: { en: 'Wow', es: 'Guau', fr: 'Waouh', ar: 'مدهش' },
+  haha: { en: 'Haha', es: 'Jaja', fr: 'Haha', ar: 'مضحك' },
+  removeMine: {
+    en: 'Remove my reaction',
+    es: 'Quitar mi reacción',
+    fr: 'Retirer ma réaction',
+    ar: 'إزالة تفاعلي',
+  },
+  seeWho: {
+    en: 'See who liked and reacted',
+    es: 'Ver me gusta y reacciones',
+    fr: 'Voir qui a aimé et réagi',
+    ar: 'عرض من أعجبهم ومن تفاعلوا',
+  },
+  who: {
+    en: 'Likes and reactions',
+    es: 'Me gusta y reacciones',
+    fr: 'J’aime et réactions',
+    ar: 'الإعجابات والتفاعلات',
+  },
+  nobody: {
+    en: 'Nobody yet',
+    es: 'Nadie todavía',
+    fr: 'Personne pour l’instant',
+    ar: 'لا أحد بعد',
+  },
+  nobodyHint: {
+    en: 'People who choose this will show here.',
+    es: 'Aquí aparecerá quien lo elija.',
+    fr: 'Les personnes qui font ce choix apparaîtront ici.',
+    ar: 'سيظهر هنا من يختار هذا.',
+  },
+  liked: {
+    en: 'Liked posts',
+    es: 'Publicaciones que te gustan',
+    fr: 'Publications aimées',
+    ar: 'المنشورات التي أعجبتني',
+  },
+  likedPrivate: {
+    en: 'Only you can see this list.',
+    es: 'Solo tú puedes ver esta lista.',
+    fr: 'Cette liste n’est visible que par vous.',
+    ar: 'لا يرى هذه القائمة أحد غيرك.',
+  },
+  noLiked: {
+    en: 'Nothing liked yet',
+    es: 'Aún no te gusta nada',
+    fr: 'Aucun J’aime pour l’instant',
+    ar: 'لم يعجبك شيء بعد',
+  },
+  noLikedHint: {
+    en: 'Tap the heart on a post to find it here again.',
+    es: 'Toca el corazón de una publicación para encontrarla aquí.',
+    fr: 'Touchez le cœur d’une publication pour la retrouver ici.',
+    ar: 'اضغط على القلب في أي منشور لتجده هنا.',
+  },
+} satisfies Phrases;

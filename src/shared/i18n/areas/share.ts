@@ -1,0 +1,87 @@
+import type { Phrases } from '../phrases';
+
+export const share = {
+  share: { en: 'Share', es: 'Compartir', fr: 'Partager', ar: 'مشاركة' },
+  copyLink: { en: 'Copy link', es: 'Copiar enlace', fr: 'Copier le lien', ar: 'نسخ الرابط' },
+  linkCopied: { en: 'Link copied', es: 'Enlace copiado', fr: 'Lien copié', ar: 'تم نسخ الرابط' },
+  failed: {
+    en: 'This device could not share that. Try again.',
+    es: 'Este dispositivo no pudo compartirlo. Inténtalo de nuevo.',
+    fr: 'Cet appareil n’a pas pu le partager. Réessayez.',
+    ar: 'تعذّرت المشاركة من هذا الجهاز. حاول مجددًا.',
+  },
+  otherApps: { en: 'Other apps', es: 'Otras apps', fr: 'Autres applis', ar: 'تطبيقات أخرى' },
+  asText: {
+    en: 'Recipe as text',
+    es: 'Receta como texto',
+    fr: 'Recette en texte',
+    ar: 'الوصفة كنص',
+  },
+  note: { en: 'Add a note', es: 'Añade una nota', fr: 'Ajouter un mot', ar: 'أضف ملاحظة' },
+  sendTo: {
+    en: { one: 'Send to {{count}} friend', other: 'Send to {{count}} friends' },
+    es: { one: 'Enviar a {{count}} amigo', other: 'Enviar a {{count}} amigos' },
+    fr: { one: 'Envoyer à {{count}} ami', other: 'Envoyer à {{count}} amis' },
+    ar: {
+      one: 'إرسال إلى صديق واحد',
+      two: 'إرسال إلى صديقين',
+      few: 'إرسال إلى {{count}} أصدقاء',
+      many: 'إرسال إلى {{count}} صديقًا',
+      other: 'إرسال إلى {{count}} صديق',
+    },
+  },
+  sent: { en: 'On its way', es: 'En camino', fr: 'Envoi en cours', ar: 'في الطريق' },
+  queued: {
+    en: 'It will be sent when you’re back online.',
+    es: 'Se enviará cuando vuelvas a tener conexión.',
+    fr: 'L’envoi se fera au retour de la connexion.',
+    ar: 'سيُرسل عند عودة الاتصال.',
+  },
+  'only-followers': {
+    en: 'Only the author’s followers can open this.',
+    es: 'Solo pueden abrirlo los seguidores de su autor.',
+    fr: 'Seuls les abonnés de l’auteur peuvent l’ouvrir.',
+    ar: 'لا يفتحه إلا متابعو صاحبه.',
+  },
+  'only-friends': {
+    en: 'Only the author’s friends can open this.',
+    es: 'Solo pueden abrirlo los amigos de su autor.',
+    fr: 'Seuls les amis de l’auteur peuvent l’ouvrir.',
+    ar: 'لا يفتحه إلا أصدقاء صاحبه.',
+  },
+  'only-private': {
+    en: 'This is private, so nobody else could open a link to it.',
+    es: 'Es privado, así que nadie más podría abrir su enlace.',
+    fr: 'C’est privé : personne d’autre ne pourrait ouvrir le lien.',
+    ar: 'هذا خاص، فلن يتمكن غيرك من فتح رابطه.',
+  },
+  post: { en: 'Post', es: 'Publicación', fr: 'Publication', ar: 'منشور' },
+  recipe: { en: 'Recipe', es: 'Receta', fr: 'Recette', ar: 'وصفة' },
+  comment: { en: 'Comment', es: 'Comentario', fr: 'Commentaire', ar: 'تعليق' },
+  collection: { en: 'Collection', es: 'Colección', fr: 'Collection', ar: 'مجموعة' },
+  profile: { en: 'Profile', es: 'Perfil', fr: 'Profil', ar: 'ملف شخصي' },
+  findFriend: {
+    en: 'Find a friend',
+    es: 'Buscar un amigo',
+    fr: 'Chercher un ami',
+    ar: 'ابحث عن صديق',
+  },
+  nobodyFound: {
+    en: 'No friend has that name.',
+    es: 'Ningún amigo se llama así.',
+    fr: 'Aucun ami ne porte ce nom.',
+    ar: 'لا صديق بهذا الاسم.',
+  },
+  moreFriends: {
+    en: 'More friends',
+    es: 'Más amigos',
+    fr: 'Plus d’amis',
+    ar: 'المزيد من الأصدقاء',
+  },
+  friendsMissing: {
+    en: 'Your friends didn’t load.',
+    es: 'No se cargaron tus amigos.',
+    fr: 'Vos amis n’ont pas été chargés.',
+    ar: 'تعذّر تحميل أصدقائك.',
+  },
+} satisfies Phrases;

@@ -1,0 +1,32 @@
+import { isRightToLeft, type Language } from '@cooking/core/language';
+import type { TextDirection } from '@cooking/core/text';
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePreferences } from '../store/preferences-store';
+import { translate, translator, type Translate } from './translator';
+
+const OPTIONS = { i18n: translator };
+
+const Spoken = createContext<{ t: Translate; language: Language }>({
+  t: translate,
+  language: 'en',
+});
+
+/** Subscribes once for the whole app, where each row of a list would otherwise do so. */
+export function LanguageProvider({ children }: { children: ReactNode }): ReactElement {
+  const t = useTranslation(undefined, OPTIONS).t as Translate;
+  const language = usePreferences((preferences) => preferences.language);
+  return <Spoken value={useMemo(() => ({ t, language }), [t, language])}>{children}</Spoken>;
+}
+
+export function useText(): Translate {
+  return use(Spoken).t;
+}
+
+export function useLanguage(): Language {
+  return use(Spoken).language;
+}
+
+export function useLanguageDirection(): TextDirection {
+  return isRightToLeft(useLanguage()) ? 'rtl' : 'ltr';
+}

@@ -1,0 +1,2 @@
+export * from './go-back';
+export * from './routes';

@@ -1,0 +1,4 @@
+/** Props that make a view report every use of what it holds, without taking part. */
+export function reportingActivity(report: () => void): Record<string, () => void> {
+  return { onTouchStart: report };
+}

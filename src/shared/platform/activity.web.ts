@@ -1,0 +1,3 @@
+export function reportingActivity(report: () => void): Record<string, () => void> {
+  return { onPointerDown: report, onKeyDownCapture: report, onWheel: report };
+}

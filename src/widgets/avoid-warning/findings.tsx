@@ -1,0 +1,62 @@
+import { dietName } from '@cooking/core/diet';
+import { linesToCheck } from '@cooking/core/diet-check';
+import { allergenName } from '@cooking/core/food';
+import { keepNumbersInOrder } from '@cooking/core/ingredient';
+import type { Recipe } from '@cooking/core/recipe';
+import { avoidWarnings, ingredientLabel, type AvoidWarning } from '@cooking/core/search';
+import type { AvoidList } from '@cooking/core/search-lists';
+import uniq from 'lodash/uniq';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { space } from '@/shared/design';
+import { useLanguage, useText } from '@/shared/i18n';
+import { WarningLine } from './warning-line';
+
+const VERDICTS = ['contains', 'check-label'] as const;
+
+export type FindingsProps = {
+  recipe: Pick<Recipe, 'ingredients' | 'steps' | 'language'>;
+  avoid: AvoidList;
+  /** Only the gravest verdict, without the lines that led to it. */
+  brief?: boolean;
+};
+
+export function Findings({ recipe, avoid, brief }: FindingsProps): ReactElement | null {
+  const t = useText();
+  const language = useLanguage();
+  const checked = useMemo(
+    () => ({ lines: linesToCheck(recipe), language: recipe.language }),
+    [recipe],
+  );
+  const warnings = useMemo(
+    () => avoidWarnings(checked, avoid, language),
+    [checked, avoid, language],
+  );
+
+  function nameOf({ kind, value }: AvoidWarning): string {
+    if (kind === 'diet') return t('search.againstDiet', { diet: dietName(value, language) });
+    return kind === 'food'
+      ? ingredientLabel(value, language)
+      : allergenName(value, language).toLowerCase();
+  }
+
+  const lines = VERDICTS.flatMap((verdict) => {
+    const found = warnings.filter((warning) => warning.verdict === verdict);
+    if (found.length === 0) return [];
+    const foods = uniq(found.map(nameOf)).join(`${t('search.comma')} `);
+    const detail = uniq(found.flatMap((warning) => warning.lines))
+      .map((line) => keepNumbersInOrder(checked.lines[line]?.text ?? ''))
+      .join('\n');
+    return (
+      <WarningLine
+        key={verdict}
+        brief={brief}
+        certain={verdict === 'contains'}
+        text={t(`search.warn-${verdict}`, { foods })}
+        detail={detail}
+      />
+    );
+  });
+  if (lines.length === 0) return null;
+  return <View style={{ gap: space.sm }}>{brief ? lines[0] : lines}</View>;
+}

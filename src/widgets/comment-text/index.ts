@@ -1,0 +1,2 @@
+export * from './comment-text';
+export * from './note-card';

@@ -1,0 +1,95 @@
+import { appliesTo } from '@cooking/core/comment';
+import uniqBy from 'lodash/uniqBy';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { wishAction, type ShownComment } from '@/entities/comment';
+import { useSetBlocked } from '@/entities/relation';
+import { useMyId } from '@/entities/session';
+import { AppText, Button, ConfirmSheet } from '@/shared/components';
+import { space } from '@/shared/design';
+import { useText } from '@/shared/i18n';
+import { DeleteSheet, hideWithUndo } from './actions';
+
+type SelectionBarProps = {
+  comments: readonly ShownComment[];
+  selectedIds: readonly string[];
+  /** Null ends the selection. */
+  onChange: (ids: string[] | null) => void;
+};
+
+export function SelectionBar({ comments, selectedIds, onChange }: SelectionBarProps): ReactElement {
+  const t = useText();
+  const myId = useMyId();
+  const setBlocked = useSetBlocked();
+  const [asking, setAsking] = useState<'delete' | 'block' | null>(null);
+  const all = uniqBy(comments, 'id').filter(({ deleted }) => !deleted);
+  const selected = all.filter(({ id }) => selectedIds.includes(id));
+  const authors = selected.flatMap(({ author }) => (author && author.id !== myId ? author : []));
+  const people = uniqBy(authors, 'id');
+  const toShow = selected.length > 0 && selected.every((comment) => appliesTo('show', comment));
+  const end = (): void => onChange(null);
+  const button = { compact: true, disabled: selected.length === 0, style: styles.action };
+
+  return (
+    <>
+      <View style={[styles.row, { paddingStart: space.lg }]}>
+        <AppText variant="label" aria-live="polite" style={{ flex: 1 }}>
+          {t('comment.selected', { number: selected.length })}
+        </AppText>
+        <Button
+          compact
+          look="plain"
+          label={t('comment.selectAll')}
+          onPress={() => onChange(all.map(({ id }) => id))}
+        />
+        <Button compact look="plain" label={t('common.done')} onPress={end} />
+      </View>
+      <View style={[styles.row, styles.actions]}>
+        <Button
+          {...button}
+          look="outlined"
+          label={t(toShow ? 'comment.do-show' : 'comment.do-hide')}
+          onPress={() => {
+            if (toShow) wishAction('show', selected);
+            else hideWithUndo(selected);
+            end();
+          }}
+        />
+        <Button
+          {...button}
+          look="danger"
+          label={t('common.delete')}
+          onPress={() => setAsking('delete')}
+        />
+        <Button
+          {...button}
+          look="danger"
+          disabled={people.length === 0}
+          label={t('profile.block')}
+          onPress={() => setAsking('block')}
+        />
+      </View>
+      {asking === 'delete' && (
+        <DeleteSheet comments={selected} onDeleted={end} onClose={() => setAsking(null)} />
+      )}
+      {asking === 'block' && (
+        <ConfirmSheet
+          title={t('comment.blockTitle', { count: people.length })}
+          hint={t('profile.blockHint')}
+          confirmLabel={t('profile.block')}
+          onConfirm={() => {
+            for (const person of people) setBlocked(person, true);
+            end();
+          }}
+          onClose={() => setAsking(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  actions: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  action: { flex: 1, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,2 @@
+export * from './import-card';
+export * from './progress';

@@ -1,0 +1,6 @@
+import { deferred } from '@/shared/deferred';
+
+export * from './gift-icon';
+
+/** Open for as long as it is mounted. */
+export const GiftTray = deferred('GiftSheet');

@@ -1,0 +1,3 @@
+export * from './live-badge';
+export * from './live-banner';
+export * from './lives-button';

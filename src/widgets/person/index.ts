@@ -1,0 +1,3 @@
+export * from './block-sheet';
+export * from './follow-button';
+export * from './person-row';

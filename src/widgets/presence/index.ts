@@ -1,0 +1,2 @@
+export * from './presence-avatar';
+export * from './presence-switch';

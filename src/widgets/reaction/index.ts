@@ -1,0 +1,5 @@
+export * from './double-tap-like';
+export * from './emoji';
+export * from './inline-buttons';
+export * from './rail-buttons';
+export * from './reaction-sheet';

@@ -1,0 +1,3 @@
+export * from './line-notes';
+export * from './thread-preview';
+export * from './write-buttons';

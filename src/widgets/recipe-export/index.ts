@@ -1,0 +1,2 @@
+export * from './recipe-export-rows';
+export * from './sheet-words';

@@ -1,0 +1,1 @@
+export { RecipeForm } from './recipe-form';

@@ -1,0 +1,2 @@
+export * from './remix-button';
+export * from './remix-credit';

@@ -1,0 +1,2 @@
+export * from './report-row';
+export * from './report-sheet';

@@ -1,0 +1,2 @@
+export * from './save-button';
+export * from './save-rail-button';

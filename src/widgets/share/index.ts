@@ -1,0 +1,2 @@
+export * from './share-buttons';
+export * from './share-sheet';

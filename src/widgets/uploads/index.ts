@@ -1,0 +1,3 @@
+export * from './draft-cover';
+export * from './open-draft';
+export * from './upload-cards';
