@@ -1,0 +1,1 @@
+export const servingOrigin = window.location.origin;

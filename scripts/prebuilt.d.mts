@@ -1,0 +1,1 @@
+export function loadPrebuilt<Exports>(entry: string): Exports;

@@ -1,0 +1,103 @@
+import { open } from 'node:fs/promises';
+import path from 'node:path';
+import {
+  type ImportedRecipe,
+  type ImportProblem,
+  type ImportProblemCode,
+  openImport,
+  problemOf,
+  sourceOfBytes,
+} from '@cooking/core/exchange';
+import type { RecipeContent } from '@cooking/core/recipe';
+
+export type FileRecipe = {
+  /** The file's own identifier, or else a digest of the recipe. */
+  id: string;
+  content: RecipeContent;
+  authorName: string;
+  keywords: string[];
+  /** Absolute, and null unless the file names a path within its own folder. It may not exist. */
+  imagePath: string | null;
+  videoPath: string | null;
+};
+
+/** `error` names each recipe that could not be read, or says why none could. */
+export type RecipeFile = { recipes: FileRecipe[]; error: string | null };
+
+const PROBLEMS: Record<ImportProblemCode, string> = {
+  'archive-too-large': 'is over the limit of 1 GB for an archive, or 2 GB unpacked',
+  'too-many-recipes': 'is over the limit of 10,000 recipes',
+  'entry-too-large': 'unpacks past the limit of 50 MB',
+  'nested-too-deep': 'is nested too deeply',
+  damaged: 'is damaged or cut short',
+  encrypted: 'is protected by a password',
+  'unsupported-compression': 'is compressed in a way that is not supported; zip it again',
+  'not-utf8-text': 'is neither a zip archive nor text in UTF-8',
+  'no-recipe': 'holds no recipe',
+  'recipe-too-long': 'is too long: a recipe has at most 200 ingredients and 200 steps',
+  'newer-version': 'was exported by a newer version of this app',
+  'mealie-backup': "is a backup of Mealie's database; export the recipes from Mealie instead",
+};
+
+function describe({ code, name }: ImportProblem): string {
+  return `"${name}" ${PROBLEMS[code]}.`;
+}
+
+function pathBeside(file: string, reference = ''): string | null {
+  if (!reference || /^[a-z]+:\/\//i.test(reference)) return null;
+  const folder = path.dirname(path.resolve(file));
+  const target = path.resolve(folder, reference);
+  return path.relative(folder, target).split(path.sep)[0] === '..' ? null : target;
+}
+
+function fileRecipes(file: string, { content, fingerprint, stated }: ImportedRecipe): FileRecipe[] {
+  if (!content) return [];
+  return [
+    {
+      id: stated?.identifier || fingerprint,
+      content: {
+        ...content,
+        description: content.description.slice(0, stated?.description.length),
+      },
+      authorName: stated?.authorName || (content.source?.name ?? ''),
+      keywords: stated?.keywords ?? [],
+      imagePath: pathBeside(file, stated?.image),
+      videoPath: pathBeside(file, stated?.video),
+    },
+  ];
+}
+
+async function read(file: string): Promise<RecipeFile> {
+  const recipes: FileRecipe[] = [];
+  const problems: ImportProblem[] = [];
+  const handle = await open(file);
+  try {
+    const stats = await handle.stat();
+    const readPiece = async (offset: number, length: number): Promise<Uint8Array> =>
+      (await handle.read(new Uint8Array(length), 0, length, offset)).buffer;
+    // A pipe has no size and can be read only once.
+    const bytes = stats.isFile()
+      ? { size: stats.size, read: readPiece }
+      : sourceOfBytes(await handle.readFile());
+    const source = await openImport([{ ...bytes, name: path.basename(file) }]);
+    for await (const { recipe, problem } of source.items()) {
+      if (recipe) recipes.push(...fileRecipes(file, recipe));
+      else problems.push(problem);
+    }
+  } catch (error) {
+    problems.push(problemOf(error, file));
+  } finally {
+    await handle.close();
+  }
+  return { recipes, error: problems.map(describe).join(' ') || null };
+}
+
+/** Reads any file that the app imports. */
+export async function readRecipeFile(file: string): Promise<RecipeFile> {
+  try {
+    return await read(file);
+  } catch (error) {
+    if (!(error instanceof Error && 'syscall' in error)) throw error;
+    return { recipes: [], error: `"${file}" cannot be read (${error.message}).` };
+  }
+}
