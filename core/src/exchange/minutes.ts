@@ -6,6 +6,10 @@ import type { Draft } from './draft';
 // Sites also write "PT1H 30M", "pt45m" and "P45M". No recipe takes 45 months.
 const ISO_DURATION = /^P(?:0+Y)?(?:0+M(?=.))?((?:[\d.,]+W)?(?:[\d.,]+D)?)T?((?:[\d.,]+[HMS])*)$/;
 
+// Sites and cooks in Europe's other languages. Without its hours, "1 Std. 30 Min." would be 30.
+const OTHER_HOURS =
+  /(\d ?)(?:std|stunden?|or[ae]|uur|uren|tim(?:e|er|me|mar)?|godz\p{L}*|hod\p{L}*|óra|saat|t|ч|час\p{L}*)(?!\p{L})(?: (?:e|en|und|og|och|i|и)(?= ))?/giu;
+const OTHER_MINUTES = /(\d ?)(?:min|мин|perc|dakika|dk)\p{L}*/giu;
 const LONGEST_TIME = 200;
 
 function isoMinutes(days: string, clock: string): number {
@@ -22,6 +26,16 @@ function plausible(minutes: number): number | null {
   return minutes > 0 && minutes <= RECIPE_LIMITS.minutes ? minutes : null;
 }
 
+/** Also mends templates that were badly filled, "PTH30M" and "PT30 minutesM", and "00:30:00". */
+function inKnownWords(time: string): string {
+  return time
+    .replace(/^PTH?/, '')
+    .replace(/^(\d+:\d\d):\d\d$/, '$1')
+    .replace(/^0+:/, '')
+    .replace(OTHER_HOURS, '$1h')
+    .replace(OTHER_MINUTES, '$1min');
+}
+
 export function isInWords(time: string): boolean {
   return /\p{L}/u.test(time) && !/^-?P(?:T|\d|$)/i.test(time);
 }
@@ -31,7 +45,7 @@ export function minutesOf(time = ''): number | null {
   const [isIso, days = '', clock = ''] =
     ISO_DURATION.exec(time.replace(/\s/g, '').toUpperCase()) ?? [];
   if (isIso) return plausible(isoMinutes(days, clock));
-  return /^-|^PT-/.test(time) ? null : readMinutes(time.replace(/^PT/, ''));
+  return /^-|^PT-/.test(time) ? null : readMinutes(inKnownWords(time));
 }
 
 export function totalMinutesOf({ totalTime, ...parts }: Draft['times']): number | null {

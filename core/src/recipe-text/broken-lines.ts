@@ -41,8 +41,13 @@ function isOnlyAmount(text: string): boolean {
   return amount?.next === tokens.length && !namesFood;
 }
 
-/** "300 g" above "de farine". */
-export function withWholeIngredients(lines: readonly TextLine[]): TextLine[] {
+/** "300 g" above "de farine", where "300" may itself stand above "g". */
+export function withWholeIngredients(pieces: readonly TextLine[]): TextLine[] {
+  const lines = joinPairs(
+    pieces,
+    (number, unit) =>
+      !/\p{L}/u.test(number) && /^\P{N}{1,20}$/u.test(unit) && isOnlyAmount(`${number} ${unit}`),
+  );
   // A table may as well put each amount after its food.
   const amountsFollow = isOnlyAmount(lines.at(-1)?.text.slice(0, LONGEST_PIECE) ?? '');
   return joinPairs(lines, (first, second) => {

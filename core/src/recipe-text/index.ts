@@ -1,7 +1,13 @@
 export { findDurations, readMinutes } from './durations';
 export { guessLanguage } from './guess-language';
 export { withoutOwnNumber } from './lines';
-export { headingText, looksLikeHeading, readIngredientList, readStepList } from './lists';
+export {
+  headingText,
+  listInLine,
+  looksLikeHeading,
+  readIngredientList,
+  readStepList,
+} from './lists';
 export { readRecipeText } from './read-recipe-text';
 export { readSectionTitle, type Section } from './sections';
 export { timeAsTyped, typedMinutesSchema, typedTimerSchema } from './typed-times';

@@ -13,7 +13,7 @@ export type TextLine = {
 const BULLET =
   /^(?:(?:[-*+–—]\s+|-(?=[\p{L}\p{N}])|[•·▪◦‣●○■□▢☐✓✔✅🔸🔹👉]\ufe0f?\s*)(?:\[[ xX]?\]\s*)?|\[[ xX]?\]\s*)/u;
 const NUMBERING =
-  /^(?:(?:step|paso|[ée]tape|الخطوة|خطوة)\s?\p{Nd}{1,3}(?:\s?[.:)–—-]|\s|$)|\p{Nd}{1,2}\.?[º°][.)-]?\s|\(?\p{Nd}{1,3}(?:\.-|[.)])(?!\p{Nd})|\p{Nd}{1,3}\s?[-–:](?:\s(?!\s*\p{N})|(?=[\p{Lu}ء-ي]))|\d\ufe0f?\u20e3)\s*/iu;
+  /^(?:(?:step|paso|[ée]tape|الخطوة|خطوة)\s?\p{Nd}{1,3}(?:(?:\/| (?:\/|of|de|sur|من) )\p{Nd}{1,3})?(?:\s?[.:)–—-]|\s|$)|\p{Nd}{1,2}\.?[º°][.)-]?\s|\(?\p{Nd}{1,3}(?:\.-|[.)])(?!\p{Nd})|\p{Nd}{1,3}\s?[-–:](?:\s(?!\s*\p{N})|(?=[\p{Lu}ء-ي]))|\d\ufe0f?\u20e3)\s*/iu;
 const DASHED_NUMBER = /^(\p{Nd}{1,3})\s?[-–]\s*/u;
 // Captions keep their blank lines with a full stop.
 const RULE = /^[-=_*~|:.\u2800\s]+$/;

@@ -23,6 +23,12 @@ function isGroupTitle({ text, marker }: TextLine, below?: TextLine): boolean {
   return marker === 'title' || looksLikeHeading(text, marker === null ? below?.text : '');
 }
 
+/** The items of "8 oz flour, 2 oz butter, 1 egg". Two amounts may as well be one item. */
+export function listInLine(text: string): string[] {
+  const items = text.split(/[,;،] (?=\p{N})(?![^()]{0,80}\))/u);
+  return items.length > 2 ? items : [text];
+}
+
 export function ingredientsFrom(lines: readonly TextLine[]): IngredientLine[] {
   const items = joinLines(withWholeIngredients(lines), (above, line, item) => {
     if (isHeading(line.text) || isHeading(above.text)) return false;

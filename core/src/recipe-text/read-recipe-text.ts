@@ -5,7 +5,7 @@ import { withWholeFacts } from './broken-lines';
 import { readFacts, type Fact } from './facts';
 import { guessLanguage } from './guess-language';
 import { isWrapped, joinLines, splitLines, type TextLine } from './lines';
-import { headingText, ingredientsFrom, stepsFrom } from './lists';
+import { headingText, ingredientsFrom, listInLine, stepsFrom } from './lists';
 import {
   findIngredientRun,
   readSectionTitle,
@@ -18,12 +18,11 @@ type Sorted = Record<Section, TextLine[]> & { facts: Fact[] };
 
 const HASHTAGS = /^(?:#[\p{L}\p{N}_]+(?:\s+|$)){2,}$/u;
 
-/** "8 oz flour, 2 oz butter, 1 egg" is a whole list, when there is no other. */
+/** One line may be the whole list, when there is no other. */
 function listOfOneLine(lines: TextLine[]): TextLine[] {
   const [line] = lines;
-  const texts = line?.text.split(/[,;،] (?=\p{N})(?![^()]{0,80}\))/u) ?? [];
-  return line && lines.length === 1 && texts.length > 2
-    ? texts.map((text) => ({ ...line, text }))
+  return line && lines.length === 1
+    ? listInLine(line.text).map((text) => ({ ...line, text }))
     : lines;
 }
 

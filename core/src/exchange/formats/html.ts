@@ -14,15 +14,26 @@ const DEEPEST = 1000;
 // Reading an element costs its depth. A heavy real page has 20,000 elements, 30 deep.
 const MOST_DEPTH_IN_ALL = 3_000_000;
 const BLOCKS = 'p|div|br|hr|li|ul|ol|dl|dt|dd|h[1-6]|table|tr|section|article|blockquote|figure';
-const BLOCK_TAG = new RegExp(`^(?:${BLOCKS}|head|body|header|footer|main|nav|aside|form)$`);
+const BLOCK_TAG = new RegExp(
+  `^(?:${BLOCKS}|head|body|header|footer|main|nav|aside|form|pre|details|summary|label|center)$`,
+);
 const MARKUP = new RegExp(
   `</?(?:${BLOCKS}|a|b|i|u|em|strong|span|font|img|sub|sup|small)(?:\\s[^<>]*)?/?>`,
   'i',
 );
+const TABS = /\t/g;
 const UNSEEN_TAGS = new Set(['script', 'style', 'noscript', 'template', 'svg']);
 
 export function isBlock({ tag }: HtmlElement): boolean {
   return BLOCK_TAG.test(tag);
+}
+
+export function isList(node: HtmlElement | string): boolean {
+  return typeof node !== 'string' && (node.tag === 'ul' || node.tag === 'ol');
+}
+
+export function childElements({ children }: HtmlElement): HtmlElement[] {
+  return children.filter((child) => typeof child !== 'string');
 }
 
 /** Recipe cards put a box to tick before each line, labelled for screen readers alone. */
@@ -32,7 +43,7 @@ export function isUnseen({ tag, attributes }: HtmlElement): boolean {
   return (
     UNSEEN_TAGS.has(tag) ||
     (isHidden && tag === 'span') ||
-    /sr-only|screen-reader|visually-?hidden/.test(attributes.class ?? '')
+    /sr-only|screen-reader|visually-?hidden|mw-editsection/.test(attributes.class ?? '')
   );
 }
 
@@ -56,21 +67,34 @@ export function parseHtml(html: string): { root: HtmlElement; elements: HtmlElem
   return { root, elements };
 }
 
-/** A cell, or a span that the page's styles set apart: `<span class="amount">`. */
+/** A cell, or a span that the page's styles set apart. An editor's spans, which split words, are styled in place. */
 function isField(node?: HtmlElement | string): boolean {
   if (typeof node !== 'object') return false;
-  return node.tag === 'td' || node.tag === 'th' || (node.tag === 'span' && !!node.attributes.class);
+  const { tag, attributes } = node;
+  if (tag !== 'span') return tag === 'td' || tag === 'th';
+  return !!attributes.class || Object.keys(attributes).length === 0;
 }
 
-function textWithin(element: HtmlElement, spaces: RegExp): string {
+function isButton({ tag, attributes }: HtmlElement): boolean {
+  return (
+    tag === 'button' ||
+    (attributes.href === '#' && /button|btn|shopping/.test(attributes.class ?? ''))
+  );
+}
+
+function keepsLineBreaks({ tag, attributes }: HtmlElement): boolean {
+  return tag === 'pre' || /white-space: ?pre/.test(attributes.style ?? '');
+}
+
+function textWithin(element: HtmlElement, spacesAround: RegExp): string {
+  const spaces = keepsLineBreaks(element) ? TABS : spacesAround;
   const parts = element.children.map((child, index, siblings) => {
     if (typeof child === 'string') return child.replace(spaces, ' ');
     if (isUnseen(child)) return '';
     const text = textWithin(child, spaces);
     if (isBlock(child)) return `\n${text}\n`;
     // A button is part of the text as a heading that unfolds, or as a timer inside a step.
-    if (child.tag === 'button' && !/^h\d$/.test(element.tag) && !/^\d+\s\p{L}/u.test(text))
-      return '';
+    if (isButton(child) && !/^h\d$/.test(element.tag) && !/^\d+\s\p{L}/u.test(text)) return '';
     // Without a space, 1<sup>1</sup>/<sub>2</sub> would read as eleven halves.
     const standsApart =
       (child.tag === 'sup' && /^\d/.test(text)) ||
@@ -93,5 +117,5 @@ export function visibleText(element: HtmlElement): string {
 /** A string from a site's data without its tags and entities, which are often escaped twice. */
 export function withoutMarkup(text: string): string {
   const decoded = decodeHTMLAttribute(decodeHTMLAttribute(text));
-  return (MARKUP.test(decoded) ? textWithin(parseHtml(decoded).root, /\t/g) : decoded).trim();
+  return (MARKUP.test(decoded) ? textWithin(parseHtml(decoded).root, TABS) : decoded).trim();
 }

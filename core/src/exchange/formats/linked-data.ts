@@ -1,5 +1,5 @@
 import { withoutMarkup } from './html';
-import { asList, asObject, asText, isObject, type JsonObject } from './json';
+import { asList, asText, isObject, type JsonObject } from './json';
 
 /** JSON-LD data: its recipes wherever they sit, and a property's values with `@id`s followed. */
 export type Graph = { recipes: JsonObject[]; values: (property: unknown) => unknown[] };
@@ -10,18 +10,32 @@ export function localName(term: string): string {
 }
 
 export function hasType(node: JsonObject, type: string): boolean {
-  return asList(node['@type']).some(
+  return asList(node['@type'] ?? node.type).some(
     (term) => localName(asText(term)).toLowerCase() === type.toLowerCase(),
   );
 }
 
-/** Some sites write "schema:name" or "Name". */
+const USUAL_KEYS = new Map(
+  `recipeIngredient recipeIngredients recipeInstructions recipeInstruction recipeYield recipeCuisine
+  recipeCategory prepTime cookTime totalTime name description image author ingredients instructions`
+    .split(/\s+/)
+    .map((key) => [key.toLowerCase(), key]),
+);
+
+/** Some sites write "schema:name", "Name" or "recipeingredient". */
 function withPlainKeys(node: JsonObject): JsonObject {
   const plain = (key: string): string =>
-    key.replace(/^schema:|^[A-Z]/, (start) => (start.length > 1 ? '' : start.toLowerCase()));
-  return 'name' in node
-    ? node
-    : Object.fromEntries(Object.entries(node).map(([key, value]) => [plain(key), value]));
+    USUAL_KEYS.get(key.toLowerCase()) ?? key.charAt(0).toLowerCase() + key.slice(1);
+  return Object.fromEntries(
+    Object.entries(node).map(([key, value]) => [plain(key.replace(/^schema:/, '')), value]),
+  );
+}
+
+/** PHP writes a list that has lost an item as an object with numbers for keys. */
+function membersOf(property: unknown): unknown[] {
+  if (!isObject(property)) return asList(property);
+  const isNumbered = Object.keys(property).every((key) => /^\d+$/.test(key));
+  return asList(isNumbered ? Object.values(property) : (property['@list'] ?? property));
 }
 
 export function graphOf(data: unknown): Graph {
@@ -42,7 +56,7 @@ export function graphOf(data: unknown): Graph {
     (isObject(value) && isReference(value) && nodes.get(value['@id'])) || value;
   return {
     recipes,
-    values: (property) => asList(asObject(property)['@list'] ?? property).map(follow),
+    values: (property) => membersOf(property).map(follow),
   };
 }
 

@@ -1,4 +1,4 @@
-import { type HtmlElement, visibleText } from './html';
+import { type HtmlElement, isList, visibleText } from './html';
 import { hasType, localName } from './linked-data';
 import type { JsonObject } from './json';
 
@@ -16,10 +16,13 @@ function isItem(element: HtmlElement): boolean {
   return 'itemscope' in element.attributes || typesOf(element).length > 0;
 }
 
-function valueOf(element: HtmlElement, property: string): string {
-  const { content, datetime, href, src, 'data-src': lazySource } = element.attributes;
+function valueOf(element: HtmlElement, property: string): string | string[] {
+  const { content, datetime, value, href, src, 'data-src': lazySource } = element.attributes;
   const link = LINK_PROPERTIES.test(property) ? (lazySource ?? src ?? href) : '';
-  return content || datetime || link || visibleText(element);
+  const stated = content || datetime || link || (/^(?:data|input)$/.test(element.tag) && value);
+  if (stated) return stated;
+  if (!isList(element)) return visibleText(element);
+  return element.children.flatMap((item) => visibleText({ ...element, children: [item] }) || []);
 }
 
 function itemOf(scope: HtmlElement): JsonObject {
@@ -36,7 +39,8 @@ function itemOf(scope: HtmlElement): JsonObject {
         if (!properties.has(name)) properties.set(name, []);
         properties.get(name)?.push(item ?? valueOf(child, name));
       }
-      if (!isItem(child)) collect(child, [...enclosing, ...names]);
+      // The name inside an author is not the recipe's.
+      if (!isItem(child) && !names.includes('author')) collect(child, [...enclosing, ...names]);
     }
   };
   collect(scope, []);

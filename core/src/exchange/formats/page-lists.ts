@@ -1,52 +1,28 @@
 import { findFoods } from '../../food';
-import { RECIPE_LIMITS } from '../../recipe';
-import {
-  readIngredientList,
-  readRecipeText,
-  readSectionTitle,
-  readStepList,
-  type Section,
-} from '../../recipe-text';
-import { fold } from '../../text';
+import { RECIPE_LIMITS, type RecipeContent } from '../../recipe';
+import { readIngredientList, readRecipeText, readStepList } from '../../recipe-text';
 import type { Draft, DraftLine } from '../draft';
 import type { HtmlElement } from './html';
 import { type Block, type List, pageBlocks } from './page-blocks';
+import { blocksUnder, type Page, pageOf, startsWithAmount, titled } from './page-sections';
 import { statedFacts } from './pasted-text';
 
-// The plain titles of the app's own four languages are read by `readSectionTitle`.
-const OTHER_TITLES: [Section, RegExp][] = [
-  ['ingredients', /^(?:zutaten|ingredien(?:ti|ser|ten|ce)|skladniki|hozzavalok|malzemeler)\b/],
-  [
-    'steps',
-    /^(?:zubereitung|anleitung|bereiding\w*|preparazione|procedimento|preparacao|modo de preparo|gor sa har|fremgangsma[dt]e|przygotowanie|elkeszites)\b/,
-  ],
-  ['notes', /^(?:\d+ )?(?:comments?|comentarios?|commentaires?|reviews?|related|share|leave a)\b/],
-];
-/** A heading may name the dish too: "Ingredientes del flan". */
-const LONG_TITLES: [Section, RegExp][] = [
-  ['ingredients', /^(?:ingrediente?s (?:de|of|to)|مقادير |مكونات )/],
-  ['steps', /^(?:preparation|preparacion|elaboracion|etapes) d/],
-];
-/** More than any recipe has, so that a page of nothing but titles takes no longer than another. */
-const MOST_TITLES = 10;
 const MOST_LINES = 3 * RECIPE_LIMITS.steps;
-const FACTS_REACH = 30;
+/** How many blocks from a recipe's lists its servings and time may be: further, if under its headline. */
+const FACTS_REACH = { before: 30, headline: 100, after: 3 };
 
-type Page = { blocks: Block[]; sections: (Section | undefined)[] };
-
-function sectionOf({ text, list, rank }: Block): Section | undefined {
-  if (list || text.length > 80) return undefined;
-  const isSubtitle = rank === 2 || rank === 3;
-  const titles = isSubtitle ? [...OTHER_TITLES, ...LONG_TITLES] : OTHER_TITLES;
-  return (
-    readSectionTitle(text, isSubtitle)?.section ??
-    titles.find(([, title]) => title.test(fold(text)))?.[0]
+/** Bullets that come only after several paragraphs of steps are a remark among them. */
+function isListed(blocks: Block[], kind: List): boolean {
+  return blocks.some(
+    ({ list }, at) => list && (kind === 'ingredients' || at < 3 || list.tag === 'ol'),
   );
 }
 
 /** Where there are list items, only they and the short titles above them count. */
 function linesIn(blocks: Block[], kind: List): DraftLine[] {
-  const hasItems = blocks.some(({ list }) => list);
+  const hasItems = isListed(blocks, kind);
+  const isGrouped = new Set(blocks.flatMap(({ list }) => list ?? [])).size > 1;
+  const title = isGrouped ? /^.{1,40}:$|^[^\d.!?]{1,40}$/ : /^.{1,40}:$/;
   let count = 0;
   const texts = blocks.slice(0, MOST_LINES).flatMap(({ text, list, rank }, index) => {
     if (list)
@@ -54,27 +30,13 @@ function linesIn(blocks: Block[], kind: List): DraftLine[] {
         ? text.replace(new RegExp(`^${++count} (?=\\p{Lu})`, 'u'), '')
         : `- ${text}`;
     if (!hasItems) return rank ? `## ${text}` : text;
-    return blocks[index + 1]?.list && (rank || /^.{1,40}:$/.test(text)) ? `## ${text}` : [];
+    return blocks[index + 1]?.list && (rank || title.test(text)) ? `## ${text}` : [];
   });
   return (kind === 'steps' ? readStepList : readIngredientList)(texts.join('\n\n'));
 }
 
-/** The blocks under each title of this kind. */
-function titled({ blocks, sections }: Page, kind: List): Block[][] {
-  const found: Block[][] = [];
-  for (const [start, title] of blocks.entries()) {
-    // "Preparation: 20 minutes" is no title.
-    if (sections[start] !== kind || (kind === 'steps' && /\d/.test(title.text))) continue;
-    let end = start + 1;
-    while (end < blocks.length && !sections[end] && (blocks[end]?.rank ?? 7) > (title.rank ?? 3))
-      end++;
-    if (end > start + 1 && found.push(blocks.slice(start + 1, end)) === MOST_TITLES) break;
-  }
-  return found;
-}
-
 function amountsIn(blocks: Block[]): number {
-  return blocks.filter(({ text }) => /^\p{N}/u.test(text)).length;
+  return blocks.filter(startsWithAmount).length;
 }
 
 /** The classes tell where a list ends when no title follows it. */
@@ -97,24 +59,55 @@ function evidentIngredients(blocks: Block[]): Block[] {
   return [...lists.values()].find(isEvident) ?? [];
 }
 
-/** With no title over the steps, they are what follows the ingredients, up to the next heading. */
-function untitledSteps({ blocks, sections }: Page, ingredients: Block[]): Pick<Draft, List> {
-  const after = blocks.findIndex((block) => block === ingredients.at(-1)) + 1;
+/** Any prose can pass for steps, but a recipe's speak of food. */
+function ifCooking(steps: DraftLine[]): DraftLine[] {
+  return steps.some(({ text }) => findFoods(text.slice(0, 500)).length > 0) ? steps : [];
+}
+
+/** With no known title, the steps follow the ingredients, at once or under the next heading. */
+function untitledSteps(page: Page, listed: Block[]): Pick<Draft, List> {
+  const { blocks, sections } = page;
+  const after = blocks.findIndex((block) => block === listed.at(-1)) + 1;
   const end = blocks.findIndex(({ rank }, index) => index >= after && (rank || sections[index]));
-  const all = [...ingredients, ...blocks.slice(after, end < 0 ? undefined : end)];
+  const all = [...listed, ...blocks.slice(after, end < 0 ? undefined : end)];
   const texts = all.slice(0, MOST_LINES).map(({ text, list, rank }) => {
     const mark = list ? (list.tag === 'ol' ? '1. ' : '- ') : rank ? '## ' : '';
     return mark + text;
   });
-  const recipe = readRecipeText(['Ingredients', ...texts].join('\n\n'));
-  const cooks = recipe.steps.some(({ text }) => findFoods(text.slice(0, 500)).length > 0);
-  return { ingredients: recipe.ingredients, steps: cooks ? recipe.steps : [] };
+  const { ingredients, ...recipe } = readRecipeText(['Ingredients', ...texts].join('\n\n'));
+  const steps = ifCooking(recipe.steps);
+  if (steps.length > 0 || end < 0 || sections[end]) return { ingredients, steps };
+  const headed = linesIn(blocksUnder(page, end, 'steps'), 'steps');
+  // Links to other recipes name foods too, but make no sentences.
+  return {
+    ingredients,
+    steps: headed.some(({ text }) => text.endsWith('.')) ? ifCooking(headed) : [],
+  };
+}
+
+function factsAround(blocks: Block[], start: number, end: number): Pick<Draft, 'yield' | 'times'> {
+  const read = (from: number, to: number): RecipeContent => {
+    const texts = blocks.slice(Math.max(0, from), to).map(({ text }) => text);
+    return readRecipeText(texts.filter((text) => text.length <= 100).join('\n'));
+  };
+  const headline = blocks.findIndex(
+    ({ rank }, at) => rank === 1 && at >= start - FACTS_REACH.headline,
+  );
+  const before = read(
+    Math.min(start - FACTS_REACH.before, headline < 0 ? start : headline),
+    start + 2,
+  );
+  const after = read(end, end + 1 + FACTS_REACH.after);
+  return statedFacts({
+    ...(before.servings || before.yieldText ? before : after),
+    totalMinutes: before.totalMinutes ?? after.totalMinutes,
+  });
 }
 
 /** The recipe as a reader would find it, for a page whose data lacks it. */
 export function visibleRecipe(root: HtmlElement): Partial<Draft> {
   const blocks = pageBlocks(root);
-  const page = { blocks, sections: blocks.map(sectionOf) };
+  const page = pageOf(blocks);
   const zoned = (kind: List): Block[] =>
     blocks.filter(({ zone }, index) => zone === kind && !page.sections[index]);
 
@@ -127,12 +120,10 @@ export function visibleRecipe(root: HtmlElement): Partial<Draft> {
   const start = placeOf(ingredients);
   const methods = titled(page, 'steps');
   const steps = methods.find((under) => placeOf(under) > start) ?? methods[0] ?? zoned('steps');
+  const end = Math.max(placeOf(ingredients.slice(-1)), placeOf(steps.slice(-2)));
 
-  const nearby = blocks
-    .slice(Math.max(0, start - FACTS_REACH), start + 2)
-    .filter(({ text }) => text.length <= 100);
   return {
-    ...statedFacts(readRecipeText(nearby.map(({ text }) => text).join('\n'))),
+    ...(ingredients.length > 0 && factsAround(blocks, start, end)),
     ingredients: linesIn(ingredients, 'ingredients'),
     steps: linesIn(withinZone(steps, 'steps'), 'steps'),
     ...(steps.length === 0 && amountsIn(ingredients) > 1 && untitledSteps(page, ingredients)),

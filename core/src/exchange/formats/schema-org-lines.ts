@@ -1,4 +1,5 @@
 import { RECIPE_LIMITS } from '../../recipe';
+import { listInLine } from '../../recipe-text';
 import { fold } from '../../text';
 import { type DraftLine, headingLines } from '../draft';
 import { joinPresent, linesOf, oneLine } from '../plain-text';
@@ -9,6 +10,22 @@ import { type Graph, hasType, literal } from './linked-data';
 // Sections can refer to each other in a circle.
 const MOST_NODES = 5 * RECIPE_LIMITS.steps;
 const STEP_NUMBER = /^(?:\p{L}{1,12}\s?)?\d{1,3}[.:]?(?: \p{L}{1,12})?$/u;
+/** The UN/CEFACT codes of schema.org's `unitCode`. */
+const UNIT_CODES = new Map(
+  Object.entries({
+    GRM: 'g',
+    KGM: 'kg',
+    ONZ: 'oz',
+    LBR: 'lb',
+    MLT: 'ml',
+    CLT: 'cl',
+    DLT: 'dl',
+    LTR: 'l',
+    G21: 'cup',
+    G24: 'tbsp',
+    G25: 'tsp',
+  }),
+);
 
 type ReadItem = (item: unknown, alone: boolean) => DraftLine[];
 
@@ -57,17 +74,33 @@ export function stepLines(graph: Graph, instructions: unknown): DraftLine[] {
     const text = literal(item, ['text', 'description', 'name']);
     const lines = textLines(alone ? withStepsApart(text) : text, alone);
     if (!isObject(item)) return lines;
+    if (item.text === '' && STEP_NUMBER.test(text)) return [];
     if (hasType(item, 'HowToSection') && !(item.name && item.text)) return headingLines(text);
     return [...headingLines(stepTitle(item, text)), ...lines];
   });
 }
 
+function listedIngredients(text: string, alone: boolean): DraftLine[] {
+  return textLines(alone && !text.includes('\n') ? listInLine(text).join('\n') : text, alone);
+}
+
+/** `{ "For the sauce:": "2 tomatoes, 1 onion" }` */
+function groupLines(groups: JsonObject): DraftLine[] {
+  return Object.entries(groups).flatMap(([title, list]) =>
+    title.endsWith(':') ? [...headingLines(title), ...listedIngredients(literal(list), true)] : [],
+  );
+}
+
 export function ingredientLines(graph: Graph, ingredients: unknown): DraftLine[] {
   return flatten(graph, ingredients, (item, alone) => {
-    if (!isObject(item) || item.text) return textLines(literal(item, ['text']), alone);
+    if (!isObject(item) || item.text) return listedIngredients(literal(item, ['text']), alone);
     const quantity = isObject(item.requiredQuantity) ? item.requiredQuantity : item;
-    const amount = quantity.value ?? item.requiredQuantity ?? item.amount;
-    const parts = [amount, quantity.unitText, item].map((part) => literal(part));
-    return textLines(joinPresent(parts, ' '), false);
+    const amount = quantity.value ?? item.requiredQuantity ?? item.amount ?? item.quantity;
+    const unit = quantity.unitText ?? item.unit ?? UNIT_CODES.get(literal(quantity.unitCode));
+    const text = joinPresent(
+      [amount, unit, item].map((part) => literal(part)),
+      ' ',
+    );
+    return text ? textLines(text, false) : groupLines(item);
   });
 }

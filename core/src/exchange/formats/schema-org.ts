@@ -8,6 +8,16 @@ import { ingredientLines, stepLines } from './schema-org-lines';
 // RecipeSage's export gives the cook's own notes as a comment of this name.
 export const OWN_NOTES = 'Author Notes';
 
+// The standard's own name first, then older ones and common slips.
+const INGREDIENT_KEYS = [
+  'recipeIngredient',
+  'recipeIngredients',
+  'ingredients',
+  'ingredient',
+  'supply',
+];
+const STEP_KEYS = ['recipeInstructions', 'recipeInstruction', 'instructions', 'step', 'steps'];
+
 function quantityText(value: unknown): string {
   if (!isObject(value)) return literal(value);
   const range = joinPresent([literal(value.minValue), literal(value.maxValue)], '–');
@@ -17,7 +27,7 @@ function quantityText(value: unknown): string {
 
 /** Of ["12", "12 muffins"], the one that says more about the same number. */
 function fullestYield(values: unknown[]): string {
-  const [first = '', ...others] = values.map(quantityText).filter(Boolean);
+  const [first = '', ...others] = values.map(quantityText).filter((text) => text && text !== '0');
   if (!/^\d+$/.test(first)) return first;
   return others.find((other) => /\d+/.exec(other)?.[0] === first) ?? first;
 }
@@ -37,6 +47,8 @@ export function schemaOrgDraft(recipe: JsonObject, graph: Graph): Draft {
       .filter(Boolean);
   const terms = (property: unknown): string[] =>
     texts(property).flatMap((text) => text.split(/[,;،、]/));
+  const firstGiven = (keys: string[]): unknown =>
+    keys.map((key) => recipe[key]).find((property) => graph.values(property).some(Boolean));
   const nutrition = asObject(graph.values(recipe.nutrition)[0]);
   const ownNotes = graph.values(recipe.comment).filter((note) => literal(note) === OWN_NOTES);
   const addresses = [recipe.url, recipe.mainEntityOfPage, recipe.isBasedOn, recipe['@id']];
@@ -56,11 +68,8 @@ export function schemaOrgDraft(recipe: JsonObject, graph: Graph): Draft {
       cookTime: literal(recipe.cookTime ?? recipe.performTime, ['maxValue', 'minValue']),
       totalTime: literal(recipe.totalTime, ['maxValue', 'minValue']),
     },
-    ingredients: ingredientLines(
-      graph,
-      recipe.recipeIngredient ?? recipe.recipeIngredients ?? recipe.ingredients,
-    ),
-    steps: stepLines(graph, recipe.recipeInstructions ?? recipe.step),
+    ingredients: ingredientLines(graph, firstGiven(INGREDIENT_KEYS)),
+    steps: stepLines(graph, firstGiven(STEP_KEYS)),
     authorName: [...new Set(texts(recipe.author))].join(', ') || literal(recipe.creditText),
     siteName: texts(recipe.publisher)[0] ?? '',
     url: texts(addresses, ['url', '@id']).find(isWebAddress) ?? '',

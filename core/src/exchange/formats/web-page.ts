@@ -1,13 +1,14 @@
 import { decodeHTMLAttribute } from 'entities';
-import { fold } from '../../text';
 import { type Draft, draftWith } from '../draft';
-import { isWebAddress, joinPresent, oneLine } from '../plain-text';
+import { isWebAddress, joinPresent } from '../plain-text';
 import { IMPORT_LIMITS, refusal } from '../problem';
 import { type HtmlElement, parseHtml, visibleText } from './html';
 import { parseJson } from './json';
 import { graphOf } from './linked-data';
 import { microdataRecipes } from './microdata';
+import { completed, fullest, isComplete, listsFilled, merged } from './page-drafts';
 import { visibleRecipe } from './page-lists';
+import { paprikaRemarks } from './paprika-page';
 import { schemaOrgDraft } from './schema-org';
 import { recipesInScript } from './script-data';
 
@@ -17,7 +18,8 @@ const MOST_HEADLINES = 50;
 const MOST_ELEMENTS_READ = 100_000;
 
 function readBlock(script: HtmlElement): unknown {
-  const text = script.children.join('');
+  // A misused template leaves the data in an attribute.
+  const text = script.children.join('') || (script.attributes.children ?? '');
   // Drops the comment marks and semicolons around the data. Several objects may be in a row.
   const objects = text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1);
   const escaped = /^\{\s*&(?:quot|#34);/.test(objects);
@@ -33,31 +35,6 @@ function draftsIn(data: unknown): Draft[] {
   const graph = graphOf(data);
   if (graph.recipes.length > IMPORT_LIMITS.recipes) throw refusal('too-many-recipes');
   return graph.recipes.map((recipe) => schemaOrgDraft(recipe, graph));
-}
-
-function isMissing(value: unknown): boolean {
-  return !value || (typeof value === 'object' && !Object.values(value).some(Boolean));
-}
-
-/** Pages often state one recipe several times, each time in part. */
-function mergedByTitle(drafts: Draft[]): Draft[] {
-  const merged = new Map<string, Draft>();
-  for (const draft of drafts) {
-    const key = fold(oneLine(draft.title || (drafts[0]?.title ?? '')));
-    const known = Object.entries(merged.get(key) ?? {}).filter(([, value]) => !isMissing(value));
-    merged.set(key, { ...draft, ...Object.fromEntries(known) });
-  }
-  return [...merged.values()];
-}
-
-function listsFilled({ ingredients, steps }: Draft): number {
-  return Math.sign(ingredients.length) + Math.sign(steps.length);
-}
-
-/** Leaves out the teasers for other recipes. */
-function fullest(drafts: Draft[]): Draft[] {
-  const most = Math.max(1, ...drafts.map(listsFilled));
-  return drafts.filter((draft) => listsFilled(draft) === most);
 }
 
 function absolute(reference: string, base: string): string {
@@ -102,6 +79,13 @@ function cardNotes(elements: HtmlElement[]): string {
   return notes ? visibleText(notes) : '';
 }
 
+/** Two sources of one recipe each speak of the same one, whatever they call it. */
+function withSource(known: Draft[], more: Draft[]): Draft[] {
+  const [[first], [later]] = [known, more];
+  const isSame = first && later && known.length + more.length === 2;
+  return isSame ? [completed(first, later)] : merged([...known, ...more]);
+}
+
 /** Each source is asked only for what those before it lack. */
 function draftsOfPage(root: HtmlElement, elements: HtmlElement[]): Draft[] {
   const isLinkedData = ({ tag, attributes }: HtmlElement): boolean =>
@@ -116,20 +100,28 @@ function draftsOfPage(root: HtmlElement, elements: HtmlElement[]): Draft[] {
   ];
   let drafts: Draft[] = [];
   for (const source of sources) {
-    drafts = mergedByTitle([...drafts, ...draftsIn(source())]);
-    if (drafts.some((draft) => listsFilled(draft) === 2)) return drafts;
+    drafts = withSource(drafts, draftsIn(source()));
+    if (drafts.some((draft) => listsFilled(draft) === 2)) break;
   }
-  if (elements.length > MOST_ELEMENTS_READ) return drafts;
+  const listed = fullest(drafts);
+  // Several names with no lists are only teasers.
+  const [main, ...others] = listed.length === 0 && drafts.length === 1 ? drafts : listed;
+  const needsNoMore = main && (others.length > 0 ? listsFilled(main) === 2 : isComplete(main));
+  if (needsNoMore || elements.length > MOST_ELEMENTS_READ) return listed;
   const visible = draftWith(visibleRecipe(root));
+  if (main) return fullest([completed(main, visible), ...others]);
   // A shop's page has ingredients too, and a manual has instructions.
-  return drafts.length > 0 || listsFilled(visible) === 2 ? mergedByTitle([...drafts, visible]) : [];
+  return listsFilled(visible) === 2 ? [visible] : [];
 }
 
 export function webPageDrafts(html: string, address: string): Draft[] {
   const { root, elements } = parseHtml(html);
   const page = factsOfPage(elements);
 
-  const drafts = fullest(draftsOfPage(root, elements));
+  const drafts = draftsOfPage(root, elements);
+  const exported =
+    !address && drafts.length === 1 && drafts[0] && asPaprikaPage(drafts[0], elements);
+  if (exported) return [exported];
   const notes = drafts.length === 1 ? cardNotes(elements) : '';
 
   return drafts.map((draft) => {

@@ -16,6 +16,15 @@ export const SOUP = {
   recipeInstructions: ['Chop.', 'Simmer.'],
 };
 
+export function script(data: string | object): string {
+  const text = typeof data === 'string' ? data : JSON.stringify(data);
+  return `<script type="application/ld+json">${text}</script>`;
+}
+
+export function page(head: string, body = ''): string {
+  return `<!doctype html><html><head>${head}</head><body>${body}</body></html>`;
+}
+
 export function bytesOf(contents: Contents): Uint8Array {
   if (contents instanceof Uint8Array) return contents;
   return strToU8(typeof contents === 'string' ? contents : JSON.stringify(contents, null, 1));

@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { webAddressIn } from '..';
-import { opened, outlines, SOUP } from './kit';
+import { opened, outlines, page, script, SOUP } from './kit';
 
-const script = (data) =>
-  `<script type="application/ld+json">${typeof data === 'string' ? data : JSON.stringify(data)}</script>`;
-const page = (head, body = '') =>
-  `<!doctype html><html><head>${head}</head><body>${body}</body></html>`;
 const soupWith = async (fields) => (await outlines(page(script({ ...SOUP, ...fields }))))[0];
 const step = (text, name = undefined) => ({ '@type': 'HowToStep', text, name });
 
@@ -168,6 +164,10 @@ describe("reading a page's recipe", () => {
     [{ totalTime: 'PT1.5H' }, 90],
     [{ totalTime: '1 hour 10 mins' }, 70],
     [{ totalTime: 'PT0S', prepTime: 'PT600S', cookTime: 'P1D' }, 1450],
+    [{ totalTime: '1 Std. 30 Min.' }, 90],
+    [{ totalTime: '1 ora e 30 minuti' }, 90],
+    [{ totalTime: '00:30:00' }, 30],
+    [{ totalTime: 'PT30 minutesM' }, 30],
     [{ totalTime: 'PT-471H' }, null],
     [{ totalTime: 'PT' }, null],
   ])('reads the time of %j', async (times, minutes) => {
