@@ -48,6 +48,8 @@ const EITHER_COUNT = /^(?:5\/6|6\/7|8\/9|9\/10)$/;
 const REVERSED_FRACTION = /^(?:[2348]\/1|3\/2|4\/3)$/;
 const REMEMBERED_NUMBERS = 2000;
 const LARGEST = 1_000_000;
+/** Some sites print a third as 0.33333334326744. */
+const LONGEST = 24;
 
 /** Null for what only looks like a number: "00" flour, an "80/20" mince, a date. */
 function readDigits(key: string): number | null {
@@ -125,7 +127,7 @@ export function mayStartNumber({ kind, key }: Token): boolean {
 function simpleNumberAt(tokens: readonly Token[], index: number): NumberMatch | null {
   const token = tokens[index];
   if (token?.kind === 'word') return wordsAt(tokens, index);
-  if (token?.kind !== 'number' || token.key.length >= 16) return null;
+  if (token?.kind !== 'number' || token.key.length > LONGEST) return null;
   const isReversed = isArabic(keyAt(tokens, index + 1)) && REVERSED_FRACTION.test(token.key);
   const value = digitsValue(isReversed ? [...token.key].reverse().join('') : token.key);
   return value === null ? null : { value, next: index + 1 };

@@ -24,7 +24,7 @@ const SOLD_BY_COUNT = wordSet('shrimp shrimps prawns scallops gambas crevettes')
 const LONGEST_GAP = 8;
 
 /** The index of the word or mark that introduces an amount, looking past "about". */
-function cueIndex(tokens: readonly Token[], first: number): number {
+export function cueIndex(tokens: readonly Token[], first: number): number {
   let index = first - 1;
   while (index > first - LONGEST_GAP && BEFORE_AMOUNT.has(keyAt(tokens, index))) index -= 1;
   return index;
@@ -74,7 +74,7 @@ function namesThing(tokens: readonly Token[], { unitMatch, next }: Amount): bool
 }
 
 /** Whether a number counts food, as opposed to naming it ("7-grain") or being prose ("a little"). */
-function countsFood(tokens: readonly Token[], amount: Amount, isFirst: boolean): boolean {
+export function countsFood(tokens: readonly Token[], amount: Amount, isFirst: boolean): boolean {
   const { first, next, numberNext, unitMatch } = amount;
   if (tokens[first]?.kind === 'number' && isMeasure(amount.unit)) return true;
   const cue = keyAt(tokens, cueIndex(tokens, first));

@@ -33,15 +33,30 @@ describe('scaling', () => {
     ['400g x 2 tins tomatoes', 2, '400g x 4 tins tomatoes'],
     ['1, 5 kg de patatas', 2, '3 kg de patatas'],
     ['salt to taste', 2, 'salt to taste'],
+    ['0.33333334326744 cup butter', 2, '⅔ cup butter'],
   ])('%s × %d', (line, times, text) => {
     expect(show(line, { times })).toMatchObject({ text, notScaled: false });
   });
 
-  it('marks a line of which only a part could be scaled', () => {
-    expect(show('2 g or 1.25/4 tsp yeast', { times: 2 })).toMatchObject({
-      text: '4 g or 1.25/4 tsp yeast',
-      notScaled: true,
-    });
+  it.each([
+    ['2 g or 1.25/4 tsp yeast', '4 g or 1.25/4 tsp yeast'],
+    ['2 lb potatoes (about four large)', '4 lb potatoes (about four large)'],
+    ['3 eggs, 1 separated', '6 eggs, 1 separated'],
+    ['1 cup water mixed with a teaspoon of salt', '2 cups water mixed with a teaspoon of salt'],
+  ])('marks "%s", of which only a part can be scaled', (line, text) => {
+    expect(show(line, { times: 2 })).toMatchObject({ text, scaled: true, notScaled: true });
+  });
+
+  it.each([
+    '1 lemon, cut into four wedges',
+    '1 tbsp thyme, or half the amount dried',
+    '100 g corn from a tin',
+    '8 mushrooms (two per person)',
+    '2 tins (400 g) tomatoes',
+    'bread (use a good one)',
+    'For 1 litre of stock:',
+  ])('finds nothing left to scale in "%s"', (line) => {
+    expect(show(line, { times: 2 }).notScaled).toBe(false);
   });
 
   it('keeps the decimal comma', () => {
@@ -55,6 +70,8 @@ describe('scaling', () => {
     '9/10 cloves of garlic',
     '2/3 cloves garlic',
     '3/4 carrots',
+    'pork (I usually get half a shoulder)',
+    'eggs (two or three)',
   ])('shows "%s" as typed, marked as not scaled', (line) => {
     expect(show(line, { times: 2 })).toMatchObject({ text: line, notScaled: true });
     expect(show(line).notScaled).toBe(false);

@@ -5,8 +5,8 @@ import type { ParsedIngredient } from './parse';
 import { rewriteAmount, type Edit, type Rewriting } from './rewrite';
 import { areNeighbours, type LineAmount } from './roles';
 import { keyAt, spanOf } from './tokens';
-import { unitAt } from './unit-spelling';
 import { isMeasure, isMetric, type UnitSystem } from './units';
+import { keepsAnAmount } from './unscaled';
 
 export type ShowOptions = {
   times?: number;
@@ -119,16 +119,6 @@ function applyEdits(line: string, edits: Edit[]): TextPart[] {
   return parts;
 }
 
-/** The "11/2 cups" of "200 g or 11/2 cups flour". */
-function hasUnreadMeasure({ tokens, amounts }: ParsedIngredient['layout']): boolean {
-  return tokens.some(
-    ({ kind }, index) =>
-      kind === 'number' &&
-      !amounts.some(({ first, next }) => first <= index && index < next) &&
-      isMeasure(unitAt(tokens, index + 1)?.spelling.unit ?? null),
-  );
-}
-
 /** The line in the author's words, with only its amounts changed. */
 export function showIngredient(
   parsed: ParsedIngredient,
@@ -151,6 +141,8 @@ export function showIngredient(
     parts,
     scaled: reading === 'amount',
     notScaled:
-      times !== 1 && (reading === 'unclear' || (reading === 'amount' && hasUnreadMeasure(layout))),
+      times !== 1 &&
+      !parsed.heading &&
+      (reading === 'unclear' || keepsAnAmount(layout.tokens, layout.amounts)),
   };
 }

@@ -8,6 +8,7 @@ const WORDS = {
   steps: 'Steps',
   source: 'Source',
   notScaled: 'Not scaled',
+  partlyScaled: 'Partly scaled',
 };
 const TEXT =
   'Scones\n4 servings\n\nIngredients\n- 200 g flour\nGlaze:\n- 1 egg\n\nSteps\n1. Sift 100 g flour.\nOven:\n2. Bake for 12 minutes.';
@@ -20,6 +21,13 @@ it('writes text that reads back as the same recipe', () => {
 it('scales the ingredients and the amounts in steps', () => {
   expect(sheetText(recipeSheet(scones, WORDS, { times: 2 }))).toMatch(
     /400 g flour[^]*2 eggs[^]*Sift 200 g[^]*12 minutes/,
+  );
+});
+
+it('says which lines kept an amount', () => {
+  const recipe = readRecipeText('Rice\n\nIngredients\nA teacup of rice\n1 onion, or two if small');
+  expect(sheetText(recipeSheet(recipe, WORDS, { times: 2 }))).toContain(
+    '- A teacup of rice (Not scaled)\n- 2 onions, or two if small (Partly scaled)',
   );
 });
 

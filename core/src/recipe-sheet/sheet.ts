@@ -1,5 +1,5 @@
 import { showStep } from '../cooking';
-import { parseIngredient, showIngredient, type ShowOptions } from '../ingredient';
+import { parseIngredient, showIngredient, type ShowOptions, type TextPart } from '../ingredient';
 import type { RecipeContent } from '../recipe';
 import { withoutOwnNumber } from '../recipe-text';
 import { sectionsOf } from './sections';
@@ -13,6 +13,8 @@ export type SheetWords = {
   source: string;
   /** Marks a line whose amount could not follow the chosen servings. */
   notScaled: string;
+  /** The same, for a line with another amount that did. */
+  partlyScaled: string;
 };
 
 /** `firstNumber` is null in a list that is not numbered. */
@@ -27,7 +29,13 @@ export type RecipeSheet = {
   source: string;
 };
 
-type Show = (text: string) => { text: string; notScaled: boolean };
+type Shown = { text: string; parts: TextPart[]; notScaled: boolean };
+type Show = (text: string) => Shown;
+
+function withWarning({ text, parts, notScaled }: Shown, words: SheetWords): string {
+  if (!notScaled) return text;
+  return `${text} (${parts.some(({ amount }) => amount) ? words.partlyScaled : words.notScaled})`;
+}
 
 export function recipeSheet(
   recipe: RecipeContent,
@@ -47,9 +55,7 @@ export function recipeSheet(
       return {
         heading,
         firstNumber,
-        lines: shown.map(({ text, notScaled }) =>
-          notScaled ? `${text} (${words.notScaled})` : text,
-        ),
+        lines: shown.map((line) => withWarning(line, words)),
       };
     });
   }

@@ -17,5 +17,6 @@ export function sheetWords(t: Translate, recipe: RecipeContent, times: number): 
     steps: t('recipe.steps'),
     source: t('exchange.source'),
     notScaled: t('recipe.notScaled'),
+    partlyScaled: t('recipe.partlyScaled'),
   };
 }

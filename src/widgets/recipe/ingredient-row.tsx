@@ -23,7 +23,8 @@ export function IngredientRow({ cooking, line, section }: IngredientRowProps): R
     [line.text, scale],
   );
   const ticked = progress.tickedIds.includes(line.id);
-  const remarks = [section, shown.notScaled && t('recipe.notScaled')].filter(Boolean);
+  const warning = shown.scaled ? 'recipe.partlyScaled' : 'recipe.notScaled';
+  const remarks = [section, shown.notScaled && t(warning)].filter(Boolean);
 
   return (
     <Tappable

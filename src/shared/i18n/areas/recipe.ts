@@ -79,6 +79,12 @@ export const recipe = {
     ar: 'الخطوة {{number}} من {{total}}',
   },
   notScaled: { en: 'Not scaled', es: 'Sin ajustar', fr: 'Non ajusté', ar: 'لم تُعدَّل الكمية' },
+  partlyScaled: {
+    en: 'Partly scaled',
+    es: 'Ajustado en parte',
+    fr: 'Ajusté en partie',
+    ar: 'عُدِّلت بعض الكميات فقط',
+  },
   stepNotScaled: {
     en: 'An amount in this step is not scaled. Only those in bold are.',
     es: 'Una cantidad de este paso no está ajustada. Solo lo están las que van en negrita.',
