@@ -8,7 +8,7 @@ import { graphOf } from './linked-data';
 import { microdataRecipes } from './microdata';
 import { completed, fullest, isComplete, listsFilled, merged } from './page-drafts';
 import { visibleRecipe } from './page-lists';
-import { paprikaRemarks } from './paprika-page';
+import { asPaprikaPage } from './paprika-page';
 import { schemaOrgDraft } from './schema-org';
 import { recipesInScript } from './script-data';
 
