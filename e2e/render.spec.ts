@@ -64,6 +64,8 @@ const asPhones = {
 const skipWithoutFfmpeg = () => test.skip(!findOnPath('ffmpeg'), 'ffmpeg is not on PATH.');
 
 const names = async (url, spots) => (await lookAt(page, url, spots)).colours.map(colourName);
+const pitches = async (url, times) =>
+  (await listenTo(page, url, times)).map(({ pitch }) => 100 * Math.round(pitch / 100));
 const textOf = (url) => page.evaluate(async (at) => (await fetch(at)).text(), url);
 
 for (const { name, measure, make } of [inBrowser, asPhones]) {
@@ -78,7 +80,7 @@ for (const { name, measure, make } of [inBrowser, asPhones]) {
   test.describe(name, () => {
     if (name === asPhones.name) skipWithoutFfmpeg();
 
-    test('keeps length, order, speed and sound, and no trimmed frame or location', async () => {
+    test('keeps length, order, speed and pitch, and no trimmed frame or location', async () => {
       const url = await render({
         clips: [await second(2), await second(0, 2), await second(2, 0.5)],
       });
@@ -91,12 +93,18 @@ for (const { name, measure, make } of [inBrowser, asPhones]) {
         [frames(30, 'blue'), frames(15, 'red'), frames(60, 'blue')].flat(),
       );
 
-      const [first, fast, slow] = await listenTo(page, url, [0.5, 1.2, 3.2]);
-      // FFmpeg keeps the pitch when the speed changes, and a browser does not.
-      const pitches = name === asPhones.name ? [900, 300, 900] : [900, 600, 450];
-      [first, fast, slow].forEach(({ pitch }, at) => expect(pitch).toBeCloseTo(pitches[at], -2));
+      expect(await pitches(url, [0.5, 1.2, 3.2])).toEqual([900, 300, 900]);
       expect(await textOf('counting.mp4')).toContain('loci');
       expect(await textOf(url)).not.toContain('loci');
+    });
+
+    test('keeps sound in step through a slowed clip, and a duet’s source across cuts', async () => {
+      const [sideways, counting] = [await clip('sideways.mp4'), await clip('counting.mp4')];
+      const slowed = await render({ clips: [{ ...counting, speed: 0.5 }] });
+      expect(await pitches(slowed, [1.7, 2.2, 3.7, 4.2])).toEqual([300, 600, 600, 900]);
+      const remix = { mode: 'duet', source: counting };
+      const duet = await render({ clips: [sideways, sideways], remix });
+      expect(await pitches(duet, [0.8, 1.1])).toEqual([300, 600]);
     });
 
     test('turns a sideways file upright, reduces a large one, and refuses what is no video', async () => {

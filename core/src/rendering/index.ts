@@ -2,3 +2,4 @@ export * from './ffmpeg';
 export * from './music';
 export * from './pixels';
 export * from './plan';
+export * from './tempo';

@@ -1,4 +1,10 @@
-import { composeTrack, FRAME_RATE, KEY_FRAME_SEC, SOUND_BIT_RATE } from '@cooking/core/rendering';
+import {
+  composeTrack,
+  FRAME_RATE,
+  KEY_FRAME_SEC,
+  samplesIn,
+  SOUND_BIT_RATE,
+} from '@cooking/core/rendering';
 import type { VideoPlan } from '@cooking/core/rendering';
 import {
   AudioBufferSource,
@@ -41,10 +47,16 @@ async function encode(plan: VideoPlan, { onProgress, signal }: Job, open: Opener
   output.addAudioTrack(sound);
   try {
     await output.start();
-    await sound.add(await mixSound(plan, open));
-    sound.close();
+    const blocks = mixSound(plan, open, signal);
+    let samples = 0;
     for await (const frame of drawFrames(plan, context, open)) {
       signal.throwIfAborted();
+      // Sound and picture take turns, so that the file plays while it downloads.
+      const block = samples <= samplesIn(frame) && (await blocks.next()).value;
+      if (block) {
+        samples += block.length;
+        await sound.add(block);
+      }
       await picture.add(frame / FRAME_RATE, 1 / FRAME_RATE);
       onProgress((frame + 1) / plan.frames);
     }

@@ -1,5 +1,6 @@
-import type { Clip } from '@cooking/core/editing';
+import type { Footage, Span, Speed, Track } from '@cooking/core/editing';
 import {
+  changeTempo,
   composeTrack,
   FRAME_RATE,
   SAMPLE_RATE,
@@ -9,13 +10,22 @@ import {
 import { AudioBufferSink } from 'mediabunny';
 import type { Opener } from './files';
 
+const BLOCK_FRAMES = 2 * FRAME_RATE;
+
+type Layer = { buffer: AudioBuffer | null; fromFrame: number; loop: boolean };
+
 /** The sound of the kept stretch, in one piece. Null if it has none. */
-async function soundOf({ path, fromSec, toSec }: Clip, open: Opener): Promise<AudioBuffer | null> {
+async function soundOf(
+  { path, fromSec, toSec }: Footage & Span,
+  open: Opener,
+  signal: AbortSignal,
+): Promise<AudioBuffer | null> {
   const track = await (await open(path)).getPrimaryAudioTrack();
   if (!track) return null;
   let whole: AudioBuffer | null = null;
   let end = -Infinity;
   for await (const { buffer, timestamp } of new AudioBufferSink(track).buffers(fromSec, toSec)) {
+    if (signal.aborted) throw new Error('The rendering was cancelled.');
     const { sampleRate, numberOfChannels } = buffer;
     const length = Math.ceil((toSec - fromSec) * sampleRate);
     whole ??= new AudioBuffer({ sampleRate, numberOfChannels, length });
@@ -31,24 +41,55 @@ async function soundOf({ path, fromSec, toSec }: Clip, open: Opener): Promise<Au
   return whole;
 }
 
-export async function mixSound(plan: VideoPlan, open: Opener): Promise<AudioBuffer> {
-  const { cuts, frames, remix, music } = plan;
-  const mixer = new OfflineAudioContext(2, samplesIn(frames), SAMPLE_RATE);
-  function play(options: AudioBufferSourceOptions, atSec = 0): void {
-    const node = new AudioBufferSourceNode(mixer, options);
-    node.connect(mixer.destination);
-    node.start(atSec);
+/** A source node's own `playbackRate` would change the pitch too. */
+function atSpeed(sound: AudioBuffer | null, speed: Speed): AudioBuffer | null {
+  if (!sound || speed === 1) return sound;
+  const { sampleRate, numberOfChannels } = sound;
+  const length = Math.ceil(sound.length / speed);
+  const changed = new AudioBuffer({ sampleRate, numberOfChannels, length });
+  const channels = Array.from({ length: numberOfChannels }, (_, at) => sound.getChannelData(at));
+  for (const [channel, samples] of changeTempo(channels, sampleRate, speed).entries()) {
+    changed.copyToChannel(samples, channel);
   }
+  return changed;
+}
 
-  let startSec = 0;
-  for (const cut of cuts) {
-    play({ buffer: await soundOf(cut, open), playbackRate: cut.speed }, startSec);
-    startSec += cut.frames / FRAME_RATE;
+function loopOf(track: Track): Promise<AudioBuffer> {
+  return new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(composeTrack(track).buffer);
+}
+
+function mix(layers: Layer[], frames: number): Promise<AudioBuffer> {
+  const mixer = new OfflineAudioContext(2, samplesIn(frames), SAMPLE_RATE);
+  for (const { buffer, fromFrame, loop } of layers) {
+    if (!buffer) continue;
+    const fromSec = fromFrame / FRAME_RATE;
+    const node = new AudioBufferSourceNode(mixer, { buffer, loop });
+    node.connect(mixer.destination);
+    node.start(0, loop ? fromSec % buffer.duration : fromSec);
   }
-  if (remix) {
-    const heard: Clip = { ...remix.source, fromSec: 0, toSec: frames / FRAME_RATE, speed: 1 };
-    play({ buffer: await soundOf(heard, open) });
-  }
-  if (music) play({ buffer: await mixer.decodeAudioData(composeTrack(music).buffer), loop: true });
   return mixer.startRendering();
+}
+
+/** The plan's sound in short blocks. One mixer for it all would visit every cut at every moment. */
+export async function* mixSound(
+  { cuts, frames, remix, music }: VideoPlan,
+  open: Opener,
+  signal: AbortSignal,
+): AsyncGenerator<AudioBuffer, void> {
+  const whole = { fromSec: 0, toSec: frames / FRAME_RATE };
+  const theirs = remix && (await soundOf({ ...remix.source, ...whole }, open, signal));
+  const tune = music && (await loopOf(music));
+  let cutStart = 0;
+  for (const cut of cuts) {
+    const own = atSpeed(await soundOf(cut, open, signal), cut.speed);
+    for (let mixed = 0; mixed < cut.frames; mixed += BLOCK_FRAMES) {
+      const layers = [
+        { buffer: own, fromFrame: mixed, loop: false },
+        { buffer: theirs, fromFrame: cutStart + mixed, loop: false },
+        { buffer: tune, fromFrame: cutStart + mixed, loop: true },
+      ];
+      yield mix(layers, Math.min(BLOCK_FRAMES, cut.frames - mixed));
+    }
+    cutStart += cut.frames;
+  }
 }
