@@ -2,7 +2,7 @@ import { isRefusal } from '@cooking/core/contract';
 import { hasSourceLeft, roomSec, type Speed } from '@cooking/core/editing';
 import { POST_LIMITS } from '@cooking/core/post';
 import type { PostDraft } from '@cooking/core/publishing';
-import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { addClip, addPhoto } from '@/entities/editing';
 import { useMyId } from '@/entities/session';
 import type { CameraHandle } from '@/modules/camera';
@@ -41,7 +41,14 @@ export function useShooting(
 ): Shooting {
   const t = useText();
   const myId = useMyId();
-  const [phase, setPhase] = useState(IDLE);
+  const [phase, showPhase] = useState(IDLE);
+  // A busy device can report on the source twice between two renders, and must not record twice.
+  const latest = useRef(IDLE.name);
+
+  function setPhase(next: Phase): void {
+    latest.current = next.name;
+    showPhase(next);
+  }
 
   function explain(error: unknown): void {
     if (!isRefusal(error)) reportFault(error);
@@ -94,16 +101,16 @@ export function useShooting(
     keep,
     discard: () => setPhase(IDLE),
     pressShutter() {
-      if (phase.name === 'recording') camera.current?.stop();
-      else if (phase.name === 'counting' || phase.name === 'cueing') setPhase(IDLE);
-      else countFrom(countdownSec);
+      if (latest.current === 'recording') camera.current?.stop();
+      else if (latest.current === 'counting' || latest.current === 'cueing') setPhase(IDLE);
+      else if (latest.current === 'idle') countFrom(countdownSec);
     },
     onSourceStart() {
-      if (phase.name === 'cueing') void shoot();
+      if (latest.current === 'cueing') void shoot();
     },
     onSourceEnd() {
-      if (phase.name === 'recording') camera.current?.stop();
-      else if (phase.name === 'cueing') void shoot();
+      if (latest.current === 'recording') camera.current?.stop();
+      else if (latest.current === 'cueing') void shoot();
     },
     pick() {
       const picking = filming
