@@ -241,6 +241,21 @@ test('53 recipes are scrolled, sorted, filtered, organised and shown to a visito
   await checkScreen(visitor, 'cookbook-visitor');
 });
 
+test('a failed sync does not hide that a typo was corrected', async ({ visit }) => {
+  const me = await makeUser();
+  await handleImportRecipes({ arrivals: [newArrival('Mackerel pie')] }, callerOf(me));
+  const page = await visit(me, '/cookbook');
+  await expect(card(page, 'Mackerel pie')).toBeVisible();
+
+  await page.route('**/syncCookbook', (route) => route.abort());
+  await page.reload();
+  await page.getByRole('searchbox').fill('makerel');
+  await expect(shown(page, 'Couldn’t check for changes.')).toBeVisible();
+  await expect(shown(page, /mackerel/)).toBeVisible();
+  await expect(card(page, 'Mackerel pie')).toBeVisible();
+  await checkScreen(page, 'cookbook-remarks');
+});
+
 test('an author’s edit, narrowing and deletion reach my cookbook, and my copy stays', async ({
   visit,
 }) => {

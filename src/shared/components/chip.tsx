@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { corners, sizes, space, useColors } from '../design';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -21,28 +21,11 @@ export function Chip({ selected = false, icon, endIcon, ...props }: ChipProps): 
       aria-checked={checkable ? selected : undefined}
       aria-selected={props.role === 'tab' ? selected : undefined}
       {...props}
-      style={{
-        minHeight: sizes.touch,
-        minWidth: sizes.touch,
-        maxWidth: '100%',
-        justifyContent: 'center',
-        paddingVertical: space.xs,
-      }}
+      style={styles.target}
     >
-      <View
-        style={{
-          flexDirection: 'row',
-          alignItems: 'center',
-          justifyContent: 'center',
-          gap: space.xs,
-          paddingHorizontal: space.md,
-          paddingVertical: space.sm,
-          borderRadius: corners.pill,
-          backgroundColor: selected ? colors.action : colors.chip,
-        }}
-      >
+      <View style={[styles.pill, { backgroundColor: selected ? colors.action : colors.chip }]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText variant="label" color={color} numberOfLines={1} style={{ flexShrink: 1 }}>
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {props.label}
         </AppText>
         {endIcon && <Icon name={endIcon} size={16} color={color} />}
@@ -52,13 +35,26 @@ export function Chip({ selected = false, icon, endIcon, ...props }: ChipProps): 
 }
 
 export function ChipWrap({ style, ...props }: ViewProps): ReactElement {
-  return (
-    <View
-      {...props}
-      style={[
-        { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-        style,
-      ]}
-    />
-  );
+  return <View {...props} style={[styles.wrap, style]} />;
 }
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.pill,
+  },
+  label: { flexShrink: 1 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, sizes, space, useColors } from '../design';
@@ -36,42 +36,46 @@ export function Band({
   );
 }
 
-type ScreenHeaderProps = {
-  title: string;
-  back?: boolean;
-  actions?: ReactNode;
+type TitleRowProps = { title: string; back?: boolean; actions?: ReactNode };
+
+// It stands still while someone types in a box below it.
+const TitleRow = memo(function TitleRow({
+  title,
+  back = true,
+  actions,
+}: TitleRowProps): ReactElement {
+  const t = useText();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: sizes.touch + 2 * space.sm,
+        marginTop: insets.top,
+        paddingStart: back ? space.xs : space.xl,
+        paddingEnd: space.sm,
+      }}
+    >
+      {back && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
+      <AppText role="heading" variant="heading" numberOfLines={1} style={{ flex: 1 }}>
+        {title}
+      </AppText>
+      {actions}
+    </View>
+  );
+});
+
+type ScreenHeaderProps = TitleRowProps & {
   /** False where the band goes on in the scrolling content. */
   rounded?: boolean;
   children?: ReactNode;
 };
 
-export function ScreenHeader({
-  title,
-  back = true,
-  actions,
-  rounded,
-  children,
-}: ScreenHeaderProps): ReactElement {
-  const t = useText();
-  const insets = useSafeAreaInsets();
+export function ScreenHeader({ rounded, children, ...titleRow }: ScreenHeaderProps): ReactElement {
   return (
     <Band rounded={rounded}>
-      <View
-        style={{
-          flexDirection: 'row',
-          alignItems: 'center',
-          minHeight: sizes.touch + 2 * space.sm,
-          marginTop: insets.top,
-          paddingStart: back ? space.xs : space.xl,
-          paddingEnd: space.sm,
-        }}
-      >
-        {back && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
-        <AppText role="heading" variant="heading" numberOfLines={1} style={{ flex: 1 }}>
-          {title}
-        </AppText>
-        {actions}
-      </View>
+      <TitleRow {...titleRow} />
       {children}
     </Band>
   );

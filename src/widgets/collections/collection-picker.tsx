@@ -2,7 +2,7 @@ import type { Collection } from '@cooking/core/cookbook';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, GridList, Icon, Sheet } from '@/shared/components';
-import { space } from '@/shared/design';
+import { sizes, space } from '@/shared/design';
 import { useText } from '@/shared/i18n';
 import { CollectionFormSheet } from './collection-form';
 import { CollectionRow } from './collection-row';
@@ -74,7 +74,12 @@ export function CollectionPicker({
         onPress={() => setCreating(true)}
       />
       {long ? (
-        <GridList items={collections} contentContainerStyle={styles.list} renderItem={rowOf} />
+        <GridList
+          items={collections}
+          drawDistance={sizes.control}
+          contentContainerStyle={styles.list}
+          renderItem={rowOf}
+        />
       ) : (
         collections.map((item) => <Fragment key={item.id}>{rowOf({ item })}</Fragment>)
       )}

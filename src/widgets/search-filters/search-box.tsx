@@ -1,6 +1,6 @@
 import { SEARCH_LIMITS } from '@cooking/core/search';
 import { fitsLength } from '@cooking/core/text';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BareInput, ErrorText, Icon, IconButton } from '@/shared/components';
 import { corners, sizes, space, useColors } from '@/shared/design';
@@ -13,6 +13,30 @@ type SearchBoxProps = {
   onType: (text: string) => void;
   onSubmit?: () => void;
 };
+
+const Trimmings = memo(function Trimmings({
+  clearable,
+  onType,
+}: Pick<SearchBoxProps, 'onType'> & { clearable: boolean }): ReactElement {
+  const t = useText();
+  return (
+    <>
+      <View style={styles.icon}>
+        <Icon name="search-outline" size={20} color="secondary" />
+      </View>
+      {clearable && (
+        <IconButton
+          icon="close-circle"
+          size={20}
+          color="secondary"
+          label={t('search.clearText')}
+          style={styles.clear}
+          onPress={() => onType('')}
+        />
+      )}
+    </>
+  );
+});
 
 /** Says so when the text is too long to search for, and never cuts it. */
 export function SearchBox({
@@ -43,19 +67,7 @@ export function SearchBox({
           onChangeText={onType}
           onSubmitEditing={onSubmit}
         />
-        <View style={styles.icon}>
-          <Icon name="search-outline" size={20} color="secondary" />
-        </View>
-        {text !== '' && (
-          <IconButton
-            icon="close-circle"
-            size={20}
-            color="secondary"
-            label={t('search.clearText')}
-            style={styles.clear}
-            onPress={() => onType('')}
-          />
-        )}
+        <Trimmings clearable={text !== ''} onType={onType} />
       </View>
       {!fits && <ErrorText>{describeCode(t, `too-long:${SEARCH_LIMITS.text}`)}</ErrorText>}
     </View>

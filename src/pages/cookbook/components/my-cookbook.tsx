@@ -1,6 +1,6 @@
 import { isOnShelf, SHELVES } from '@cooking/core/cookbook';
-import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Screen, ScreenHeader } from '@/shared/components';
 import { space } from '@/shared/design';
 import { useText } from '@/shared/i18n';
@@ -10,16 +10,17 @@ import { CookbookMenu } from './cookbook-menu';
 import { SelectionBar } from './selection-bar';
 import { ShelfChips } from './shelf-chips';
 import { ShelfGrid } from './shelf-grid';
-import { ShelfRemark } from './shelf-notices';
+import { ShelfRemarks } from './shelf-notices';
 import { ShelfTools } from './shelf-tools';
 
 const FILTER_KINDS = ['with', 'without', 'time', 'rating', 'diet', 'cuisine'] as const;
+const MENU = <CookbookMenu />;
 
 export function MyCookbook({ firstShelfId }: { firstShelfId: string }): ReactElement {
   const t = useText();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const shelf = useShelf(firstShelfId, selectedIds !== null);
-  const { query, setQuery, collection } = shelf;
+  const { query, setQuery, collection, sort, setSort } = shelf;
   const startSelecting = useCallback(() => setSelectedIds((ids) => ids ?? new Set()), []);
   const stopSelecting = (): void => setSelectedIds(null);
   const toggle = useCallback((id: string) => {
@@ -46,6 +47,20 @@ export function MyCookbook({ firstShelfId }: { firstShelfId: string }): ReactEle
     </>
   );
 
+  const hasText = query.text.trim() !== '';
+  const tools = useMemo(
+    () => (
+      <ShelfTools
+        collection={collection}
+        sort={sort}
+        setSort={setSort}
+        hasText={hasText}
+        onSelect={startSelecting}
+      />
+    ),
+    [collection, sort, setSort, hasText, startSelecting],
+  );
+
   return (
     <Screen>
       <ScreenHeader
@@ -55,33 +70,24 @@ export function MyCookbook({ firstShelfId }: { firstShelfId: string }): ReactEle
             : (collection?.name ?? t('cookbook.title'))
         }
         back={!selectedIds}
-        actions={selectingActions ?? <CookbookMenu />}
+        actions={selectingActions ?? MENU}
       >
-        <View style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
+        <View style={styles.box}>
           <SearchBox
             label={t('cookbook.find')}
             placeholder={t('cookbook.findPlaceholder')}
             text={query.text}
-            onType={(text) => {
-              if (shelf.id === SHELVES.removed) shelf.open(SHELVES.all);
-              setQuery({ ...query, text, correctTypos: true });
-            }}
+            onType={shelf.setText}
           />
         </View>
       </ScreenHeader>
       {shelf.cookbook.data && <ShelfChips id={shelf.id} counts={shelf.counts} open={shelf.open} />}
       {(shelf.counts.has(shelf.id) || collection) && (
         <FilterChips query={query} kinds={FILTER_KINDS} onChange={setQuery}>
-          <ShelfTools
-            collection={collection}
-            sort={shelf.sort}
-            setSort={shelf.setSort}
-            hasText={query.text.trim() !== ''}
-            onSelect={startSelecting}
-          />
+          {tools}
         </FilterChips>
       )}
-      <ShelfRemark shelf={shelf} />
+      <ShelfRemarks shelf={shelf} />
       <ShelfGrid
         shelf={shelf}
         selectedIds={selectedIds}
@@ -92,3 +98,5 @@ export function MyCookbook({ firstShelfId }: { firstShelfId: string }): ReactEle
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ box: { paddingHorizontal: space.lg, paddingBottom: space.md } });

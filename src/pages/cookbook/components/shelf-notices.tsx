@@ -1,7 +1,7 @@
 import { SHELVES } from '@cooking/core/cookbook';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Notice, QueryState, type NoticeProps } from '@/shared/components';
 import { space } from '@/shared/design';
 import { useText, type Translate } from '@/shared/i18n';
@@ -13,16 +13,18 @@ import { CardsSkeleton } from './card';
 
 type Remark = Pick<NoticeProps, 'hint' | 'action'>;
 
-function remarkOn(t: Translate, shelf: Shelf, online: boolean): Remark | null {
-  const { cookbook, correction, query, setQuery } = shelf;
-  if (!cookbook.data) return null;
+function remarkOnSync(t: Translate, { cookbook }: Shelf, online: boolean): Remark | null {
   if (cookbook.error && online) {
     return {
       hint: t('cookbook.outOfDate'),
       action: { label: t('common.retry'), onPress: cookbook.refetch },
     };
   }
-  if (!cookbook.complete) return { hint: t('cookbook.incomplete') };
+  return cookbook.complete ? null : { hint: t('cookbook.incomplete') };
+}
+
+function remarkOnSearch(t: Translate, shelf: Shelf): Remark | null {
+  const { correction, query, setQuery } = shelf;
   if (!shelf.searched) return { hint: t('cookbook.preparing') };
   if (shelf.id === SHELVES.removed) return { hint: t('cookbook.removedHint') };
   if (!correction) return null;
@@ -33,22 +35,28 @@ function remarkOn(t: Translate, shelf: Shelf, online: boolean): Remark | null {
   };
 }
 
-/** One line above the cards, when they are not simply all that there is. */
-export function ShelfRemark({ shelf }: { shelf: Shelf }): ReactElement | null {
-  const remark = remarkOn(useText(), shelf, useOnline());
+function RemarkLine({ remark }: { remark: Remark | null }): ReactElement | null {
   if (!remark) return null;
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.lg }}>
-      <AppText
-        aria-live="polite"
-        variant="small"
-        color="secondary"
-        style={{ flex: 1, paddingVertical: space.xs }}
-      >
+    <View style={styles.remark}>
+      <AppText aria-live="polite" variant="small" color="secondary" style={styles.hint}>
         {remark.hint}
       </AppText>
       {remark.action && <Button compact look="plain" {...remark.action} />}
     </View>
+  );
+}
+
+/** Stands above the cards when they are not simply all that there is. */
+export function ShelfRemarks({ shelf }: { shelf: Shelf }): ReactElement | null {
+  const t = useText();
+  const online = useOnline();
+  if (!shelf.cookbook.data) return null;
+  return (
+    <>
+      <RemarkLine remark={remarkOnSync(t, shelf, online)} />
+      <RemarkLine remark={remarkOnSearch(t, shelf)} />
+    </>
   );
 }
 
@@ -97,3 +105,8 @@ export function EmptyShelf({ shelf, onSelect }: EmptyShelfProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  remark: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.lg },
+  hint: { flex: 1, paddingVertical: space.xs },
+});

@@ -2,7 +2,7 @@ import { countByShelf, isOnShelf, SHELVES, sortItems } from '@cooking/core/cookb
 import type { Collection, CookbookSort, Item } from '@cooking/core/cookbook';
 import { chosenFilters, searchQuerySchema } from '@cooking/core/search';
 import type { Correction, SearchQuery } from '@cooking/core/search';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useCollections, useItems, type ItemsQuery } from '@/entities/cookbook';
 import { useCookbookSearch } from '@/entities/cookbook-search';
 import { useLanguage } from '@/shared/i18n';
@@ -23,6 +23,7 @@ export type Shelf = {
   counts: ReadonlyMap<string, number>;
   query: SearchQuery;
   setQuery: (query: SearchQuery) => void;
+  setText: (text: string) => void;
   searching: boolean;
   /** False while a search may still miss something. */
   searched: boolean;
@@ -41,6 +42,10 @@ export function useShelf(firstId: string, selecting: boolean): Shelf {
   const [chosenId, open] = useState(firstId);
   const [typed, setQuery] = useState(NO_QUERY);
   const [chosenSort, setSort] = useState<Shelf['sort']>('match');
+  const setText = useCallback((text: string) => {
+    open((shown) => (shown === SHELVES.removed ? SHELVES.all : shown));
+    setQuery((before) => ({ ...before, text, correctTypos: true }));
+  }, []);
 
   const order = chosenSort === 'match' ? 'saved' : chosenSort;
   const sorted = useMemo(
@@ -76,6 +81,7 @@ export function useShelf(firstId: string, selecting: boolean): Shelf {
     counts,
     query,
     setQuery,
+    setText,
     searching,
     searched: ready || !searching,
     correction: found?.correction ?? null,
