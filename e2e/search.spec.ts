@@ -58,10 +58,11 @@ test('reads what is typed, corrects it, filters it and remembers it', async ({ v
   await box(page).fill(`${word} nodles`);
   await expect(shown(page, 'Corrected “nodles” to “noodles”')).toBeVisible();
   await box(page).fill(`${word} doodles`);
-  await expect(shown(page, 'a search close to yours')).toBeVisible();
-  await checkScreen(page, 'search-reworded');
+  await expect(shown(page, 'These come closest')).toBeVisible();
+  await expect(link(page, 'Lime noodles')).toContainText('No match for “doodles”');
+  await checkScreen(page, 'search-closest');
   await button(page, `Search for “${word} noodles”`).click();
-  await expect(link(page, 'Lime noodles')).toBeVisible();
+  await expect(link(page, 'Lime noodles')).not.toContainText('No match');
   await box(page).fill(`${word} li`);
   await expect(button(page, 'Recipe: Lime noodles')).toBeVisible();
   await checkScreen(page, 'search-typing');

@@ -24,6 +24,7 @@ it.each([
   ['--diet vegan', ['Dip']],
   ['--have eggs', ['Omelette', 'Quiche']],
   ['--text berenjena', ['Dip']],
+  ['--text bacon,omelette', []],
 ])(
   'prints the titles for %s',
   async (options, titles) => {

@@ -1,8 +1,10 @@
 import {
+  filterToDrop,
   loadDictionary,
   recipeDocument,
   reworded,
   searchAll,
+  searchClosest,
   SearchIndex,
   searchQuerySchema,
   type Correction,
@@ -10,10 +12,11 @@ import {
 } from '@cooking/core/search';
 import { readRecipeFile } from './recipe-file';
 
-/** `rewording` is what the app would offer if there are no titles. */
+/** With no titles, the app would show the `closest` and offer the `rewording`. */
 type FileSearch = (query: SearchQueryInput) => {
   titles: string[];
   correction: Correction | null;
+  closest: { title: string; leftOut: string[] }[];
   rewording?: string;
 };
 
@@ -34,9 +37,13 @@ export async function searchFile(
   const find: FileSearch = (query) => {
     const allowed = (): boolean => true;
     const { documents, correction } = searchAll(index, query, allowed);
-    const other =
-      documents.length > 0 ? null : reworded({ index, allowed }, searchQuerySchema.parse(query));
-    return { titles: documents.map(({ title }) => title), correction, rewording: other?.text };
+    const found = { titles: documents.map(({ title }) => title), correction, closest: [] };
+    if (documents.length > 0 || filterToDrop(index, query, allowed)) return found;
+    const asked = searchQuerySchema.parse(query);
+    const closest = searchClosest(index, asked, allowed)
+      .hits('recipes')
+      .map(({ document, explain }) => ({ title: document.title, leftOut: explain().leftOut }));
+    return { ...found, closest, rewording: reworded({ index, allowed }, asked)?.text };
   };
   return { find, error };
 }

@@ -6,6 +6,7 @@ import {
 } from '@cooking/core/search';
 import { expect, it } from 'vitest';
 import { appendChanges } from '../src/catalogue/change-log';
+import { refreshEntries } from '../src/catalogue/refresh';
 import { revisionsOf } from '../src/catalogue/sources';
 import { handleSearch, handleSuggest, handleTrends } from '../src/search/handlers';
 import {
@@ -33,8 +34,9 @@ const idsFound = async (...asked) => (await ask(...asked)).items.map(({ id }) =>
 /** How many of the ways in which a word could show do show it. */
 async function tracesOf(word, viewer) {
   const query = (text) => searchQuerySchema.parse({ text });
-  const [exact, mistyped, narrowed, suggestions, trends] = await Promise.all([
+  const [exact, closest, mistyped, narrowed, suggestions, trends] = await Promise.all([
     ask(viewer, { text: word }),
+    ask(viewer, { text: `${word} ${uniqueWord()}` }),
     ask(viewer, { text: word.replace('zq', 'zw') }),
     ask(viewer, { text: word, maxMinutes: 1 }),
     handleSuggest(query(word.slice(0, -2)), callerOf(viewer)),
@@ -42,6 +44,7 @@ async function tracesOf(word, viewer) {
   ]);
   return [
     exact.items[0],
+    closest.items[0],
     mistyped.correction,
     narrowed.drop,
     suggestions[0],
@@ -126,10 +129,23 @@ it.each([
   // Dated ahead, so that no trigger can bring the index up to date.
   const [revision] = await revisionsOf('post', [await post.get()]);
   await appendChanges([{ ...revision, readAt: revision.readAt + 60_000 }]);
-  expect(await tracesOf(word, viewer)).toBe(6);
+  expect(await tracesOf(word, viewer)).toBe(7);
   await hide({ post, author, viewer });
   expect(await tracesOf(word, viewer)).toBe(0);
   await appendChanges([{ ...revision, readAt: revision.readAt + 60_001, entry: null }]);
+});
+
+it('says whether the viewer follows a creator as it is now', async () => {
+  const [author, viewer] = await Promise.all([makeUser(), makeUser()]);
+  await makeFollow(viewer, author);
+  const caption = uniqueWord();
+  await makePost(author, { caption });
+  await refreshEntries('person', [author.id]);
+  const first = async (group) => (await ask(viewer, { text: caption }, { group })).items[0];
+  expect(await first('videos')).toMatchObject({ followed: null });
+  expect(await first('creators')).toMatchObject({ id: author.id, followed: true });
+  await db.doc(`follows/${viewer.id}_${author.id}`).delete();
+  expect(await first('creators')).toMatchObject({ id: author.id, followed: false });
 });
 
 it('hides two people from each other once one blocks the other', async () => {

@@ -60,10 +60,12 @@ function readOptions(args: string[]): { file: string; query: SearchQuery } {
 export async function run(args: string[]): Promise<void> {
   const { file, query } = readOptions(args);
   const { find, error } = await searchFile(file);
-  const { titles, correction, rewording } = find(query);
+  const { titles, correction, closest, rewording } = find(query);
   for (const { from, to } of correction?.changes ?? [])
     console.error(`Corrected "${from}" to "${to}".`);
   if (rewording) console.error(`Nothing found. There are results for "${rewording}".`);
+  for (const { title, leftOut } of closest)
+    console.error(`Close, but for "${leftOut.join('", "')}": ${title}`);
   for (const title of titles) console.log(JSON.stringify(title));
   if (error) throw new Error(error);
 }

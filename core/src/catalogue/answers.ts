@@ -5,6 +5,7 @@ import {
   search,
   SEARCH_GROUPS,
   SEARCH_PAGE_SIZE,
+  searchClosest,
   suggest,
 } from '../search';
 import type {
@@ -24,6 +25,12 @@ type Proposal = Pick<SearchAnswer, 'group' | 'correction' | 'elsewhere'> & {
   witnesses: CatalogueDocument[];
 };
 
+type Page = Omit<SearchAnswer, 'drop' | 'closest' | 'rewording'>;
+
+/** Starts a cursor that continues the closest results. */
+const CLOSEST_MARK = '~';
+const NO_WAY_ON = { drop: null, closest: false, rewording: null };
+
 function documentsOf(hits: Hit[]): CatalogueDocument[] {
   return hits.flatMap(({ document, witness }) => (witness ? [document, witness] : [document]));
 }
@@ -33,11 +40,15 @@ function likeliestGroup(text: string): SearchGroup {
   return text.startsWith('#') ? 'videos' : 'recipes';
 }
 
-function propose({ index, allowed }: Sight, { query, group, cursor }: SearchRequest): Proposal {
+function propose(
+  { index, allowed }: Sight,
+  { query, group, cursor }: SearchRequest,
+  engine: typeof search,
+): Proposal {
   // One more than a page, so that even "there is more" rests on a document that was read.
   const limit = SEARCH_PAGE_SIZE + 1;
   const first = group ?? likeliestGroup(query.text);
-  const result = search(index, query, allowed);
+  const result = engine(index, query, allowed);
   const { correction, witnesses } = result;
   const proposal = {
     group: first,
@@ -75,25 +86,41 @@ async function settledRewording(sight: Sight, query: SearchQuery): Promise<strin
   return best?.text ?? null;
 }
 
-export async function answerSearch(sight: Sight, request: SearchRequest): Promise<SearchAnswer> {
+async function settledPage(sight: Sight, request: SearchRequest, engine = search): Promise<Page> {
   const { group, correction, elsewhere, hits } = await sight.settle(
-    () => propose(sight, request),
+    () => propose(sight, request, engine),
     (proposal) => [...proposal.witnesses, ...documentsOf(proposal.hits)],
   );
   const page = hits.slice(0, SEARCH_PAGE_SIZE);
-  const hasNoDish =
-    page.length === 0 && request.cursor === null && (elsewhere ?? 'creators') === 'creators';
-  const drop = hasNoDish ? await settledDrop(sight, request.query) : null;
-  const isDeadEnd = hasNoDish && !elsewhere && !drop;
   return {
     group,
     correction,
     elsewhere,
     items: page.map((hit) => sight.found(hit.document, hit.explain())),
     next: hits.length > page.length ? (page.at(-1)?.cursor() ?? null) : null,
-    drop,
-    rewording: isDeadEnd ? await settledRewording(sight, request.query) : null,
   };
+}
+
+async function closestPage(sight: Sight, request: SearchRequest): Promise<SearchAnswer> {
+  const page = await settledPage(sight, request, searchClosest);
+  return { ...page, ...NO_WAY_ON, closest: true, next: page.next && CLOSEST_MARK + page.next };
+}
+
+export async function answerSearch(sight: Sight, request: SearchRequest): Promise<SearchAnswer> {
+  const { query, cursor } = request;
+  if (cursor?.startsWith(CLOSEST_MARK)) {
+    return closestPage(sight, { ...request, cursor: cursor.slice(CLOSEST_MARK.length) });
+  }
+  const exact = { ...(await settledPage(sight, request)), ...NO_WAY_ON };
+  const hasDish = exact.items.length > 0 || (exact.elsewhere ?? 'creators') !== 'creators';
+  if (hasDish || cursor !== null) return exact;
+
+  const drop = await settledDrop(sight, query);
+  if (drop || exact.elsewhere) return { ...exact, drop };
+
+  const rewording = await settledRewording(sight, query);
+  const closest = await closestPage(sight, request);
+  return { ...(closest.items.length > 0 || closest.elsewhere ? closest : exact), rewording };
 }
 
 export async function answerSuggestions(sight: Sight, query: SearchQuery): Promise<Suggestion[]> {

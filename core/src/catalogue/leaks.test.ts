@@ -58,11 +58,13 @@ const texts = fc.oneof(
   word,
   word.map((whole) => whole.slice(0, 3)),
   word.map((whole) => `${whole} for christmas`),
+  fc.tuple(word, word).map((two) => two.join(' ')),
   word.map((whole) => whole.slice(0, 2) + whole.slice(3)),
   word.map((whole) => `without ${whole.slice(0, 2)}${whole.slice(3)}`),
   fc.constantFrom(...WORDS).map((tag) => `#${tag}`),
   fc.constantFrom(...COOKS).map((handle) => `@${handle}`),
   fc.constantFrom('', 'soup', 'soup @mar', 'vegan soup', 'soup without leek'),
+  fc.constantFrom('soap', 'leak', 'leak soup'),
 );
 const requests = fc.record({
   query: fc
@@ -127,7 +129,15 @@ async function answersFrom(entries, sources, request) {
 }
 
 it('answers 1,000 viewers from a stale index as if what they may not see had never existed', async () => {
-  const seen = { items: 0, corrections: 0, drops: 0, rewordings: 0, suggestions: 0, tags: 0 };
+  const seen = {
+    items: 0,
+    corrections: 0,
+    drops: 0,
+    closest: 0,
+    rewordings: 0,
+    suggestions: 0,
+    tags: 0,
+  };
   const worlds = fc.record({
     people: fc.record(Object.fromEntries(COOKS.map((id) => [id, cooks]))),
     all: fc.array(posts, { minLength: 6, maxLength: 16 }).map((made) => made.map(published)),
@@ -143,8 +153,12 @@ it('answers 1,000 viewers from a stale index as if what they may not see had nev
           people: new Map(
             personIds.filter((id) => !people[id].deleted).map((id) => [id, profileOf(id)]),
           ),
-          standingTo: (id) => people[id].actual,
+          isBlocked: (id) => people[id].actual.blocked,
         }),
+        readFollows: async () => (id) => {
+          const { follows, followedBy } = people[id].actual;
+          return { follows, followedBy };
+        },
       };
       const isOpen = (id) => !people[id].deleted && !people[id].actual.blocked;
       const visible = all.filter(
@@ -171,6 +185,7 @@ it('answers 1,000 viewers from a stale index as if what they may not see had nev
       seen.items += stale.items.length;
       seen.corrections += Number(stale.correction !== null);
       seen.drops += Number(stale.drop !== null);
+      seen.closest += Number(stale.closest);
       seen.rewordings += Number(stale.rewording !== null);
       seen.suggestions += stale.suggestions.length;
       seen.tags += stale.trends.hashtags.length;

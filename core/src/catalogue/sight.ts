@@ -6,12 +6,13 @@ import type { Catalogue } from './catalogue';
 import type { CatalogueDocument } from './entry';
 
 type StandingTo = (userId: string) => Standing;
+type Follows = Pick<Standing, 'follows' | 'followedBy'>;
 
 /** What the database holds now. A post or a person who is gone is missing from it. */
 export type Fresh = {
   posts: ReadonlyMap<string, Post>;
   people: ReadonlyMap<string, Person>;
-  standingTo: StandingTo;
+  isBlocked: (userId: string) => boolean;
 };
 
 export type SightSources = {
@@ -19,17 +20,23 @@ export type SightSources = {
   index: SearchIndex<CatalogueDocument>;
   likelyStandingTo: StandingTo;
   readFresh: (postIds: string[], personIds: string[]) => Promise<Fresh>;
+  readFollows: (personIds: string[]) => Promise<(userId: string) => Follows>;
   now: number;
 };
+
+function hasAudience({ visibility }: Pick<Post, 'visibility'>): boolean {
+  return visibility !== 'everyone';
+}
 
 /** The catalogue as one viewer sees it during one request. It proposes, and fresh documents decide. */
 export class Sight {
   readonly catalogue: Catalogue;
   readonly index: SearchIndex<CatalogueDocument>;
-  /** Likely until the person has been read, and null for someone who is gone. */
+  /** Each part is likely until it has been read. Null for someone who is gone. */
   private readonly standings = new Map<string, Standing | null>();
   private readonly posts = new Map<string, Post | null>();
   private readonly people = new Map<string, Person | null>();
+  private readonly followsRead = new Set<string>();
   private readonly refusedPostIds = new Set<string>();
 
   constructor(private readonly sources: SightSources) {
@@ -60,14 +67,14 @@ export class Sight {
   /** A document of a settled answer, as it was just read. */
   found(
     document: CatalogueDocument,
-    { reasons = [], missing = null }: Partial<Explanation> = {},
+    { reasons = [], missing = null, leftOut = [] }: Partial<Explanation> = {},
   ): Found {
     const { id, kind, authorId } = document;
     const author = this.people.get(authorId);
     const post = kind === 'creator' ? null : this.posts.get(id);
     if (!author || post === undefined) throw new Error(`The ${kind} ${id} was not settled.`);
-    const followed = this.standingTo(authorId)?.follows ?? false;
-    return { id, person: { ...author, followed }, post, reasons, missing };
+    const followed = post ? null : (this.standingTo(authorId)?.follows ?? false);
+    return { id, person: author, followed, post, reasons, missing, leftOut };
   }
 
   private standingTo(personId: string): Standing | null {
@@ -81,19 +88,40 @@ export class Sight {
     return standing;
   }
 
+  private learn(personId: string, facts: Partial<Standing>): void {
+    const standing = this.standingTo(personId);
+    this.standings.set(personId, standing && { ...standing, ...facts });
+  }
+
+  private async readFollows(subjects: { authorId: string }[]): Promise<void> {
+    const ids = subjects.map(({ authorId }) => authorId).filter((id) => !this.followsRead.has(id));
+    const followsWith = await this.sources.readFollows(ids);
+    for (const id of ids) {
+      this.followsRead.add(id);
+      this.learn(id, followsWith(id));
+    }
+  }
+
+  /** Follows are read only where they decide something: an audience, or a Follow button. */
   private async read(documents: CatalogueDocument[]): Promise<void> {
     const unread = documents.filter(({ kind, id }) => kind !== 'creator' && !this.posts.has(id));
     const personIds = documents
       .map(({ authorId }) => authorId)
       .filter((id) => !this.people.has(id));
-    const fresh = await this.sources.readFresh(
-      unread.map(({ id }) => id),
-      personIds,
-    );
+    const [fresh] = await Promise.all([
+      this.sources.readFresh(
+        unread.map(({ id }) => id),
+        personIds,
+      ),
+      this.readFollows(documents.filter((one) => one.kind === 'creator' || hasAudience(one))),
+    ]);
+    // The index may not have heard that a post was narrowed.
+    await this.readFollows([...fresh.posts.values()].filter(hasAudience));
     for (const id of personIds) {
       const person = fresh.people.get(id) ?? null;
       this.people.set(id, person);
-      this.standings.set(id, person && fresh.standingTo(id));
+      if (person) this.learn(id, { blocked: fresh.isBlocked(id) });
+      else this.standings.set(id, null);
     }
     for (const { id, authorId, recipeId } of unread) {
       const post = fresh.posts.get(id) ?? null;

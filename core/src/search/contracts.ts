@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { callable, cursorSchema, idSchema, pageOf } from '../contract';
 import { postSchema } from '../post';
-import { listedPersonSchema } from '../relation';
+import { personSchema } from '../profile';
 import { correctionSchema } from './correction';
 import { searchFilterSchema } from './filter';
 import { missingIngredientSchema } from './pantry';
@@ -12,10 +12,13 @@ import { suggestionSchema } from './suggest';
 /** A post with its author, or a creator with no post. */
 const foundSchema = z.object({
   id: idSchema,
-  person: listedPersonSchema,
+  person: personSchema,
+  /** Whether the viewer follows a creator. Null beside a post. */
+  followed: z.boolean().nullable(),
   post: postSchema.nullable(),
   reasons: z.array(matchReasonSchema),
   missing: z.array(missingIngredientSchema).nullable(),
+  leftOut: z.array(z.string()),
 });
 export type Found = z.infer<typeof foundSchema>;
 
@@ -27,7 +30,9 @@ const searchAnswerSchema = pageOf(foundSchema).extend({
   elsewhere: searchGroupSchema.nullable(),
   /** For an empty search, a filter whose removal finds something, and the text without it. */
   drop: z.object({ filter: searchFilterSchema, text: z.string() }).nullable(),
-  /** Failing that, another text that finds something. */
+  /** Failing that, the items are the closest results, which each lack some of the words. */
+  closest: z.boolean(),
+  /** Beside those, the text with a real word respelled, if that finds something. */
   rewording: z.string().nullable(),
 });
 export type SearchAnswer = z.infer<typeof searchAnswerSchema>;

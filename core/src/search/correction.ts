@@ -1,16 +1,17 @@
 import { z } from 'zod';
-import { findFoods, foodName, foodNamed } from '../food';
+import { foodName, foodNamed } from '../food';
 import type { SearchDocument } from './document';
 import { kindTerms } from './food-terms';
 import { foodMeant, ingredientPattern } from './ingredient-pattern';
 import { allergenNamed, knownWords } from './lexicon';
+import { looseMatch } from './loose-match';
 import { anyMatch, match, type Match } from './match';
 import { foodsNear, knownWordsNear, mayBeSlip, mayBeTypo, SHORTEST_TYPO } from './near-words';
 import type { IsDoubtful } from './near-words';
 import { witnessesOf, type Scope } from './pattern';
 import type { SearchQuery } from './query';
 import { SIGN } from './terms';
-import { isMinorWord, overlaps, wordsIn, type Word } from './words';
+import { isMinorWord, wordsIn, type Word } from './words';
 
 /** The results are those of `text`. `changes` were made to it, or to the ingredient filters. */
 export const correctionSchema = z.object({
@@ -64,34 +65,32 @@ function spellingsOf<Document extends SearchDocument>(
 function doubtfulWords<Document extends SearchDocument>(
   found: Match<Document>,
   isDoubtful: IsDoubtful,
-): { word: Word; user: Document | undefined }[] {
+): { word: Word; required: boolean; user: Document | undefined }[] {
   const { text, language } = found.query;
-  const isEmpty = !anyMatch(found);
+  const isEmpty = found.loosened !== null || !anyMatch(found);
   const isExcluded = ({ start, end, text: word }: Word): boolean =>
     found.chips.some(
       ({ filter }) => filter.kind === 'without' && filter.value === text.slice(start, end),
     ) && !(end === text.length && [...knownWords().keys()].some((known) => known.startsWith(word)));
-  const clauses = found.clauses.filter(
-    ({ word, required }) =>
-      (required ? isEmpty : isExcluded(word)) && isDoubtful(word.text, language),
-  );
-  const foods = clauses.length > 0 ? findFoods(text, language) : [];
-  return clauses
-    .filter(({ word }) => !foods.some((food) => overlaps(food, word)))
-    .map(({ word, options }) => {
+  return found.clauses
+    .filter(
+      ({ word, required, food }) =>
+        !food && (required ? isEmpty : isExcluded(word)) && isDoubtful(word.text, language),
+    )
+    .map(({ word, required, options }) => {
       const asName = found.index.termsStarting(SIGN.profileWord + word.text);
       const meanings = options.map(({ pattern }) => (pattern.length === 1 && pattern[0]) || []);
-      return { word, user: witnessesOf(found, [asName.concat(...meanings)])[0] };
+      return { word, required, user: witnessesOf(found, [asName.concat(...meanings)])[0] };
     });
 }
 
-function rewrite(text: string, typos: Word[], spellings: string[]): Correction {
+function rewrite(text: string, typos: Word[], spellings: { written: string }[]): Correction {
   const changes = typos.map(({ start, end }, at) => ({
     from: text.slice(start, end),
-    to: spellings[at] ?? '',
+    to: spellings[at]?.written ?? '',
   }));
   const corrected = typos.reduceRight(
-    (rest, { start, end }, at) => rest.slice(0, start) + spellings[at] + rest.slice(end),
+    (rest, { start, end }, at) => rest.slice(0, start) + changes[at]?.to + rest.slice(end),
     text,
   );
   return { text: corrected, changes };
@@ -112,7 +111,14 @@ function spellingOf<Document extends SearchDocument>(
   return { written: word ? title.slice(word.start, word.end).toLowerCase() : term, users };
 }
 
-/** Corrects only words that nothing allowed uses, and only if that finds something. */
+function filtersOf({ chips }: Pick<Match<SearchDocument>, 'chips'>): string {
+  return JSON.stringify(chips.map(({ filter }) => filter));
+}
+
+/**
+ * Corrects only words that nothing allowed uses, and only if that finds something, or if the word
+ * is a filter that would otherwise let through what it was typed to hide.
+ */
 function withTextCorrected<Document extends SearchDocument>(
   typed: Match<Document>,
   isDoubtful: IsDoubtful,
@@ -120,36 +126,41 @@ function withTextCorrected<Document extends SearchDocument>(
   const { query } = typed;
   const doubtful = query.correctTypos && query.text !== '' ? doubtfulWords(typed, isDoubtful) : [];
   const witnesses = [...typed.handleWitnesses];
+  if (doubtful.length === 0) return { found: typed, correction: null, witnesses };
+
+  const isGarbled = doubtful.filter(({ required, user }) => required && !user).length > MOST_TYPOS;
   const typos: Word[] = [];
-  for (const { word, user } of doubtful) {
+  let tries: Spelling<Document>[][] = [[]];
+  for (const { word, required, user } of doubtful) {
     if (user) witnesses.push(user);
-    else typos.push(word);
+    const terms = user || (required && isGarbled) ? [] : spellingsOf(typed, word.text);
+    if (terms.length === 0) continue;
+    const heads = tries;
+    typos.push(word);
+    tries = terms
+      .map((term) => spellingOf(typed, term))
+      .flatMap((one) => heads.map((head) => [...head, one]))
+      .slice(0, MOST_TRIES);
   }
-  if (typos.length > 0 && typos.length <= MOST_TYPOS) {
-    const tries = typos
-      .map(({ text }) => spellingsOf(typed, text).map((term) => spellingOf(typed, term)))
-      .reduce<Spelling<Document>[][]>(
-        (heads, spellings) => spellings.flatMap((one) => heads.map((head) => [...head, one])),
-        [[]],
-      );
-    for (const spellings of tries.slice(0, MOST_TRIES)) {
-      const correction = rewrite(
-        query.text,
-        typos,
-        spellings.map(({ written }) => written),
-      );
-      const found = match(typed, { ...query, text: correction.text });
-      const users = spellings.flatMap((spelling) => spelling.users);
-      if (anyMatch(found)) return { found, correction, witnesses: [...witnesses, ...users] };
-    }
+  const matchAgain = typed.loosened ? looseMatch : match;
+  let narrower: Corrected<Document> | undefined;
+  for (const spellings of typos.length > 0 ? tries : []) {
+    const correction = rewrite(query.text, typos, spellings);
+    const found = matchAgain(typed, { ...query, text: correction.text });
+    const users = spellings.flatMap((spelling) => spelling.users);
+    const attempt = { found, correction, witnesses: [...witnesses, ...users] };
+    if (anyMatch(found)) return attempt;
+    const unwanted = filtersOf(found) !== filtersOf(typed) && anyMatch(typed);
+    if (unwanted) narrower ??= { ...attempt, witnesses: [...attempt.witnesses, unwanted] };
   }
-  return { found: typed, correction: null, witnesses };
+  return narrower ?? { found: typed, correction: null, witnesses };
 }
 
 /** Matches a query, with its typos corrected. A mistyped "without" would quietly exclude nothing. */
 export function corrected<Document extends SearchDocument>(
   scope: Scope<Document>,
   query: SearchQuery,
+  matcher = match,
 ): Corrected<Document> {
   const { correctTypos, language } = query;
   const changes: Correction['changes'] = [];
@@ -171,7 +182,7 @@ export function corrected<Document extends SearchDocument>(
     pantry: query.pantry.map(meant),
   };
   const { found, correction, witnesses } = withTextCorrected(
-    match(scope, changes.length > 0 ? { ...query, ...foods } : query),
+    matcher(scope, changes.length > 0 ? { ...query, ...foods } : query),
     mayBeTypo,
   );
   changes.push(...(correction?.changes ?? []));

@@ -2,8 +2,8 @@ import { lazy } from '../food/lazy';
 import type { Pattern } from './pattern';
 import { wordsIn, type Span, type Word } from './words';
 
-// Model-labelled. Each row is one dish or method whose names do not translate word by word.
-export const DISH_NAMES = `french toast, eggy bread, pain perdu, torrijas, tostadas francesas, توست فرنسي
+// Model-labelled. Each row is one dish whose names do not translate word by word.
+const DISHES = `french toast, eggy bread, pain perdu, torrijas, tostadas francesas, توست فرنسي
 mulled wine, glühwein, vin chaud, vino caliente, vino especiado, نبيذ ساخن
 hot chocolate, hot cocoa, chocolat chaud, chocolate caliente, شوكولاتة ساخنة
 shepherd's pie, shepherds pie, cottage pie, hachis parmentier, pâté chinois, pastel de papa, فطيرة الراعي
@@ -30,13 +30,6 @@ flatbread, flat bread, pan plano, pain plat, خبز مسطح
 garlic bread, garlic toast, pan de ajo, pain à l'ail, خبز بالثوم
 sourdough, masa madre, au levain, عجين مخمر
 thousand island, thousand islands, 1000 island, 1000 islands, mil islas, mille-îles, ألف جزيرة
-sweet and sour, agridulce, aigre-doux, aigre-douce, حامض حلو
-stir fry, stir fried, stirfry, salteado, salteada, salteados, salteadas, sauté, sautée, sautés, sautées, سوتيه
-baked, oven, au four
-gratin, bake, gratinado, gratinada, gratinados, gratinadas, صينية, غراتان
-slow cooker, slow cooked, crockpot, crock pot, cocción lenta, olla lenta, mijoteuse, طهي بطيء
-air fryer, air fried, airfryer, airfried, freidora de aire, friteuse à air, قلاية هوائية
-pressure cooker, instant pot, olla a presión, olla exprés, cocotte-minute, autocuiseur, قدر الضغط
 tom yum, tom yam, توم يام
 kung pao, kung po, gong bao, كونغ باو
 pad thai, phad thai, باد تاي
@@ -81,19 +74,41 @@ sushi, سوشي
 paella, باييلا
 quiche, كيش
 ratatouille, pisto, راتاتوي
+flammkuchen, flammekueche, tarte flambée
+pierogi, pierogies, vareniki, varenyky
+hash browns, rösti, galettes de pommes de terre
+spring rolls, egg rolls, rollitos de primavera, rouleaux de printemps, nems, سبرينغ رول
+bread pudding, budín de pan, pudín de pan, pudding de pain
+eggs benedict, huevos benedictinos, œufs bénédicte, بيض بنديكت
+deviled eggs, devilled eggs, huevos rellenos, œufs mimosa
+fried rice, arroz frito, arroz chaufa, arroz tres delicias, riz cantonais
 caesar, césar, سيزر`;
 
-type DishName = { words: string[]; otherNames: Pattern[] };
+// The same for ways of cooking.
+const METHODS = `sweet and sour, agridulce, aigre-doux, aigre-douce, حامض حلو
+stir fry, stir fried, stirfry, salteado, salteada, salteados, salteadas, sauté, sautée, sautés, sautées, سوتيه
+baked, oven, au four
+gratin, bake, gratinado, gratinada, gratinados, gratinadas, صينية, غراتان
+slow cooker, slow cooked, crockpot, crock pot, cocción lenta, olla lenta, mijoteuse, طهي بطيء
+air fryer, air fried, airfryer, airfried, freidora de aire, friteuse à air, قلاية هوائية
+pressure cooker, instant pot, olla a presión, olla exprés, cocotte-minute, autocuiseur, قدر الضغط`;
+
+export const DISH_NAMES = `${DISHES}\n${METHODS}`;
+
+type Meaning = { otherNames: Pattern[]; isMethod: boolean };
+type DishName = { words: string[]; meaning: Meaning };
 
 /** By their first word, longest first. */
 const dishNames = lazy(() => {
   const byFirstWord = new Map<string, DishName[]>();
+  const methods = METHODS.split('\n');
   for (const row of DISH_NAMES.split('\n')) {
     const names = row.split(', ').map((name) => wordsIn(name).map(({ text }) => text));
     for (const words of names) {
       const others = names.filter((other) => other !== words);
       const alike = byFirstWord.get(words[0] ?? '') ?? [];
-      alike.push({ words, otherNames: others.map((other) => other.map((word) => [word])) });
+      const otherNames = others.map((other) => other.map((word) => [word]));
+      alike.push({ words, meaning: { otherNames, isMethod: methods.includes(row) } });
       alike.sort((first, second) => second.words.length - first.words.length);
       byFirstWord.set(words[0] ?? '', alike);
     }
@@ -101,7 +116,7 @@ const dishNames = lazy(() => {
   return byFirstWord;
 });
 
-export type NamedDish = Span & { otherNames: Pattern[] };
+export type NamedDish = Span & Meaning;
 
 export function findDishNames(typed: readonly Word[]): NamedDish[] {
   const found: NamedDish[] = [];
@@ -110,7 +125,7 @@ export function findDishNames(typed: readonly Word[]): NamedDish[] {
       .get(text)
       ?.find(({ words }) => words.every((word, at) => typed[first + at]?.text === word));
     const last = name && typed[first + name.words.length - 1];
-    if (name && last) found.push({ start, end: last.end, otherNames: name.otherNames });
+    if (name && last) found.push({ start, end: last.end, ...name.meaning });
   });
   return found;
 }

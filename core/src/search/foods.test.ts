@@ -93,6 +93,13 @@ describe('foods', () => {
     ]);
   });
 
+  it('ranks first the title that has a translated food’s name', () => {
+    const dishes = ['Brown sauce', 'Pepper sauce'].map((title) => dish(title, ['black pepper']));
+    expect(titlesFound(dishes, { text: 'sauce au poivre', language: 'fr' })[0]).toBe(
+      'Pepper sauce',
+    );
+  });
+
   it('matches an ingredient outside the vocabulary by its words, on one line', () => {
     const dishes = [dish('A', ['2 blue zorbles']), dish('B', ['1 zorble', 'blue cheese'])];
     expect(titlesFound(dishes, { ingredients: ['blue zorble'] })).toEqual(['A']);

@@ -3,13 +3,14 @@ import { IN_GROUP } from './columns';
 import type { SearchDocument } from './document';
 import type { SearchChip } from './filter';
 import { narrowByChips, narrowByChoices } from './narrow';
-import { PantryCover } from './pantry';
+import { NOTHING_AT_HAND, PantryCover } from './pantry';
 import { witnessesOf, type Scope } from './pattern';
 import type { SearchQuery } from './query';
 import { readChips } from './read-query';
 import type { SearchIndex } from './search-index';
 import { Sieve } from './sieve';
 import { PLACE_BITS, SIGN } from './terms';
+import type { TextPart } from './text-parts';
 import { phraseKey } from './words';
 
 /** Above anything that words can add up to. */
@@ -32,6 +33,8 @@ export type Match<Document extends SearchDocument> = Scope<Document> & {
   pantry: PantryCover | null;
   /** The documents that said whose a typed handle is. */
   handleWitnesses: Document[];
+  /** Of a loose match: what may be left out, and how much of it each candidate has. */
+  loosened: { parts: TextPart[]; closeness: Int32Array } | null;
 };
 
 function slotsWith(index: SearchIndex, term: string): number[] {
@@ -94,9 +97,18 @@ export function match<Document extends SearchDocument>(
   scope: Scope<Document>,
   query: SearchQuery,
 ): Match<Document> {
-  const { index, allowed } = scope;
   const chips = readChips(query);
-  const clauses = textClauses(index, query, chips);
+  return sift(scope, query, chips, textClauses(scope.index, query, chips));
+}
+
+/** Matches a query whose text has been read as these chips and clauses. */
+export function sift<Document extends SearchDocument>(
+  scope: Scope<Document>,
+  query: SearchQuery,
+  chips: SearchChip[],
+  clauses: Clause[],
+): Match<Document> {
+  const { index, allowed } = scope;
   const sieve = new Sieve(index);
 
   // A title typed in full overrules what was read from the text, but not what was chosen.
@@ -116,14 +128,12 @@ export function match<Document extends SearchDocument>(
   const pantry =
     query.pantry.length > 0 ? new PantryCover(index, query.pantry, query.language) : null;
   const missingCounts = pantry?.missingCounts(candidates) ?? null;
-  const { groups, needs } = index.columns;
+  const { groups } = index.columns;
 
   const accepts: Match<Document>['accepts'] = (at, group) => {
     const slot = candidates[at] ?? 0;
     if (((groups[slot] ?? 0) & (group ? IN_GROUP[group] : ~0)) === 0) return false;
-    const needed = needs[slot] ?? 0;
-    const lacksAll = missingCounts && needed !== 0 && (missingCounts[at] ?? 0) >= needed;
-    if (lacksAll) return false;
+    if (missingCounts?.[at] === NOTHING_AT_HAND) return false;
     const document = index.slots[slot];
     if (!document) return false;
     const asTyped = isWithin(document, typedMinutes) && (authors?.has(document.authorId) ?? true);
@@ -144,6 +154,7 @@ export function match<Document extends SearchDocument>(
     missingCounts,
     fullTitles,
     accepts,
+    loosened: null,
   };
 }
 

@@ -1,6 +1,9 @@
 import { cuisineName } from '../cuisine';
 import { dietName, type DietId } from '../diet';
+import type { FoodId } from '../food';
+import { remembered } from '../food/lazy';
 import { LANGUAGES, type Language } from '../language';
+import { byTerms } from './by-terms';
 import { NO_INGREDIENTS } from './columns';
 import type { SearchChip } from './filter';
 import { doubtfulTerms, kindTerms, productTerms } from './food-terms';
@@ -13,6 +16,11 @@ import type { SearchIndex } from './search-index';
 import type { Condition, Sieve } from './sieve';
 import { PLACE, SIGN, signed } from './terms';
 import { meaningfulWords } from './words';
+
+/** Hundreds of foods are made from milk or wheat, and an index has few of them. */
+const heldTerms = byTerms((index) =>
+  remembered((reach: typeof kindTerms) => remembered((id: FoodId) => index.held(reach(id)))),
+);
 
 function hasAny(...terms: string[]): Condition {
   return { pattern: [terms] };
@@ -43,7 +51,7 @@ function madeWith(
 ): Condition {
   const allergen = foodMeant(name, language) ? null : allergenNamed(name);
   if (allergen) return mayContain(allergen);
-  return amongIngredients(index, ingredientPattern(index, name, language, reach));
+  return amongIngredients(index, ingredientPattern(index, name, language, heldTerms(index)(reach)));
 }
 
 /** Applies the avoid list and the chosen filters that are answered from postings. */

@@ -57,13 +57,21 @@ export class Order<Document extends SearchDocument> {
         if (at < 0 || this.compare(at, worst) > 0) continue;
       }
       if ((after && !this.isAfter(at, after)) || !this.accepts(at)) continue;
-      let rank = Math.min(kept.length, count - 1);
-      for (; rank > 0 && this.compare(at, kept[rank - 1] ?? 0) < 0; rank -= 1) {
-        kept[rank] = kept[rank - 1] ?? 0;
-      }
-      kept[rank] = at;
+      kept.splice(this.rankAmong(kept, at), 0, at);
+      if (kept.length > count) kept.pop();
     }
     return kept;
+  }
+
+  private rankAmong(ranked: number[], at: number): number {
+    let low = 0;
+    let high = ranked.length;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (this.compare(ranked[middle] ?? 0, at) < 0) low = middle + 1;
+      else high = middle;
+    }
+    return low;
   }
 
   private documentsAt(candidates: number[]): Document[] {
@@ -79,9 +87,14 @@ export class Order<Document extends SearchDocument> {
   }
 
   private compare(first: number, second: number): number {
-    for (const key of this.keys) {
-      const difference = this.keyOf(key, first) - this.keyOf(key, second);
-      if (difference !== 0) return difference > 0 ? key.sign : -key.sign;
+    const { keys, slots } = this;
+    const firstSlot = slots[first] ?? 0;
+    const secondSlot = slots[second] ?? 0;
+    for (let rank = 0; rank < keys.length; rank += 1) {
+      const { values, isColumn, sign } = keys[rank] as SortKey;
+      const difference =
+        (values[isColumn ? firstSlot : first] ?? 0) - (values[isColumn ? secondSlot : second] ?? 0);
+      if (difference !== 0) return difference > 0 ? sign : -sign;
     }
     return (this.documentAt(first)?.id ?? '') < (this.documentAt(second)?.id ?? '') ? -1 : 1;
   }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { findFoods, foodLineage, foodName, type FoodId } from '../food';
 import { remembered } from '../food/lazy';
 import type { Language } from '../language';
+import { byTerms } from './by-terms';
 import type { SearchDocument } from './document';
 import { kindTerms } from './food-terms';
 import { foodMeant, ingredientPattern } from './ingredient-pattern';
@@ -15,17 +16,22 @@ export const missingIngredientSchema = z.object({ food: z.string().nullable(), n
 export type MissingIngredient = z.infer<typeof missingIngredientSchema>;
 
 /** Cheddar serves where a recipe asks for cheese, and "cheese" where it asks for cheddar. */
-const servesFor = remembered((id: FoodId) => [
-  ...new Set([...kindTerms(id), ...signed(SIGN.food, foodLineage(id))]),
-]);
+const servesFor = byTerms((index) =>
+  remembered((id: FoodId) =>
+    index.held([...new Set([...kindTerms(id), ...signed(SIGN.food, foodLineage(id))])]),
+  ),
+);
 
 function pantryPattern(index: SearchIndex, item: string, language: Language): Pattern {
+  const food = foodMeant(item, language);
+  if (food) return [servesFor(index)(food)];
   // "Ripe tomatoes" are tomatoes.
-  const [only, ...others] = foodMeant(item, language) ? [] : findFoods(item, language);
+  const [only, ...others] = findFoods(item, language);
   const name = only && others.length === 0 ? only.id : item;
-  return ingredientPattern(index, name, language, servesFor);
+  return ingredientPattern(index, name, language, servesFor(index));
 }
 
+export const NOTHING_AT_HAND = LAST_PLACE;
 const NEEDS_AS_BITS = 30;
 /** By place: a bit for each of the first ingredients. */
 const NEED_BITS = Int32Array.from({ length: LAST_PLACE + 1 }, (_, place) =>
@@ -62,7 +68,7 @@ export class PantryCover {
     this.patterns = pantry.map((item) => pantryPattern(index, item, language));
   }
 
-  /** For each of the slots. It means nothing for one without ingredients. */
+  /** For each of the slots. `NOTHING_AT_HAND` for a dish that the pantry does nothing for. */
   missingCounts(slots: Int32Array): Int32Array {
     const { needs } = this.index.columns;
     const covered = freshBits(this.index.slots.length);
@@ -76,11 +82,20 @@ export class PantryCover {
     for (let at = 0; at < slots.length; at += 1) {
       const slot = slots[at] ?? 0;
       const needed = needs[slot] ?? 0;
-      const long = needed > NEEDS_AS_BITS ? this.index.slots[slot] : undefined;
-      const lacking = ~(covered[slot] ?? 0) & ~(-1 << needed);
-      counts[at] = long ? this.missing(long).length : countBits(lacking);
+      const count =
+        needed > NEEDS_AS_BITS
+          ? this.countOneByOne(slot)
+          : countBits(~(covered[slot] ?? 0) & ~(-1 << needed));
+      // Without a branch, which the processor would guess wrong for one recipe in three.
+      const lacksAll = ((needed - 1 - count) & -count) >> 31;
+      counts[at] = count | (lacksAll & NOTHING_AT_HAND);
     }
     return counts;
+  }
+
+  private countOneByOne(slot: number): number {
+    const document = this.index.slots[slot];
+    return document ? this.missing(document).length : 0;
   }
 
   missing(document: SearchDocument): MissingIngredient[] {

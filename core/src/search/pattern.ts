@@ -18,7 +18,7 @@ export function fits(pattern: Pattern, terms: readonly string[]): boolean {
   return pattern.length > 0 && pattern.every((any) => any.some((term) => terms.includes(term)));
 }
 
-export function sizeOf(lists: readonly Int32Array[]): number {
+function sizeOf(lists: readonly Int32Array[]): number {
   let size = 0;
   for (const list of lists) size += list.length;
   return size;

@@ -15,11 +15,12 @@ function own(sign: SortKey['sign'], values: Int32Array): SortKey {
 }
 
 export function contentOrder<Document extends SearchDocument>(
-  { index, candidates, scores, missingCounts, accepts, query: { sort } }: Match<Document>,
+  { index, candidates, scores, missingCounts, loosened, accepts, query: { sort } }: Match<Document>,
   group?: 'recipes' | 'videos',
 ): Order<Document> {
   const { createdAt, minutes, needs, popularity, roughPopularity } = index.columns;
-  const keys = missingCounts ? [own(LOWEST, missingCounts)] : [];
+  const keys = loosened ? [own(HIGHEST, loosened.closeness)] : [];
+  if (missingCounts) keys.push(own(LOWEST, missingCounts));
   if (sort === 'most-saved') keys.push(column(HIGHEST, popularity));
   if (sort === 'quickest') keys.push(column(LOWEST, minutes));
   if (scores && (sort === 'quickest' || sort === 'relevance')) keys.push(own(HIGHEST, scores));

@@ -9,14 +9,14 @@ import { isMinorWord, phraseKey, type Word } from './words';
 
 // Matched against phrase keys.
 const WITHOUT =
-  /^(?:without|w_o|excluding|free_(?:of|from)|sin|libre_de|sans|بدون|(?:من_)?دون|بلا|من_غير|خال(?:يه?)?_من)$/;
+  /^(?:with_?out|w_o|excluding|free_(?:of|from)|sin|libre_de|sans|بدون|(?:من_)?دون|بلا|من_غير|خال(?:يه?)?_من)$/;
 const QUANTIFIER = /^(?:any|the|added|de)$/;
 const CONJUNCTION = /^(?:and|or|nor|y|e|o|u|ni|et|ou|و|او|ولا)$/;
 const JOINED_AND = /^و../;
 const ENDS_IN_FREE = /[\s-]free$/i;
 /** Every wording of an exclusion has one of these, once folded. Most texts have none. */
 const SIGN_OF_EXCLUSION =
-  /(?:^|\s)-|\b(?:without|w|excluding|free|no|sin|libre|sans)\b|دون|بلا|غير|خال/;
+  /(?:^|\s)-|\b(?:without|out|w|excluding|free|no|sin|libre|sans)\b|دون|بلا|غير|خال/;
 
 function knownExclusion(name: string, language: Language): SearchFilter | null {
   // Gluten and dairy are no single food, so only the diet check can leave them out.

@@ -53,6 +53,7 @@ describe('typed filters', () => {
     ['stew without leeks, carrots or celery', ['without leek', 'without carrot', 'without celery']],
     ['soup in half an hour', ['time 30']],
     ['soup 20min', ['time 20']],
+    ['soup with out leeks', ['without leek']],
     ['lamb -mint', ['without mint']],
     ['cake without lactose', ['diet dairy-free']],
     ['no-knead bread', []],
@@ -127,9 +128,7 @@ describe('typos', () => {
 
   it.each([
     ['thicken soup', 'chicken soup'],
-    ['beef stew for Christmas without leeks', 'beef stew without leeks'],
-    ['chiken quince soup', 'chicken soup'],
-    ['quince', undefined],
+    ['quince soup', undefined],
   ])('offers other words for "%s"', (text, offered) => {
     const query = searchQuerySchema.parse({ text });
     expect(reworded({ index, allowed: everything }, query)?.text).toBe(offered);
@@ -141,6 +140,16 @@ describe('typos', () => {
       expect(ask(query)).toMatchObject({
         documents: [{ title: 'Beef and bean stew' }],
         correction: { changes: [{}] },
+      });
+    },
+  );
+
+  it.each(['chicken without mushroms', 'chicken without qqqq without mushroms'])(
+    'corrects an exclusion even if that leaves nothing: "%s"',
+    (text) => {
+      expect(ask({ text })).toMatchObject({
+        documents: [],
+        correction: { changes: [{ from: 'mushroms' }] },
       });
     },
   );

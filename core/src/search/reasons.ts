@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cuisineIdSchema } from '../cuisine';
 import { dietIdSchema, type DietId } from '../diet';
-import type { Option } from './clauses';
+import type { Clause } from './clauses';
 import { verdictIn } from './diet-facts';
 import type { SearchDocument } from './document';
 import { chosenFilters, type SearchFilter } from './filter';
@@ -46,7 +46,7 @@ export const matchReasonSchema = z.discriminatedUnion('kind', [
 ]);
 export type MatchReason = z.infer<typeof matchReasonSchema>;
 
-type Asked = { asked: string; options: Option[] };
+type Asked = { asked: string; options: Clause['options'] };
 
 function textReason({ asked, options }: Asked, places: string[][]): MatchReason[] {
   for (const field of FIELDS) {
@@ -133,6 +133,20 @@ export function explainer<Document extends SearchDocument>(
     if (excludes && document.needs === null) reasons.push({ kind: 'unchecked' });
     return [...new Map(reasons.map((reason) => [JSON.stringify(reason), reason])).values()];
   };
+}
+
+/** The parts of the text, as typed, that a dish of a loose match does not have. */
+export function partsLacking<Document extends SearchDocument>(
+  { loosened, query }: Match<Document>,
+  document: Document,
+): string[] {
+  if (!loosened) return [];
+  const places = unpackTerms(document.terms);
+  const isLacking = ({ word, options }: Clause): boolean =>
+    textReason({ asked: word.text, options }, places).length === 0;
+  return loosened.parts
+    .filter(({ clauses }) => clauses.some(isLacking))
+    .map(({ start, end }) => query.text.slice(start, end));
 }
 
 function ingredientsOnly(places: string[][]): string[][] {

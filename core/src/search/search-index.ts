@@ -13,6 +13,8 @@ const NO_POSTINGS = new Int32Array();
  */
 export class SearchIndex<Document extends SearchDocument = SearchDocument> {
   readonly columns = new Columns();
+  /** How often it has gained or lost a term. */
+  termChanges = 0;
   private readonly documents: (Document | undefined)[] = [];
   private readonly freeSlots: number[] = [];
   private readonly slotsById: Record<DocumentKind, Map<string, number>> = {
@@ -93,6 +95,16 @@ export class SearchIndex<Document extends SearchDocument = SearchDocument> {
     return this.terms.get(term) !== undefined;
   }
 
+  /** Those of the terms that it has, as its own strings, which it looks up fastest. */
+  held(terms: readonly string[]): string[] {
+    const held: string[] = [];
+    for (const term of terms) {
+      const list = this.terms.get(term);
+      if (list) held.push(list.term);
+    }
+    return held;
+  }
+
   termsStarting(prefix: string): string[] {
     return this.sortedTerms.starting(prefix);
   }
@@ -104,6 +116,7 @@ export class SearchIndex<Document extends SearchDocument = SearchDocument> {
 
   private noteTerm(change: 'add' | 'delete', term: string): void {
     if (term.startsWith(SIGN.fullTitle)) return;
+    this.termChanges += 1;
     this.sortedTerms[change](term);
     const word = wordOf(term);
     if (word) this.spellings[change](word);

@@ -1,7 +1,8 @@
 import { lazy } from '../food/lazy';
-import { corrected, type Correction } from './correction';
+import { corrected, type Corrected, type Correction } from './correction';
 import type { SearchDocument } from './document';
 import type { SearchChip } from './filter';
+import { looseMatch } from './loose-match';
 import { EXACT_SCORE, matchProfiles, type Match } from './match';
 import { cursorAt, type Order } from './order';
 import type { MissingIngredient } from './pantry';
@@ -9,14 +10,19 @@ import type { Allowed } from './pattern';
 import { searchQuerySchema } from './query';
 import type { SearchGroup, SearchQuery, SearchQueryInput } from './query';
 import { contentOrder, creatorOrder } from './ranking';
-import { explainer, type MatchReason } from './reasons';
+import { explainer, partsLacking, type MatchReason } from './reasons';
 import type { SearchIndex } from './search-index';
 
 /** A result costs the server up to four reads: the post, its author and a follow each way. */
 export const SEARCH_PAGE_SIZE = 10;
 
-/** `missing` is null unless the query has a pantry. */
-export type Explanation = { reasons: MatchReason[]; missing: MissingIngredient[] | null };
+export type Explanation = {
+  reasons: MatchReason[];
+  /** Null unless the query has a pantry. */
+  missing: MissingIngredient[] | null;
+  /** The typed words that one of the closest results does not match. */
+  leftOut: string[];
+};
 
 export type SearchHit<Document> = {
   document: Document;
@@ -53,6 +59,7 @@ function contentListing<Document extends SearchDocument>(
     explain: (document) => ({
       reasons: reasons()(document),
       missing: found.pantry?.missing(document) ?? null,
+      leftOut: partsLacking(found, document),
     }),
   };
 }
@@ -88,18 +95,16 @@ function creatorListing<Document extends SearchDocument>(
       const score = profiles.get(index.slotOf('creator', id) ?? -1);
       if (score) reasons.push({ kind: score === EXACT_SCORE ? 'handle' : 'profile' });
       if (dish) reasons.push({ kind: 'cooks', dish: dish.title });
-      return { reasons, missing: null };
+      return { reasons, missing: null, leftOut: dish ? partsLacking(found, dish) : [] };
     },
   };
 }
 
-/** The answer is the one that an index of only the allowed would give. */
-export function search<Document extends SearchDocument>(
-  index: SearchIndex<Document>,
-  query: SearchQuery,
-  allowed: Allowed<Document>,
-): SearchResult<Document> {
-  const { found, correction, witnesses } = corrected({ index, allowed }, query);
+function resultOf<Document extends SearchDocument>({
+  found,
+  correction,
+  witnesses,
+}: Corrected<Document>): SearchResult<Document> {
   return {
     chips: found.chips,
     correction,
@@ -114,6 +119,24 @@ export function search<Document extends SearchDocument>(
       }));
     },
   };
+}
+
+/** The answer is the one that an index of only the allowed would give. */
+export function search<Document extends SearchDocument>(
+  index: SearchIndex<Document>,
+  query: SearchQuery,
+  allowed: Allowed<Document>,
+): SearchResult<Document> {
+  return resultOf(corrected({ index, allowed }, query));
+}
+
+/** For a search that finds nothing: what passes all its filters and has most of its words. */
+export function searchClosest<Document extends SearchDocument>(
+  index: SearchIndex<Document>,
+  query: SearchQuery,
+  allowed: Allowed<Document>,
+): SearchResult<Document> {
+  return resultOf(corrected({ index, allowed }, query, looseMatch));
 }
 
 export type FullResult<Document> = QueryReading & {

@@ -1,8 +1,9 @@
-import type { Clause, Option } from './clauses';
-import { postingsOf, sizeOf, type Pattern } from './pattern';
+import type { Clause } from './clauses';
+import { postingsOf, type Pattern } from './pattern';
 import { scratch } from './scratch';
 import type { SearchIndex } from './search-index';
 import { LAST_PLACE, PLACE, PLACE_BITS } from './terms';
+import type { Option } from './word-options';
 
 /** A pattern, and the places in which it counts: all of them unless `where` is given. */
 export type Condition = { pattern: Pattern; where?: (place: number, slot: number) => boolean };
@@ -14,13 +15,36 @@ PLACE_WEIGHTS[PLACE.creator] = 400;
 PLACE_WEIGHTS[PLACE.notes] = 250;
 PLACE_WEIGHTS[PLACE.description] = 200;
 
+const LAYOUT = { placeBits: PLACE_BITS, placeMask: LAST_PLACE, title: PLACE.title };
+
 const freshScores = scratch(Int32Array);
 const freshSurvivors = scratch(Int32Array);
 const freshMet = scratch(Int16Array);
 const freshClauseScores = scratch(Int16Array);
 
+let counting = new Int32Array();
+
+/** 0, 1, 2 and so on, shared by every search that rules no slot out. */
+function allSlots(size: number): Int32Array {
+  if (counting.length < size) counting = new Int32Array(2 * size).map((_, slot) => slot);
+  return counting.subarray(0, size);
+}
+
 /** `scores` is in step with `slots`, or null if there were no words to score. */
 export type Sifted = { slots: Int32Array; scores: Int32Array | null };
+
+type Step = { required: boolean; lists: { postings: Int32Array; option: Option }[]; size: number };
+
+function stepFor(index: SearchIndex, { options, required }: Clause): Step {
+  const step: Step = { required, lists: [], size: 0 };
+  for (const option of options) {
+    for (const postings of postingsOf(index, option.pattern)) {
+      step.lists.push({ postings, option });
+      step.size += postings.length;
+    }
+  }
+  return step;
+}
 
 /**
  * Narrows an index's slots, one requirement after another. A score depends on its own document
@@ -35,6 +59,7 @@ export class Sieve {
   /** Its first `survivorCount` are the slots that met the latest requirement. */
   private readonly survivors: Int32Array;
   private survivorCount = 0;
+  private hasForbidden = false;
 
   constructor(private readonly index: SearchIndex) {
     this.survivors = freshSurvivors(index.slots.length);
@@ -48,6 +73,9 @@ export class Sieve {
   /** Ends the sifting. The `admitted` are in whatever has been required of them. */
   remaining(admitted: readonly number[], theirScore: number): Sifted {
     const { met, requirements, scores: bySlot, survivors } = this;
+    if (requirements + admitted.length === 0 && !bySlot && !this.hasForbidden) {
+      return { slots: allSlots(this.index.slots.length), scores: null };
+    }
     for (const slot of admitted) met[slot] = -1;
     const size = requirements > 0 ? this.survivorCount : this.index.slots.length;
     let count = 0;
@@ -70,70 +98,73 @@ export class Sieve {
   }
 
   forbid(condition: Condition): void {
+    this.hasForbidden = true;
     this.mark(condition, -1);
   }
 
   /** The rarest word goes first: it leaves the fewest slots for the others to score. */
   score(clauses: readonly Clause[]): void {
-    const steps = clauses.map(({ options, required }) => {
-      const lists = options.map(({ pattern }) => postingsOf(this.index, pattern));
-      const size = lists.reduce((sum, ofOption) => sum + sizeOf(ofOption), 0);
-      return { required, options, lists, size };
-    });
+    if (clauses.some(({ required, options }) => required && options.length === 0)) {
+      return this.requireAny([]);
+    }
+    const steps = clauses.map((clause) => stepFor(this.index, clause));
     steps.sort((a, b) => Number(b.required) - Number(a.required) || a.size - b.size);
-    for (const { required, options, lists, size } of steps) {
-      if (required && size === 0) return this.requireAny([]);
+    for (const { required, lists, size } of steps) {
+      if (size === 0) {
+        if (required) return this.requireAny([]);
+        continue;
+      }
       const clauseScores = freshClauseScores(this.index.slots.length);
       const level = this.requirements + (required ? 1 : 0);
       if (required) this.survivorCount = 0;
-      options.forEach((option, at) => {
-        for (const postings of lists[at] ?? [])
-          this.scoreEach(postings, option, level, clauseScores);
-      });
+      for (const { postings, option } of lists)
+        this.scoreEach(postings, option, level, clauseScores);
       this.requirements = level;
       if (level > 0 && this.survivorCount === 0) return;
     }
   }
 
+  /** A phone interprets this loop, so it makes no call and reads no import. */
   private scoreEach(
     postings: Int32Array,
     { quality, lastPlace }: Option,
     level: number,
     clauseScores: Int16Array,
   ): void {
-    const { met, requirements } = this;
+    const { met, requirements, survivors } = this;
     const scores = (this.scores ??= freshScores(this.index.slots.length));
     const { titleShare } = this.index.columns;
-    for (let at = 0; at < postings.length; at += 1) {
+    const { placeBits, placeMask, title } = LAYOUT;
+    for (let at = 0, end = postings.length; at < end; at += 1) {
       const posting = postings[at] ?? 0;
-      const slot = posting >> PLACE_BITS;
-      if ((met[slot] ?? -1) < requirements) continue;
-      const place = posting & LAST_PLACE;
+      const slot = posting >> placeBits;
+      const reached = met[slot] ?? -1;
+      if (reached < requirements) continue;
+      const place = posting & placeMask;
       if (place > lastPlace) continue;
-      const share = place === PLACE.title ? (titleShare[slot] ?? 0) : 0;
-      const weight = Math.trunc(quality * ((PLACE_WEIGHTS[place] ?? 0) + share));
+      const share = place === title ? (titleShare[slot] ?? 0) : 0;
+      const weight = (quality * ((PLACE_WEIGHTS[place] ?? 0) + share)) | 0;
       const gain = weight - (clauseScores[slot] ?? 0);
       if (gain <= 0) continue;
       clauseScores[slot] = weight;
       scores[slot] = (scores[slot] ?? 0) + gain;
-      this.move(slot, level);
+      if (level > reached) survivors[this.survivorCount++] = slot;
+      met[slot] = level;
     }
   }
 
   private mark({ pattern, where }: Condition, level: number): void {
-    const { met, requirements } = this;
+    const { met, requirements, survivors } = this;
+    const { placeBits, placeMask } = LAYOUT;
     for (const postings of postingsOf(this.index, pattern)) {
-      for (let at = 0; at < postings.length; at += 1) {
+      for (let at = 0, end = postings.length; at < end; at += 1) {
         const posting = postings[at] ?? 0;
-        const slot = posting >> PLACE_BITS;
-        if ((met[slot] ?? -1) < requirements) continue;
-        if (!where || where(posting & LAST_PLACE, slot)) this.move(slot, level);
+        const slot = posting >> placeBits;
+        const reached = met[slot] ?? -1;
+        if (reached < requirements || (where && !where(posting & placeMask, slot))) continue;
+        if (level > reached) survivors[this.survivorCount++] = slot;
+        met[slot] = level;
       }
     }
-  }
-
-  private move(slot: number, level: number): void {
-    if (level > (this.met[slot] ?? 0)) this.survivors[this.survivorCount++] = slot;
-    this.met[slot] = level;
   }
 }

@@ -17,7 +17,7 @@ function isWithin(slips: number, first: string, second: string, from = 0, to = 0
   );
 }
 
-/** A bit for each letter. One slip changes at most two, which rules most words out at a glance. */
+/** A bit for each letter. A slip sets one and clears one at most, which rules most words out. */
 function lettersOf(word: string): number {
   let letters = 0;
   for (let at = 0; at < word.length; at += 1) letters |= 1 << (word.charCodeAt(at) % 30);
@@ -78,7 +78,8 @@ export class Spellings {
     for (const key of keys) {
       const shelf = this.shelves.get(key);
       for (let at = 0; shelf && at < shelf.letters.length; at += 1) {
-        if (!hasAtMost(2 * slips, typed ^ (shelf.letters[at] ?? 0))) continue;
+        const letters = shelf.letters[at] ?? 0;
+        if (!hasAtMost(slips, letters & ~typed) || !hasAtMost(slips, typed & ~letters)) continue;
         const other = shelf.words[at] ?? '';
         if (isWithin(slips, word, other) && !found.includes(other)) found.push(other);
       }

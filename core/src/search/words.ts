@@ -7,6 +7,9 @@ export type Word = Span & { text: string };
 const WRITTEN_WORD = /[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}\p{Cf}]|['’](?=\p{L}))*/gu;
 const LONGEST_WORD = 40;
 const PLAIN_WORD = new RegExp(`^[a-z0-9]{1,${LONGEST_WORD}}$`);
+const SPACE = ' '.charCodeAt(0);
+const LOWER_A = 'a'.charCodeAt(0);
+const LOWER_Z = 'z'.charCodeAt(0);
 
 // Thai, Lao, Burmese, Khmer, kana, Han and Hangul, where words are not set apart by spaces.
 const UNSPACED =
@@ -19,7 +22,7 @@ const ELISION_OR_POSSESSIVE = /^(?:[cdjlmnst]|qu|all|dell|nell|sull)'|'s$/g;
 const ARABIC_ARTICLE = /^(?:(?:و?[بكف]ال|وال|و?لل)(?=..))?(?:ال(?=.))*/;
 
 export function isUnspaced(word: string): boolean {
-  return STARTS_UNSPACED.test(word);
+  return word.charCodeAt(0) > LOWER_Z && STARTS_UNSPACED.test(word);
 }
 
 export function isArabic(word: string): boolean {
@@ -43,8 +46,24 @@ function formsOf(written: string): string[] {
   );
 }
 
+/** Most typed texts are only a–z and spaces, and are their own folded form. Null for any other. */
+function plainWords(text: string): Word[] | null {
+  const words: Word[] = [];
+  let start = 0;
+  for (let end = 0; end <= text.length; end += 1) {
+    const code = end < text.length ? text.charCodeAt(end) : SPACE;
+    if (code >= LOWER_A && code <= LOWER_Z) continue;
+    if (code !== SPACE || end - start > LONGEST_WORD) return null;
+    if (end > start) words.push({ text: text.slice(start, end), start, end });
+    start = end + 1;
+  }
+  return words;
+}
+
 /** The words as they are written, not folded. */
 export function writtenWords(text: string): Word[] {
+  const plain = plainWords(text);
+  if (plain) return plain;
   const words: Word[] = [];
   for (let found = WRITTEN_WORD.exec(text); found; found = WRITTEN_WORD.exec(text)) {
     words.push({ text: found[0], start: found.index, end: WRITTEN_WORD.lastIndex });
@@ -53,6 +72,8 @@ export function writtenWords(text: string): Word[] {
 }
 
 export function wordsIn(text: string): Word[] {
+  const plain = plainWords(text);
+  if (plain) return plain;
   const words: Word[] = [];
   for (const { text: written, start, end } of writtenWords(text)) {
     for (const form of formsOf(written)) words.push({ text: form, start, end });

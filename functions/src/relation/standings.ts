@@ -27,30 +27,50 @@ function standingFrom(tiePaths: ReadonlySet<string>, viewerId: string, userId: s
   };
 }
 
-/**
- * Reads the follows and blocks between a viewer and some people. It asks by query, which is
- * charged for the documents that exist, where a get is charged for the missing ones too.
- */
-export async function loadStandings(
+/** It asks by query, which is charged for the documents that exist. A get is charged for all. */
+async function lookUp(
+  collections: readonly string[],
   viewerId: string,
   userIds: Iterable<string>,
 ): Promise<StandingTo> {
   const asked = new Set(userIds);
   const otherIds = [...asked].filter((id) => id !== viewerId);
   const pairIds = otherIds.flatMap((id) => bothWays(viewerId, id));
-  const find = (name: string, ids: string[]): Promise<QuerySnapshot>[] =>
-    inGroupsOf(MAX_IN_VALUES, ids).map((group) =>
+  const find = (name: string): Promise<QuerySnapshot>[] =>
+    inGroupsOf(MAX_IN_VALUES, name === lockouts.id ? otherIds : pairIds).map((group) =>
       db.collection(name).where(FieldPath.documentId(), 'in', group).get(),
     );
-  const answers = await Promise.all([
-    ...TIE_COLLECTIONS.flatMap((name) => find(name, pairIds)),
-    ...find(lockouts.id, otherIds),
-  ]);
+  const answers = await Promise.all(collections.flatMap(find));
   const tiePaths = new Set(answers.flatMap(({ docs }) => docs.map(({ ref }) => ref.path)));
   return (userId) => {
     // Someone who was not looked up must not pass for a stranger: they may be blocked.
     if (!asked.has(userId)) throw new Error(`The standing to ${userId} was not loaded.`);
     return standingFrom(tiePaths, viewerId, userId);
+  };
+}
+
+/** Reads the follows and blocks between a viewer and some people. */
+export function loadStandings(viewerId: string, userIds: Iterable<string>): Promise<StandingTo> {
+  return lookUp([...TIE_COLLECTIONS, lockouts.id], viewerId, userIds);
+}
+
+/** The half of a standing that decides who sees what is public. */
+export async function loadBlocks(
+  viewerId: string,
+  userIds: Iterable<string>,
+): Promise<(userId: string) => boolean> {
+  const standingTo = await lookUp(['blocks', lockouts.id], viewerId, userIds);
+  return (userId) => standingTo(userId).blocked;
+}
+
+export async function loadFollows(
+  viewerId: string,
+  userIds: Iterable<string>,
+): Promise<(userId: string) => Pick<Standing, 'follows' | 'followedBy'>> {
+  const standingTo = await lookUp(['follows'], viewerId, userIds);
+  return (userId) => {
+    const { follows, followedBy } = standingTo(userId);
+    return { follows, followedBy };
   };
 }
 

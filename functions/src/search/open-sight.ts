@@ -6,7 +6,7 @@ import { currentCatalogue } from '../catalogue/replica';
 import { loadPosts } from '../post/cards';
 import { loadLikelyStandings } from '../relation/circle';
 import { loadPeople } from '../relation/people';
-import { loadStandings } from '../relation/standings';
+import { loadBlocks, loadFollows } from '../relation/standings';
 import type { Caller } from '../shared/serve';
 
 const indexes = new WeakMap<Catalogue, Promise<SearchIndex<CatalogueDocument>>>();
@@ -25,12 +25,12 @@ export async function openSight({ userId, now }: Caller): Promise<Sight> {
   ]);
 
   async function readFresh(postIds: string[], personIds: string[]): Promise<Fresh> {
-    const [posts, people, standingTo] = await Promise.all([
+    const [posts, people, isBlocked] = await Promise.all([
       loadPosts(postIds),
       loadPeople(personIds),
-      loadStandings(userId, personIds),
+      loadBlocks(userId, personIds),
     ]);
-    return { posts, people, standingTo };
+    return { posts, people, isBlocked };
   }
 
   return new Sight({
@@ -38,6 +38,7 @@ export async function openSight({ userId, now }: Caller): Promise<Sight> {
     index: await indexOf(catalogue),
     likelyStandingTo,
     readFresh,
+    readFollows: (personIds) => loadFollows(userId, personIds),
     now,
   });
 }

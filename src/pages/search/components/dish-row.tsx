@@ -7,6 +7,7 @@ import { corners, SchemeContext, space, stage } from '@/shared/design';
 import { formatClock, formatDuration, useLanguage, useText } from '@/shared/i18n';
 import { Picture } from '@/widgets/picture';
 import { reasonText } from '@/widgets/search-filters';
+import { leftOutText } from '../model/left-out-text';
 import { MissingLine } from './missing-line';
 
 type DishRowProps = Explanation & {
@@ -28,6 +29,7 @@ export function DishRow({
   recipe,
   reasons,
   missing,
+  leftOut,
   end,
   onPress,
 }: DishRowProps): ReactElement {
@@ -36,13 +38,14 @@ export function DishRow({
   const time = recipe?.totalMinutes && formatDuration(t, recipe.totalMinutes * 60);
   const facts = [byline, time].filter(Boolean).map(String);
   const why = reasonText(t, language, reasons);
+  const lack = leftOutText(t, leftOut);
   return (
     <View style={styles.row}>
       <View style={styles.line}>
         <Tappable
           role="link"
           label={title}
-          accessibilityHint={[...facts, why].join('. ')}
+          accessibilityHint={[...facts, why, lack].filter(Boolean).join('. ')}
           style={[styles.line, styles.main]}
           onPress={onPress}
         >
@@ -80,6 +83,11 @@ export function DishRow({
             {why !== '' && (
               <AppText variant="caption" color="secondary">
                 {why}
+              </AppText>
+            )}
+            {lack !== '' && (
+              <AppText variant="caption" color="action">
+                {lack}
               </AppText>
             )}
           </View>

@@ -7,6 +7,7 @@ import type { Fetched } from '@/shared/query';
 import { FollowButton, PersonRow } from '@/widgets/person';
 import { SaveButton } from '@/widgets/save';
 import { reasonText } from '@/widgets/search-filters';
+import { leftOutText } from '../model/left-out-text';
 import { DishRow } from './dish-row';
 
 type FoundItemProps = {
@@ -18,13 +19,14 @@ type FoundItemProps = {
 export function FoundItem({ found, group, onOpen }: FoundItemProps): ReactElement {
   const t = useText();
   const language = useLanguage();
-  const { person, post, reasons, missing, fetchedAt } = found;
+  const { person, followed, post, reasons, missing, leftOut, fetchedAt } = found;
   if (!post) {
+    const details = [leftOutText(t, leftOut), reasonText(t, language, reasons)];
     return (
       <PersonRow
         person={person}
-        detail={reasonText(t, language, reasons)}
-        end={<FollowButton person={{ ...person, fetchedAt }} />}
+        detail={details.filter(Boolean).join(' · ')}
+        end={<FollowButton person={{ ...person, followed: followed === true, fetchedAt }} />}
         onPress={() => onOpen(routes.person(person.id))}
       />
     );
@@ -40,6 +42,7 @@ export function FoundItem({ found, group, onOpen }: FoundItemProps): ReactElemen
       recipe={recipe}
       reasons={reasons}
       missing={missing}
+      leftOut={leftOut}
       end={<SaveButton key={post.id} subject={faceOfPost(post, person)} />}
       onPress={() => onOpen(opensRecipe ? routes.recipe(recipe.id) : routes.post(post.id))}
     />

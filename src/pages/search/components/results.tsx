@@ -8,6 +8,7 @@ import { GridList, ListEnd, QueryState, RowsSkeleton, SectionTabs } from '@/shar
 import { useText } from '@/shared/i18n';
 import type { Fetched } from '@/shared/query';
 import type { SearchProps } from '../model/current-search';
+import { ClosestNote } from './closest-note';
 import { CorrectionNote } from './correction-note';
 import { FoundItem } from './found-item';
 import { NoResults } from './no-results';
@@ -39,6 +40,9 @@ export function Results({ search, above }: SearchProps & { above: ReactNode }): 
       />
       {answer?.correction && !isEarlier && (
         <CorrectionNote search={search} correction={answer.correction} />
+      )}
+      {answer?.closest && !isEarlier && !!items?.length && (
+        <ClosestNote search={search} rewording={answer.rewording} />
       )}
       {!!items?.length && (
         <ResultsBar

@@ -364,6 +364,18 @@ export const search = {
     fr: 'Il y a des résultats pour une recherche proche.',
     ar: 'توجد نتائج لبحث قريب من بحثك.',
   },
+  closest: {
+    en: 'Nothing matches every word. These come closest.',
+    es: 'Nada coincide con todas las palabras. Esto es lo más parecido.',
+    fr: 'Rien ne correspond à tous les mots. Voici le plus proche.',
+    ar: 'لا شيء يطابق كل الكلمات. هذه أقرب النتائج.',
+  },
+  leftOut: {
+    en: 'No match for “{{words}}”',
+    es: 'No coincide con «{{words}}»',
+    fr: 'Ne correspond pas à « {{words}} »',
+    ar: 'لا تطابق «{{words}}»',
+  },
   searchFor: {
     en: 'Search for “{{text}}”',
     es: 'Buscar «{{text}}»',
