@@ -20,16 +20,13 @@ import type { CatalogueDocument } from './entry';
 import type { Sight } from './sight';
 
 type Hit = SearchHit<CatalogueDocument>;
-type Proposal = Pick<SearchAnswer, 'group' | 'correction' | 'elsewhere'> & {
+type Proposal = Pick<SearchAnswer, 'group' | 'correction' | 'elsewhere' | 'rewording'> & {
   hits: Hit[];
   witnesses: CatalogueDocument[];
 };
 
-type Page = Omit<SearchAnswer, 'drop' | 'closest' | 'rewording'>;
-
 /** Starts a cursor that continues the closest results. */
 const CLOSEST_MARK = '~';
-const NO_WAY_ON = { drop: null, closest: false, rewording: null };
 
 function documentsOf(hits: Hit[]): CatalogueDocument[] {
   return hits.flatMap(({ document, witness }) => (witness ? [document, witness] : [document]));
@@ -43,7 +40,7 @@ function likeliestGroup(text: string): SearchGroup {
 function propose(
   { index, allowed }: Sight,
   { query, group, cursor }: SearchRequest,
-  engine: typeof search,
+  engine = search,
 ): Proposal {
   // One more than a page, so that even "there is more" rests on a document that was read.
   const limit = SEARCH_PAGE_SIZE + 1;
@@ -56,6 +53,7 @@ function propose(
     witnesses,
     hits: result.hits(first, limit, cursor),
     elsewhere: null,
+    rewording: null,
   };
   if (proposal.hits.length > 0) return proposal;
   // A correction is shown only beside a result that was read.
@@ -70,6 +68,17 @@ function propose(
   return proposal;
 }
 
+function proposeClosest(sight: Sight, request: SearchRequest): Proposal {
+  const closest = propose(sight, request, searchClosest);
+  const other = request.cursor === null ? reworded(sight, request.query) : null;
+  if (!other) return closest;
+  return {
+    ...closest,
+    rewording: other.text,
+    witnesses: [...closest.witnesses, ...other.witnesses],
+  };
+}
+
 async function settledDrop(sight: Sight, query: SearchQuery): Promise<SearchAnswer['drop']> {
   const best = await sight.settle(
     () => filterToDrop(sight.index, query, sight.allowed),
@@ -78,32 +87,27 @@ async function settledDrop(sight: Sight, query: SearchQuery): Promise<SearchAnsw
   return best ? { filter: best.filter, text: best.query.text } : null;
 }
 
-async function settledRewording(sight: Sight, query: SearchQuery): Promise<string | null> {
-  const best = await sight.settle(
-    () => reworded(sight, query),
-    (rewording) => rewording?.witnesses ?? [],
-  );
-  return best?.text ?? null;
-}
-
-async function settledPage(sight: Sight, request: SearchRequest, engine = search): Promise<Page> {
-  const { group, correction, elsewhere, hits } = await sight.settle(
-    () => propose(sight, request, engine),
-    (proposal) => [...proposal.witnesses, ...documentsOf(proposal.hits)],
+async function settledPage(sight: Sight, proposal: () => Proposal): Promise<SearchAnswer> {
+  const { group, correction, elsewhere, rewording, hits } = await sight.settle(
+    proposal,
+    (proposed) => [...proposed.witnesses, ...documentsOf(proposed.hits)],
   );
   const page = hits.slice(0, SEARCH_PAGE_SIZE);
   return {
     group,
     correction,
     elsewhere,
+    rewording,
     items: page.map((hit) => sight.found(hit.document, hit.explain())),
     next: hits.length > page.length ? (page.at(-1)?.cursor() ?? null) : null,
+    drop: null,
+    closest: false,
   };
 }
 
 async function closestPage(sight: Sight, request: SearchRequest): Promise<SearchAnswer> {
-  const page = await settledPage(sight, request, searchClosest);
-  return { ...page, ...NO_WAY_ON, closest: true, next: page.next && CLOSEST_MARK + page.next };
+  const page = await settledPage(sight, () => proposeClosest(sight, request));
+  return { ...page, closest: true, next: page.next && CLOSEST_MARK + page.next };
 }
 
 export async function answerSearch(sight: Sight, request: SearchRequest): Promise<SearchAnswer> {
@@ -111,16 +115,16 @@ export async function answerSearch(sight: Sight, request: SearchRequest): Promis
   if (cursor?.startsWith(CLOSEST_MARK)) {
     return closestPage(sight, { ...request, cursor: cursor.slice(CLOSEST_MARK.length) });
   }
-  const exact = { ...(await settledPage(sight, request)), ...NO_WAY_ON };
+  const exact = await settledPage(sight, () => propose(sight, request));
   const hasDish = exact.items.length > 0 || (exact.elsewhere ?? 'creators') !== 'creators';
   if (hasDish || cursor !== null) return exact;
 
   const drop = await settledDrop(sight, query);
   if (drop || exact.elsewhere) return { ...exact, drop };
 
-  const rewording = await settledRewording(sight, query);
   const closest = await closestPage(sight, request);
-  return { ...(closest.items.length > 0 || closest.elsewhere ? closest : exact), rewording };
+  if (closest.items.length > 0 || closest.elsewhere) return closest;
+  return { ...exact, rewording: closest.rewording };
 }
 
 export async function answerSuggestions(sight: Sight, query: SearchQuery): Promise<Suggestion[]> {
