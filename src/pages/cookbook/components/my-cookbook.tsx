@@ -1,4 +1,4 @@
-import { isOnShelf, SHELVES } from '@cooking/core/cookbook';
+import { isOnShelf } from '@cooking/core/cookbook';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Screen, ScreenHeader } from '@/shared/components';

@@ -2,7 +2,7 @@ import { countByShelf, isOnShelf, SHELVES, sortItems } from '@cooking/core/cookb
 import type { Collection, CookbookSort, Item } from '@cooking/core/cookbook';
 import { chosenFilters, searchQuerySchema } from '@cooking/core/search';
 import type { Correction, SearchQuery } from '@cooking/core/search';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useCollections, useItems, type ItemsQuery } from '@/entities/cookbook';
 import { useCookbookSearch } from '@/entities/cookbook-search';
 import { useLanguage } from '@/shared/i18n';
@@ -61,8 +61,10 @@ export function useShelf(firstId: string, selecting: boolean): Shelf {
   const hasText = query.text.trim() !== '';
   const searching = id !== SHELVES.removed && (hasText || chosenFilters(query).length > 0);
   const sort = hasText ? chosenSort : order;
+  // Deferred, so that the next key need not wait for the whole list to be drawn.
+  const pausedAt = useDeferredValue(useSettled(query.text, TYPING_PAUSE_MS));
   // "Select all" must never meet a list that is cut short.
-  const typing = useSettled(query.text, TYPING_PAUSE_MS) !== query.text && !selecting;
+  const typing = pausedAt !== query.text && !selecting;
   const limit = typing && sort === 'match' ? FOUND_WHILE_TYPING : Infinity;
   const { found, ready } = useCookbookSearch(searching ? query : null, id, limit);
 
