@@ -1,9 +1,9 @@
-import { LANGUAGES } from '../language';
+import { LANGUAGES, type Language } from '../language';
 import { IN, type LanguageSet } from './language-set';
 import { lazy } from './lazy';
 import { addPhrase, type PhraseTree } from './phrase-tree';
 import { allFoods, type FoodId } from './vocabulary';
-import { phraseKeys, wordForms, wordKey, type WordForm } from './word-forms';
+import { ARABIC, phraseKeys, wordForms, wordKey, type WordForm } from './word-forms';
 import { FALSE_FRIENDS, HARMLESS_WORDS, IDIOMS, PARTS, QUALIFIERS } from './words';
 
 export type FoodName = { id: FoodId; language: LanguageSet; spelling: string };
@@ -38,44 +38,55 @@ function note(list: WordList, key: string, language: LanguageSet): void {
   list.set(key, (list.get(key) ?? 0) | language);
 }
 
+type Lexicon = { names: PhraseTree<FoodName> } & Record<
+  'known' | 'harmless' | 'falseFriends',
+  WordList
+>;
+
+function withLanguage(lists: Lexicon, code: Language): Lexicon {
+  const { names, known, harmless, falseFriends } = lists;
+  const language = IN[code];
+  const addName = (id: FoodId, name: string): void => {
+    const keys = phraseKeys(name);
+    addPhrase(names, keys, { id, language, spelling: name.toLowerCase() });
+    keys.forEach((key) => note(known, key, language));
+  };
+  const addWords = (list: WordList, words: string): void =>
+    phraseKeys(words).forEach((key) => {
+      note(list, key, language);
+      note(known, key, language);
+    });
+  allFoods().forEach((food) => food.names[code].forEach((name) => addName(food.id, name)));
+  for (const idiom of IDIOMS[code].split(/,\s+/)) addName(NO_FOOD, idiom);
+  addWords(harmless, HARMLESS_WORDS[code]);
+  addWords(falseFriends, FALSE_FRIENDS[code]);
+  for (const { phrases } of QUALIFIERS) addWords(known, phrases[code].replace(/, /g, ' '));
+  return lists;
+}
+
 const lexicon = lazy(() => {
-  const names: PhraseTree<FoodName> = {};
-  const known: WordList = new Map();
-  const harmless: WordList = new Map();
-  const falseFriends: WordList = new Map();
-  for (const code of LANGUAGES) {
-    const language = IN[code];
-    const addName = (id: FoodId, name: string): void => {
-      const keys = phraseKeys(name);
-      addPhrase(names, keys, { id, language, spelling: name.toLowerCase() });
-      for (const key of keys) note(known, key, language);
-    };
-    for (const food of allFoods()) for (const name of food.names[code]) addName(food.id, name);
-    for (const idiom of IDIOMS[code].split(/,\s+/)) addName(NO_FOOD, idiom);
-    for (const [list, words] of [
-      [harmless, HARMLESS_WORDS],
-      [falseFriends, FALSE_FRIENDS],
-    ] as const) {
-      for (const key of phraseKeys(words[code])) {
-        note(list, key, language);
-        note(known, key, language);
-      }
-    }
-    for (const { phrases } of QUALIFIERS)
-      for (const key of phrases[code].split(', ').flatMap(phraseKeys)) note(known, key, language);
-  }
+  const lists: Lexicon = {
+    names: {},
+    known: new Map(),
+    harmless: new Map(),
+    falseFriends: new Map(),
+  };
   // Listed in no language, so that their plurals are found and they cast no vote.
-  for (const { words } of PARTS) for (const key of phraseKeys(words)) note(known, key, 0);
-  return { names, known, harmless, falseFriends };
+  for (const { words } of PARTS) for (const key of phraseKeys(words)) note(lists.known, key, 0);
+  return LANGUAGES.filter((code) => code !== 'ar').reduce(withLanguage, lists);
 });
+/** Arabic shares no word with the others and is the slowest to fold, so it waits for its first word. */
+const lexiconWithArabic = lazy(() => withLanguage(lexicon(), 'ar'));
 
 export function foodNameTree(): PhraseTree<FoodName> {
   return lexicon().names;
 }
 
 function describe(typed: string): Word {
-  const { names, known, harmless, falseFriends } = lexicon();
   const folded = wordKey(typed);
+  const { names, known, harmless, falseFriends } = ARABIC.test(folded)
+    ? lexiconWithArabic()
+    : lexicon();
   const forms = wordForms(folded, (key) => known.has(key));
   const key = forms[0]?.key ?? folded;
   const listedIn = (list: WordList): LanguageSet =>

@@ -23,7 +23,8 @@ const ARABIC_ENDINGS: [ending: RegExp, base: string][] = [
   [/(...)(?:تين|تان|ات|ه|ا)$/, '$1'],
   [/ه$/, 'ا'],
 ];
-const ARABIC = /^[\u0621-\u064a]/;
+const PLAIN_NAME = /^[a-z]+(?: [a-z]+)*$/;
+export const ARABIC = /^[\u0621-\u064a]/;
 const SPELLINGS = new Map([
   ['d', 'de'],
   ['&', 'and'],
@@ -42,13 +43,15 @@ export function wordKey(word: string): string {
 
 /** The keys of a name in the vocabulary. Arabic names are kept without their articles. */
 export function phraseKeys(phrase: string): string[] {
-  return fold(phrase)
-    .replace(/'s\b/g, 's')
-    .trim()
-    .split(/[\s'-]+/)
-    .map(
-      (key) => SPELLINGS.get(key) ?? (key.length > 3 && key.startsWith('ال') ? key.slice(2) : key),
-    );
+  const keys = PLAIN_NAME.test(phrase)
+    ? phrase.split(' ')
+    : fold(phrase)
+        .replace(/'s\b/g, 's')
+        .trim()
+        .split(/[\s'-]+/);
+  return keys.map(
+    (key) => SPELLINGS.get(key) ?? (key.length > 3 && key.startsWith('ال') ? key.slice(2) : key),
+  );
 }
 
 // The least stripping that gives a known word wins, so لبن (yogurt) is never ل + بن (for coffee).
@@ -73,6 +76,7 @@ function arabicForms(key: string, isKnown: (key: string) => boolean): WordForm[]
 /** The word as typed (for Arabic, its base) first, then the known singulars it may stand for. */
 export function wordForms(key: string, isKnown: (key: string) => boolean): WordForm[] {
   if (ARABIC.test(key)) return arabicForms(key, isKnown);
+  if (!/[sx]$/.test(key)) return [{ key, languages: IN_ANY }];
   const singulars = PLURALS.filter(([ending]) => ending.test(key))
     .map(([ending, singular, languages]) => ({ key: key.replace(ending, singular), languages }))
     .filter((form) => isKnown(form.key));

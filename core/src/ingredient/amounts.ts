@@ -182,8 +182,7 @@ function amountAt(
   first: number,
   language: Language | null,
 ): Amount | null {
-  const token = tokens[first];
-  const number = token && mayStartNumber(token) ? numberAt(tokens, first) : null;
+  const number = numberAt(tokens, first);
   if (!number) return arabicNounAt(tokens, first) ?? unitAndAHalfAt(tokens, first);
   if (isInsideName(tokens, first) || isLabel(tokens, first)) return null;
   const amount = impliedAmount(first, number.value, null);
@@ -201,7 +200,7 @@ function amountAt(
       : amount;
   }
   const { unit } = match.spelling;
-  if (isMeasure(unit) && !THOUSANDS_UNITS.has(unit)) {
+  if ((amount.qtyMax ?? amount.qty) >= 1000 && isMeasure(unit) && !THOUSANDS_UNITS.has(unit)) {
     amount.qty = asDecimal(amount.qty, keyAt(tokens, first));
     amount.qtyMax &&= asDecimal(amount.qtyMax, keyAt(tokens, numberNext - 1));
   }
@@ -211,11 +210,18 @@ function amountAt(
   return amount;
 }
 
+/** A quick first look, which spares most words the rest. */
+function mayStartAmount(tokens: readonly Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!token || token.kind === 'mark') return false;
+  return mayStartNumber(token) || isArabic(token.key) || keyAt(tokens, index + 1) === 'y';
+}
+
 /** Every number in a text with its unit, whatever it measures. */
 export function findAmounts(tokens: readonly Token[], language: Language | null = null): Amount[] {
   const amounts: Amount[] = [];
   for (let index = 0; index < tokens.length;) {
-    const found = amountAt(tokens, index, language);
+    const found = mayStartAmount(tokens, index) ? amountAt(tokens, index, language) : null;
     const amount = found && withRemainder(tokens, found);
     if (amount) amounts.push(amount);
     index = amount?.next ?? index + 1;

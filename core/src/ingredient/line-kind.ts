@@ -1,11 +1,12 @@
 import { fold } from '../text';
+import { keyAt, type Token } from './tokens';
 
 const OPTIONAL =
   /\b(?:optional(?:ly)?|if (?:desired|you like|you want|liked|using)|opcional(?:es|mente)?|si se desea|facultati(?:f|ve)s?|optionnel(?:le)?s?|en option|si desire)\b|اختياري|حسب الرغبه/;
 // In "50 g butter, plus more for the top (optional)" only the extra is optional.
 const ONLY_THE_EXTRA = /\bplus (?:more|extra)\b|\bnot $/;
 /** Spares most lines the folding. Outside ASCII, any letter might fold into one of those words. */
-const MAY_BE_OPTIONAL = /op[tc]io|if |facul|si [sd]|[^ -~¼-¾]/i;
+const MAY_BE_OPTIONAL = /op[tc]io|if |facul|si [sd]|[^ -~¼-¾⅐-⅞⁄‐-”]/i;
 const DECORATED = /^(?:#{1,6}\s|(?:\*\*|__)[^*_]+(?:\*\*|__):?$|[-=]{2}.*[-=]{2}$|\[[^\]]+\]$)/;
 const FOR_THE =
   /^(?:for the|pour (?:la|le|les)|para (?:la|el|los|las)|لتحضير|لعمل) [^,:\d]+$|^pour l['’][^,:\d]+$|^لل\p{L}+$/iu;
@@ -18,6 +19,11 @@ export function isOptional(line: string): boolean {
   const folded = fold(line);
   const match = OPTIONAL.exec(folded);
   return match !== null && !ONLY_THE_EXTRA.test(folded.slice(0, match.index));
+}
+
+/** Spares most lines the patterns: after a number, only a colon makes a heading. */
+export function mayBeHeading(tokens: readonly Token[]): boolean {
+  return tokens[0]?.kind !== 'number' || keyAt(tokens, tokens.length - 1) === ':';
 }
 
 /** "Topping:", "For the sauce", "To serve", "## Dough". */

@@ -119,7 +119,6 @@ function wordsAt(tokens: readonly Token[], index: number): NumberMatch | null {
   return isSum ? { ...second, value: low + high } : first;
 }
 
-/** A quick first look, which spares most words the rest. */
 export function mayStartNumber({ kind, key }: Token): boolean {
   return kind === 'number' || NUMBER_WORDS.has(key) || key === 'quince';
 }

@@ -30,6 +30,7 @@ describe('quantity, unit and name', () => {
     ["1'5 kg de patatas", 1.5, 'kg', 'patatas'],
     ['kilo y medio de patatas', 1.5, 'kg', 'patatas'],
     ['entre 2 y 3 tazas de caldo', 2, 'cup', 'caldo'],
+    ['2 cdas. soperas de aceite', 2, 'tbsp', 'aceite'],
     ['2 c/s de aceite', 2, 'tbsp', 'aceite'],
     ['1 kg 500 de bœuf', 1.5, 'kg', 'bœuf'],
     ["1 litre 1/2 d'eau", 1.5, 'l', 'eau'],

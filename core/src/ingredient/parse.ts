@@ -1,7 +1,7 @@
 import type { Language } from '../language';
 import { findAmounts, impliedAmount } from './amounts';
 import { isSpice, skipSizes, unitOfPhrase } from './distant-unit';
-import { isHeading, isOptional } from './line-kind';
+import { isHeading, isOptional, mayBeHeading } from './line-kind';
 import { nameAndNote } from './name';
 import { assignRoles, opensLine, withRole, type LineAmount } from './roles';
 import { isCountedAfter, isRate } from './sizes';
@@ -120,8 +120,8 @@ function firstThing(
 
 /** Reads a line in any of the four languages. `language` only settles ambiguous abbreviations. */
 export function parseIngredient(line: string, language: Language | null = null): ParsedIngredient {
-  const heading = isHeading(line);
   const tokens = tokenize(line);
+  const heading = mayBeHeading(tokens) && isHeading(line);
   const found = heading ? [] : assignRoles(tokens, findAmounts(tokens, language));
   const unspoken = unspokenCount(tokens, found);
   const amounts = unspoken ? [unspoken, ...found] : found;

@@ -5,7 +5,8 @@ import { isMeasure, isPack, unitSize } from './units';
 import { AND, EACH, OR, PLUS, PORTIONS, TOTAL } from './words';
 
 const PER = wordSet('per لكل للشخص للفرد');
-const PER_IF_DINER = wordSet('por par / each every');
+/** The others make a rate only before a diner. */
+const RATE_WORDS = wordSet('por par / each every', PER);
 const DINERS = wordSet('person serving portion guest persona racion comensal personne convive');
 const SIZE_CUES = wordSet('de d weighing weighs weigh pesant x into a an وزن بوزن وزنها سعه بحجم');
 const LIGHTEST_PORTION_GRAMS = 80;
@@ -15,28 +16,27 @@ const LOOK_AHEAD = 12;
 function findInClause(
   tokens: readonly Token[],
   amount: Amount,
-  test: (key: string, following: string) => boolean,
+  test: (key: string, index: number) => boolean,
 ): number {
   const depth = tokens[amount.first]?.depth ?? 0;
   for (let index = amount.next; index < amount.next + LOOK_AHEAD; index += 1) {
     const token = tokens[index];
     if (!token || token.depth < depth) break;
-    const before = keyAt(tokens, index - 1);
-    if (token.depth > depth && (before !== '(' || token.kind === 'number')) continue;
-    if (test(token.key, keyAt(tokens, index + 1))) return index;
+    if (token.depth > depth && (keyAt(tokens, index - 1) !== '(' || token.kind === 'number'))
+      continue;
+    if (test(token.key, index)) return index;
     if (token.kind === 'word') continue;
-    const startsAnother = token.kind === 'number' && before !== '/' && index > amount.next + 1;
+    const startsAnother =
+      token.kind === 'number' && keyAt(tokens, index - 1) !== '/' && index > amount.next + 1;
     if (startsAnother || token.key === ',' || token.key === ';' || token.key === '.') break;
   }
   return -1;
 }
 
-function isPer(key: string, following: string): boolean {
-  return PER.has(key) || (PER_IF_DINER.has(key) && DINERS.has(following));
-}
-
 /** "100 g per person" is already right for any number of people. */
 export function isRate(tokens: readonly Token[], amount: Amount, cue: string): boolean {
+  const isPer = (key: string, index: number): boolean =>
+    RATE_WORDS.has(key) && (PER.has(key) || DINERS.has(keyAt(tokens, index + 1)));
   return PER.has(cue) || cue === 'every' || findInClause(tokens, amount, isPer) >= 0;
 }
 

@@ -35,9 +35,15 @@ const MARK_VARIANTS = new Map(
   ),
 );
 
+/** "1/2", "1 1/2" and "1½", where what follows cannot make them part of another number. */
+const PLAIN_FRACTION = /(?:\d )?\d\/\d(?= [a-z])|(?:\d ?)?[¼-¾]/y;
+
 const code = (character: string): number => character.charCodeAt(0);
-const [SPACE, BRACKET, COMMA, LAST_ASCII] = [code(' '), code('('), code(','), 0x7f];
+const [SPACE, BRACKET, LAST_ASCII] = [code(' '), code('('), 0x7f];
 const [ZERO, NINE, LOWER_A, LOWER_Z] = [code('0'), code('9'), code('a'), code('z')];
+/** The bit that makes a capital lower case. */
+const CASE = LOWER_A - code('A');
+const PLAIN_MARKS = new Set([...',()-/'].map(code));
 
 function plainNumeral(variant: string): string {
   return '⁄∕／\\'.includes(variant) ? '/' : String(code(variant) % 16);
@@ -47,29 +53,42 @@ function codeAt(text: string, index: number): number {
   return index < text.length ? text.charCodeAt(index) : 0;
 }
 
-function isLowerCase(character: number): boolean {
-  return character >= LOWER_A && character <= LOWER_Z;
+function isLetter(character: number): boolean {
+  return (character | CASE) >= LOWER_A && (character | CASE) <= LOWER_Z;
 }
 
-/** Nearly every token is a word of a–z, a whole number or a comma, and needs no regular expression. */
-function plainTokenAt(source: string, start: number, depth: number): Token | null {
-  let kind: Token['kind'] = 'word';
-  let end = start;
-  while (isLowerCase(codeAt(source, end))) end += 1;
-  let after = codeAt(source, end);
-  if (end > start) {
-    if (after > LAST_ASCII || after === BRACKET || isLowerCase(after | SPACE)) return null;
-  } else if (after === COMMA) {
-    kind = 'mark';
-    end += 1;
-  } else {
-    kind = 'number';
-    while (after >= ZERO && after <= NINE) after = codeAt(source, ++end);
-    if (end === start || !isLowerCase(after === SPACE ? codeAt(source, end + 1) : after))
-      return null;
+/** One past the run of characters from `low` to `high` that starts here. */
+function runEnd(source: string, start: number, low: number, high: number): number {
+  for (let end = start; end < source.length; end += 1) {
+    const character = source.charCodeAt(end);
+    if (character < low || character > high) return end;
   }
+  return source.length;
+}
+
+/** Where a simple number that starts here ends, or `start` if there is none. */
+function plainNumberEnd(source: string, start: number): number {
+  const end = runEnd(source, start, ZERO, NINE);
+  const following = codeAt(source, codeAt(source, end) === SPACE ? end + 1 : end);
+  if (isLetter(following) || following === BRACKET) return end;
+  PLAIN_FRACTION.lastIndex = start;
+  return PLAIN_FRACTION.test(source) ? PLAIN_FRACTION.lastIndex : start;
+}
+
+/** Nearly every token is a word of a–z, a simple number or a comma, and is spared the full pattern. */
+function plainTokenAt(source: string, start: number, depth: number): Token | null {
+  const first = source.charCodeAt(start);
+  const kind = isLetter(first) ? 'word' : PLAIN_MARKS.has(first) ? 'mark' : 'number';
+  let end = start + 1;
+  if (kind === 'word') {
+    end = runEnd(source, end, LOWER_A, LOWER_Z);
+    const after = codeAt(source, end);
+    if (after > LAST_ASCII || after === BRACKET || isLetter(after)) return null;
+  } else if (kind === 'number') end = plainNumberEnd(source, start);
+  if (end === start) return null;
   const text = source.slice(start, end);
-  return { kind, text, key: text, start, end, depth };
+  const key = kind === 'word' && first < LOWER_A ? text.toLowerCase() : text;
+  return { kind, text, key, start, end, depth: first === BRACKET ? depth + 1 : depth };
 }
 
 /** `plain` is the source with Western digits and one kind of slash. */
@@ -95,13 +114,11 @@ export function tokenize(source: string): Token[] {
   let depth = 0;
   for (let at = 0; at < source.length; at += 1) {
     if (source.charCodeAt(at) === SPACE) continue;
-    let token = plainTokenAt(source, at, depth);
-    if (!token) {
-      plain ??= source.replace(NUMERAL_VARIANTS, plainNumeral);
-      token = tokenAt(source, plain, at, depth);
-      if (!token) continue;
-      depth = token.key === ')' && depth > 0 ? depth - 1 : token.depth;
-    }
+    const token =
+      plainTokenAt(source, at, depth) ??
+      tokenAt(source, (plain ??= source.replace(NUMERAL_VARIANTS, plainNumeral)), at, depth);
+    if (!token) continue;
+    depth = depth > 0 && token.key === ')' ? depth - 1 : token.depth;
     tokens.push(token);
     at = token.end - 1;
   }

@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '../language';
-import { isJoined, keyAt, tokenize, type Token } from './tokens';
+import { fold } from '../text';
+import { isJoined, keyAt, type Token } from './tokens';
 import {
   ARABIC_SINGLES,
   COUNTS,
@@ -11,6 +12,7 @@ import {
   type SpellingRow,
 } from './unit-table';
 import { definitionOf, isMeasure, type AnyUnitId, type UnitId } from './units';
+import { isArabic } from './words';
 
 /** `language` is null for a spelling that several languages share, such as "g". */
 export type Forms = { one: string; many: string; language: Language | null };
@@ -54,13 +56,15 @@ function arabicDuals(singular: string): string[] {
 
 /** Spellings by their words, so that the longest is found in one walk. */
 type SpellingTree = { spelling: Spelling | null; longer: Map<string, SpellingTree> };
-let tree: SpellingTree | undefined;
+// Each is built on first use, and most cooks need only one.
+let latinTree: SpellingTree | undefined;
+let arabicTree: SpellingTree | undefined;
 
-function buildTree(): SpellingTree {
+function buildTree(script: 'latin' | 'arabic'): SpellingTree {
   const root: SpellingTree = { spelling: null, longer: new Map() };
   const add = (text: string, spelling: Spelling) => {
     let node = root;
-    for (const { key } of tokenize(text.replace(/[.-]/g, ' '))) {
+    for (const key of fold(text).match(/[^\s.-]+/g) ?? []) {
       const child = node.longer.get(key) ?? { spelling: null, longer: new Map() };
       node.longer.set(key, child);
       node = child;
@@ -69,29 +73,36 @@ function buildTree(): SpellingTree {
     else if (node.spelling.language !== spelling.language) node.spelling.language = null;
   };
   const addAll = (unit: AnyUnitId | null, list: string, language: Language) => {
-    for (const forms of formsIn(list, language)) {
-      add(forms.one, { ...forms, unit, form: 'one' });
-      if (forms.one === forms.many) continue;
-      add(forms.many, { ...forms, unit, form: 'many' });
+    for (const { one, many } of formsIn(list, language)) {
+      const spelling = (form: Spelling['form']): Spelling => ({ one, many, language, unit, form });
+      add(one, spelling('one'));
+      if (one === many) continue;
+      add(many, spelling('many'));
       if (language !== 'ar') continue;
-      add(`${forms.one}ا`, { ...forms, unit, form: 'one' });
-      for (const dual of arabicDuals(forms.one)) add(dual, { ...forms, unit, form: 'two' });
+      add(`${one}ا`, spelling('one'));
+      for (const dual of arabicDuals(one)) add(dual, spelling('two'));
     }
   };
+  const languages = LANGUAGES.filter((language) => (language === 'ar') === (script === 'arabic'));
   for (const unit of Object.keys(ROWS) as AnyUnitId[]) {
-    LANGUAGES.forEach((language, column) => addAll(unit, ROWS[unit][column] ?? '', language));
-    if (!isMeasure(unit)) continue;
+    for (const language of languages)
+      addAll(unit, ROWS[unit][LANGUAGES.indexOf(language)] ?? '', language);
+    if (script === 'arabic' || !isMeasure(unit)) continue;
     const { short, alternates = [] } = definitionOf(unit);
     addAll(unit, [short, ...alternates].join(), 'en');
   }
-  addAll(null, ARABIC_SINGLES, 'ar');
+  if (script === 'arabic') addAll(null, ARABIC_SINGLES, 'ar');
   return root;
 }
 
 /** The longest unit that starts at this token, whatever dots, dashes and slashes stand inside it. */
 export function unitAt(tokens: readonly Token[], first: number): UnitMatch | null {
   let match: UnitMatch | null = null;
-  let node = (tree ??= buildTree()).longer.get(keyAt(tokens, first));
+  const key = keyAt(tokens, first);
+  const tree = isArabic(key)
+    ? (arabicTree ??= buildTree('arabic'))
+    : (latinTree ??= buildTree('latin'));
+  let node = tree.longer.get(key);
   for (let next = first + 1; node; next += 1) {
     const { spelling, longer } = node;
     const mark = tokens[next]?.kind === 'mark' ? keyAt(tokens, next) : '';
