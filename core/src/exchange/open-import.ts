@@ -108,11 +108,11 @@ export async function openImport(
   const refusals: unknown[] = [];
   let total = 0;
   for (const file of files) {
-    await options.pause?.();
     const contents = await contentsOfFile(file, options).catch((error: unknown) => {
       refusals.push(error);
       return { pending: [problemOf(error, file.name)] };
     });
+    await options.pause?.();
     all.push(contents);
     total += contents.pending.length;
     if (total > IMPORT_LIMITS.recipes) throw refusal('too-many-recipes', file.name);

@@ -24,6 +24,7 @@ const USUAL_KEYS = new Map(
 
 /** Some sites write "schema:name", "Name" or "recipeingredient". */
 function withPlainKeys(node: JsonObject): JsonObject {
+  if ('name' in node && 'recipeIngredient' in node && 'recipeInstructions' in node) return node;
   const plain = (key: string): string =>
     USUAL_KEYS.get(key.toLowerCase()) ?? key.charAt(0).toLowerCase() + key.slice(1);
   return Object.fromEntries(
