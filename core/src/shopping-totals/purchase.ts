@@ -1,5 +1,6 @@
 import { findFoods, foodById, type FoodGroup, readLineFoods } from '../food';
 import {
+  formatAmount,
   parseIngredient,
   type ParsedIngredient,
   type Quantity,
@@ -53,6 +54,13 @@ function keyOf(name: string, language: Language | null): string {
   return [...words, ...wordsOf(name.slice(done))].sort().join(' ') || fold(name);
 }
 
+/** A line that cannot be scaled leaves the multiplying to the shopper. */
+function wholeLine(parsed: ParsedIngredient, times: number, language: Language | null): string {
+  const { text, scaled, notScaled } = showIngredient(parsed, { times });
+  if (scaled || !notScaled) return text;
+  return `${text} (× ${formatAmount({ qty: times, unit: null }, language ?? 'en')})`;
+}
+
 export function purchaseOf(line: string, { title, language, times }: ShoppingEntry): Purchase {
   const parsed = parseIngredient(line, language);
   const { name, note, qty, packSize } = parsed;
@@ -67,8 +75,7 @@ export function purchaseOf(line: string, { title, language, times }: ShoppingEnt
   const isOwnWording = title === null && (note !== '' || foods.length === 0);
   const hasUnreadAmount = qty === null && (parsed.reading !== 'no-amount' || parsed.unit !== null);
   if (!name || !nameSaysAll || asksForMore(parsed) || isOwnWording || hasUnreadAmount) {
-    const whole = showIngredient(parsed, { times }).text;
-    return { key: '', name: whole, group, portions: [] };
+    return { key: '', name: wholeLine(parsed, times, language), group, portions: [] };
   }
   const own = qty === null ? [] : [{ qty, qtyMax: parsed.qtyMax, unit: parsed.unit }];
   const portions = [...own, ...parsed.added].map((quantity, index) => ({

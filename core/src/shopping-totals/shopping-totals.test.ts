@@ -38,6 +38,11 @@ describe('adding up', () => {
     expect(listed(lines.map((line, index) => recipe(`r${index}`, [line])))).toEqual(expected);
   });
 
+  it('gives the multiplier beside an amount that cannot be scaled', () => {
+    const entry = { ...recipe('r', ['A teacup of rice', 'salt, pepper']), times: 1.5 };
+    expect(listed([entry])).toEqual(['A teacup of rice (× 1½)', 'salt, pepper']);
+  });
+
   it.each([
     ['2 eggs', '1 eggplant'],
     ['50 g butter', '50 g vegan butter'],
