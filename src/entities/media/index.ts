@@ -1,1 +1,2 @@
+export * from './hooks/use-draft-photo';
 export * from './hooks/use-media-url';

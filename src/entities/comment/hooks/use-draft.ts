@@ -1,6 +1,5 @@
 import { BLANK_DRAFT, commentFrom, type CommentDraft } from '@cooking/core/comment';
 import { personSchema } from '@cooking/core/profile';
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useState } from 'react';
 import { useProfile } from '@/entities/profile';
@@ -8,10 +7,7 @@ import { useMyId } from '@/entities/session';
 import { reportFault } from '@/modules/crash-reports';
 import { deviceDraft } from '@/modules/device-store';
 import { deviceMediaStore } from '@/modules/media-store';
-import { keepPhoto, pickPhoto } from '@/modules/photos';
 import { wishComment } from '../api/comment-api';
-
-const PHOTO_SIDE = 1280;
 
 export type Drafting = {
   draft: CommentDraft;
@@ -44,30 +40,6 @@ export function useCommentDraft(name: string, wanted: Partial<CommentDraft> = {}
       setKept(null);
       setChanges({});
       store.write(null).catch(reportFault);
-    },
-  };
-}
-
-export type DraftPhoto = { uri: string | null; pick: () => Promise<void>; remove: () => void };
-
-export function useDraftPhoto(photoPath: string | null, change: Drafting['change']): DraftPhoto {
-  const myId = useMyId();
-  const { data: uri = null } = useQuery({
-    queryKey: ['comment', 'photo', photoPath],
-    queryFn: photoPath ? () => deviceMediaStore.getUrl(photoPath) : skipToken,
-    networkMode: 'always',
-    staleTime: Infinity,
-  });
-  function replaceWith(path: string | null): void {
-    if (photoPath) deviceMediaStore.remove(photoPath).catch(reportFault);
-    change({ photoPath: path });
-  }
-  return {
-    uri,
-    remove: () => replaceWith(null),
-    pick: async () => {
-      const picked = await pickPhoto(PHOTO_SIDE);
-      if (picked) replaceWith(await keepPhoto(myId, picked));
     },
   };
 }

@@ -1,48 +1,31 @@
 import { messageTextSchema } from '@cooking/core/message';
 import type { Person } from '@cooking/core/profile';
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessageDraft } from '@/entities/message';
-import { useMyId } from '@/entities/session';
-import { keepPhoto, pickPhoto } from '@/modules/photos';
 import { BareInput, ErrorText, IconButton, showToast } from '@/shared/components';
 import { corners, sizes, space, useColors } from '@/shared/design';
 import { describeCode, describeError, useText } from '@/shared/i18n';
 import { growsWithText } from '@/shared/platform/growing-input';
 import { Picture } from '@/widgets/picture';
 
-const PHOTO_SIDE = 1600;
-
 export function Composer({ friend }: { friend: Person }): ReactElement {
   const t = useText();
-  const myId = useMyId();
   const colors = useColors();
-  const { text, type, send } = useMessageDraft(friend);
-  const [photoUri, setPhotoUri] = useState<string | null>(null);
-  const sayWhy = (error: unknown): void => showToast(describeError(t, error));
-
-  const withPhoto = useMutation({
-    mutationFn: (uri: string) => keepPhoto(myId, uri),
-    onSuccess: (path) => {
-      send(path);
-      setPhotoUri(null);
-    },
-    onError: sayWhy,
-  });
+  const { text, photoPath, isBlank, photo, type, send } = useMessageDraft(friend);
   const fault = messageTextSchema.safeParse(text).error?.issues[0]?.message;
-  const canSend = !fault && !withPhoto.isPending && (text.trim() !== '' || photoUri !== null);
+  const canSend = !fault && !isBlank;
 
   return (
     <View style={[styles.bar, { borderTopColor: colors.border }]}>
-      {photoUri !== null && (
+      {photoPath !== null && (
         <View style={{ flexDirection: 'row' }}>
-          <Picture path={null} uri={photoUri} style={styles.photo} />
+          <Picture path={null} uri={photo.uri} style={styles.photo} />
           <IconButton
             icon="close-circle"
             color="secondary"
             label={t('message.removePhoto')}
-            onPress={() => setPhotoUri(null)}
+            onPress={photo.remove}
           />
         </View>
       )}
@@ -52,7 +35,8 @@ export function Composer({ friend }: { friend: Person }): ReactElement {
           icon="image-outline"
           color="accent"
           label={t('message.addPhoto')}
-          onPress={() => pickPhoto(PHOTO_SIDE).then((uri) => uri && setPhotoUri(uri), sayWhy)}
+          disabled={photoPath !== null}
+          onPress={() => photo.pick().catch((error) => showToast(describeError(t, error)))}
         />
         <BareInput
           multiline
@@ -68,7 +52,7 @@ export function Composer({ friend }: { friend: Person }): ReactElement {
           color={canSend ? 'onAction' : 'secondary'}
           disabled={!canSend}
           style={{ backgroundColor: canSend ? colors.action : colors.chip }}
-          onPress={() => (photoUri ? withPhoto.mutate(photoUri) : send(null))}
+          onPress={send}
         />
       </View>
     </View>

@@ -1,7 +1,8 @@
 import { COMMENT_KINDS, type CommentDraft, type CommentKind } from '@cooking/core/comment';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraftPhoto, type Drafting } from '@/entities/comment';
+import type { Drafting } from '@/entities/comment';
+import { useDraftPhoto } from '@/entities/media';
 import { Button, Chip, showToast } from '@/shared/components';
 import { corners, space } from '@/shared/design';
 import { describeError, useText } from '@/shared/i18n';
@@ -9,6 +10,8 @@ import { Picture } from '@/widgets/picture';
 import { ChipStrip } from '../chip-strip';
 import { KIND_ICONS, LINE_ICON, lineName } from '../labels';
 import { LineSheet } from '../line-sheet';
+
+const PHOTO_SIDE = 1280;
 
 type KindChipsProps = Pick<CommentDraft, 'line' | 'photoPath'> & {
   recipeId: string | undefined;
@@ -20,7 +23,7 @@ type KindChipsProps = Pick<CommentDraft, 'line' | 'photoPath'> & {
 export const KindChips = memo(function KindChips(props: KindChipsProps): ReactElement {
   const { recipeId, chosen, photoPath, change } = props;
   const t = useText();
-  const photo = useDraftPhoto(photoPath, change);
+  const photo = useDraftPhoto(photoPath, change, PHOTO_SIDE);
   const [picking, setPicking] = useState(false);
   const line = props.line && lineName(t, props.line);
 
