@@ -51,3 +51,19 @@ it('pages many friends with the present first, misses none who arrives meanwhile
   expect(namesOf([...first.items, ...rest]).sort()).toEqual([...cooks, 'Yann', 'Zoé']);
   expect(namesOf((await pageOf(me, null, 'zoe')).items)).toEqual(['Zoé']);
 });
+
+it('lists friends by name alone without reading any presence', async () => {
+  const cooks = Array.from({ length: FRIENDS_A_PAGE + 1 }, (_, at) => `Cook ${10 + at}`);
+  const [me, ...friends] = await makeFriends('Me', ...cooks);
+  await refreshEntries(
+    'person',
+    friends.map(({ id }) => id),
+  );
+  await Promise.all([beat(friends[1], 'online'), beat(friends.at(-1), 'online')]);
+  const listed = await allPages((cursor) =>
+    handleListFriends({ text: '', namesOnly: true, cursor }, callerOf(me)),
+  );
+  expect(listed).toMatchObject(
+    cooks.map((displayName) => ({ displayName, presence: { lastSeenAt: null } })),
+  );
+});

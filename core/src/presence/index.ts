@@ -55,9 +55,14 @@ export function onlineFirst<Item extends Named & { presence: Presence }>(
 /**
  * Those who are present, and then all of them by name, so that nobody is missed who comes or goes
  * between two pages. `text` keeps those whose name or handle has a word that starts so.
+ * `namesOnly` leaves presence unknown, and so costs the same however many friends there are.
  */
 export const listFriends = callable(
   'listFriends',
-  z.object({ text: limitedText(DISPLAY_NAME_LIMIT).default(''), cursor: cursorSchema }),
+  z.object({
+    text: limitedText(DISPLAY_NAME_LIMIT).default(''),
+    namesOnly: z.boolean().default(false),
+    cursor: cursorSchema,
+  }),
   pageOf(friendSchema).extend({ now: z.number() }),
 );

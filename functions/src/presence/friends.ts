@@ -47,7 +47,7 @@ async function presentAmong(people: Named[], now: number): Promise<Named[]> {
 /** Sorts and filters by the catalogue's names, so that only one page of friends is read. */
 async function proposePage(
   friendIds: string[],
-  { text, cursor }: Asked,
+  { text, namesOnly, cursor }: Asked,
   now: number,
 ): Promise<Proposal> {
   const [part = 'present', lastId = ''] =
@@ -59,7 +59,7 @@ async function proposePage(
     .map(named)
     .filter((one) => text === '' || answersTo(one, text))
     .sort(byName);
-  const present = part === 'present' ? await presentAmong(all, now) : [];
+  const present = part === 'present' && !namesOnly ? await presentAmong(all, now) : [];
   const stillPresent = present.slice(present.findIndex(({ id }) => id === lastId) + 1);
   const rest = part === 'present' ? all : all.filter((one) => byName(one, named(lastId)) > 0);
   const queue = [...new Set([...stillPresent, ...rest].map(({ id }) => id))];
@@ -68,11 +68,15 @@ async function proposePage(
   return { ids, next: queue.length > ids.length ? `${nextPart}:${ids.at(-1)}` : null };
 }
 
-async function loadFriends(userId: string, likelyIds: string[]): Promise<Friend[]> {
+async function loadFriends(
+  userId: string,
+  likelyIds: string[],
+  { namesOnly }: Asked,
+): Promise<Friend[]> {
   const [standingTo, people, presences] = await Promise.all([
     loadStandings(userId, likelyIds),
     loadPeople(likelyIds),
-    loadMany('presence', presenceSchema, likelyIds),
+    loadMany('presence', presenceSchema, namesOnly ? [] : likelyIds),
   ]);
   return [...people.values()]
     .filter(({ id }) => areFriends(standingTo(id)))
@@ -89,5 +93,5 @@ export async function handleListFriends(
   const { ids, next } = isOnePage
     ? { ids: friendIds, next: null }
     : await proposePage(friendIds, asked, now);
-  return { items: onlineFirst(await loadFriends(userId, ids), now), next, now };
+  return { items: onlineFirst(await loadFriends(userId, ids, asked), now), next, now };
 }

@@ -4,7 +4,7 @@ import xorBy from 'lodash/xorBy';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { wishMessage } from '@/entities/message';
-import { useFriends } from '@/entities/presence';
+import { useFriendsByName } from '@/entities/presence';
 import { useMyId } from '@/entities/session';
 import { copyLink, linkTo } from '@/entities/share';
 import {
@@ -37,7 +37,7 @@ export function ShareChoices({
   const myId = useMyId();
   const online = useOnline();
   const opensForOthers = audience !== 'private';
-  const { query, friends } = useFriends(opensForOthers);
+  const { query, friends } = useFriendsByName(opensForOthers);
   const [chosen, setChosen] = useState<Person[]>([]);
   const [note, setNote] = useState('');
   const fault = messageTextSchema.safeParse(note).error?.issues[0]?.message;

@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 import { useState } from 'react';
 import { useThreads } from '@/entities/message';
-import { useFriends } from '@/entities/presence';
+import { useFriendsByName } from '@/entities/presence';
 import type { PagedQuery } from '@/shared/query';
 import { useSettled } from '@/shared/query/use-settled';
 
@@ -23,7 +23,7 @@ type FoundFriends = {
 /** Those I last wrote with come first, and nobody moves under the finger as more arrive. */
 export function useFoundFriends(typed: string, chosen: readonly Person[]): FoundFriends {
   const name = typed.trim().replace(/^@/, '');
-  const all = useFriends(false);
+  const all = useFriendsByName(false);
   const threads = useThreads(false).data ?? [];
   const [firstIds] = useState(() =>
     [...threads, ...[...(all.friends ?? [])].sort(byName)].map(({ id }) => id),
@@ -31,7 +31,7 @@ export function useFoundFriends(typed: string, chosen: readonly Person[]): Found
   // The server is asked only if the device does not hold every friend.
   const wanted = all.query.hasNextPage ? name.slice(0, DISPLAY_NAME_LIMIT) : '';
   const sought = useSettled(wanted, TYPING_PAUSE_MS);
-  const { query, friends: answered } = useFriends(sought !== '', sought);
+  const { query, friends: answered } = useFriendsByName(sought !== '', sought);
   const friends = sortBy(unionBy<Person>(all.friends, answered, chosen, 'id'), ({ id }) =>
     firstIds.includes(id) ? firstIds.indexOf(id) : Infinity,
   );

@@ -15,8 +15,13 @@ export const presenceKeys = { friends: ['presence', 'friends'], choice: ['presen
 
 export const HIDE_WISH = 'presence/hidden';
 
-export async function fetchFriends(text: string, cursor: string | null): Promise<Page<Friend>> {
-  const { now, ...page } = await call(listFriends, { text, cursor });
+export type FriendsAsked = { text: string; namesOnly: boolean };
+
+export async function fetchFriends(
+  asked: FriendsAsked,
+  cursor: string | null,
+): Promise<Page<Friend>> {
+  const { now, ...page } = await call(listFriends, { ...asked, cursor });
   setServerTime(now);
   return page;
 }

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { serverNow } from '@/entities/live';
 import { useBlockedSince } from '@/entities/relation';
 import { keptOnDevice, usePagedQuery, type PagedQuery } from '@/shared/query';
-import { fetchFriends, presenceKeys, watchPresence } from '../api/presence-api';
+import { fetchFriends, presenceKeys, watchPresence, type FriendsAsked } from '../api/presence-api';
 
 const FRESH_FOR_MS = 2 * 60_000;
 const JUDGE_EVERY_MS = 10_000;
@@ -13,21 +13,32 @@ const MOST_WATCHED = 50;
 
 type Friends = { query: PagedQuery<Friend>; friends: Friend[] | undefined };
 
-/** With `enabled` false it gives only what the device already has. `text` finds some by name. */
-export function useFriends(enabled = true, text = ''): Friends {
+function useFriendList(asked: FriendsAsked, enabled: boolean): Friends {
   const blockedSince = useBlockedSince();
   const query = usePagedQuery({
-    queryKey: [...presenceKeys.friends, text],
-    fetchPage: (cursor) => fetchFriends(text, cursor),
+    queryKey: [...presenceKeys.friends, asked],
+    fetchPage: (cursor) => fetchFriends(asked, cursor),
     staleTime: FRESH_FOR_MS,
     enabled,
-    ...(text === '' && keptOnDevice),
+    ...(asked.text === '' && keptOnDevice),
   });
   const friends = useMemo(
     () => query.data?.filter(({ id, fetchedAt }) => !blockedSince(id, fetchedAt)),
     [query.data, blockedSince],
   );
   return { query, friends };
+}
+
+/** Those who are present come first. With `enabled` false it gives only what the device has. */
+export function useFriends(enabled: boolean): Friends {
+  return useFriendList({ text: '', namesOnly: false }, enabled);
+}
+
+/** Without their presence, which is costly to find. Offline, the other list stands in. */
+export function useFriendsByName(enabled: boolean, text = ''): Friends {
+  const kept = useFriends(false).friends;
+  const { query, friends } = useFriendList({ text, namesOnly: true }, enabled);
+  return { query, friends: friends ?? (query.isPaused || query.isError ? kept : undefined) };
 }
 
 /** Follows their presence while in view. Each state is as it stands now, and online comes first. */
