@@ -27,9 +27,16 @@ service cloud.firestore {
       return exists(pathOf('follows', followerId + '_' + followeeId));
     }
 
+    function isMyFriend(userId) {
+      return isFollowing(request.auth.uid, userId) && isFollowing(userId, request.auth.uid);
+    }
+
+    function isBlocking(blockerId, blockedId) {
+      return exists(pathOf('blocks', blockerId + '_' + blockedId));
+    }
+
     function isAcrossBlock(userId) {
-      return exists(pathOf('blocks', request.auth.uid + '_' + userId))
-        || exists(pathOf('blocks', userId + '_' + request.auth.uid));
+      return isBlocking(request.auth.uid, userId) || isBlocking(userId, request.auth.uid);
     }
 
     function isInAudience(ownerId, visibility) {
@@ -38,9 +45,7 @@ service cloud.firestore {
         && !isAcrossBlock(ownerId)
         && (visibility == 'everyone'
           || (visibility == 'followers' && isFollowing(request.auth.uid, ownerId))
-          || (visibility == 'friends'
-            && isFollowing(request.auth.uid, ownerId)
-            && isFollowing(ownerId, request.auth.uid)));
+          || (visibility == 'friends' && isMyFriend(ownerId)));
     }
 
     // This and maySeePost are core's maySee. One table of cases is tested against both.
@@ -48,11 +53,12 @@ service cloud.firestore {
       return isMe(ownerId) || (isInAudience(ownerId, visibility) && !isLockedOut(ownerId));
     }
 
+    function isOnShow(post) {
+      return post.status == 'published' && (post.expiresAt == null || post.expiresAt > request.time);
+    }
+
     function maySeePost(post) {
-      return isMe(post.authorId)
-        || (post.status == 'published'
-          && (post.expiresAt == null || post.expiresAt > request.time)
-          && maySee(post.authorId, post.visibility));
+      return isMe(post.authorId) || (isOnShow(post) && maySee(post.authorId, post.visibility));
     }
 
     // Signing in is not enough to take part: the handle and the age check come first.
@@ -172,7 +178,18 @@ service cloud.firestore {
       return comment.postId == postId
         && comment.state == 'shown'
         && !comment.deleted
-        && !isAcrossBlock(comment.authorId);
+        && maySee(comment.authorId, 'everyone');
+    }
+
+    // Under a friend's post, maySeePost would leave a comment one look-up short. So my own block
+    // of the friend is not looked up: it ends my follow, which is.
+    function maySeeCommentsOf(post) {
+      return post.visibility != 'friends' || isMe(post.authorId)
+        ? maySeePost(post)
+        : isOnShow(post)
+          && isMyFriend(post.authorId)
+          && !isBlocking(post.authorId, request.auth.uid)
+          && !isLockedOut(post.authorId);
     }
 
     // A like or a reaction of mine, on a post or comment that I may see. It can take all ten
@@ -187,9 +204,10 @@ service cloud.firestore {
         && isMe(choice.userId)
         && id == (choice.commentId == null ? ofPost : ofPost + '_' + choice.commentId)
         && (post.visibility != 'everyone' || hasAccount(choice.userId))
-        && maySeePost(post)
         && (choice.commentId == null
-          || isOpenComment(get(pathOf('comments', choice.commentId)).data, choice.postId));
+          ? maySeePost(post)
+          : maySeeCommentsOf(post)
+            && isOpenComment(get(pathOf('comments', choice.commentId)).data, choice.postId));
     }
 
     match /likes/{id} {

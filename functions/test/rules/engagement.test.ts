@@ -1,4 +1,5 @@
 import { REACTIONS, spellingsOf } from '@cooking/core/reaction';
+import { VISIBILITIES } from '@cooking/core/visibility';
 import { deleteDoc, doc, getDoc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { beforeEach, describe, it } from 'vitest';
 import { arrange, clientOf, expectAllowed, expectDenied, uniqueId } from './clients';
@@ -47,11 +48,33 @@ describe.each(['likes', 'reactions'])('%s', (name) => {
     await expectDenied(choose(name, { postId: uniqueId() }));
     await arrange({ [`posts/${postId}`]: { ...post, visibility: 'friends' } });
     await expectDenied(choose(name, { commentId }));
-    await arrange({ [`follows/${myId}_${chefId}`]: {}, [`follows/${chefId}_${myId}`]: {} });
+    await arrange({ [`follows/${chefId}_${myId}`]: {} });
+    await expectDenied(choose(name, { commentId }));
+    await arrange({ [`follows/${myId}_${chefId}`]: {} });
     // It takes all ten look-ups: a stranger's comment, under a post for friends.
     await expectAllowed(choose(name, { commentId }));
     await arrange({ [`blocks/${chefId}_${myId}`]: {} });
     await expectDenied(choose(name));
+    await expectDenied(choose(name, { commentId }));
+  });
+
+  describe.each(VISIBILITIES)('on a comment under a post for %s', (visibility) => {
+    it.each([
+      ['its author is suspended', () => ({ [`lockouts/${anaId}`]: { cause: 'suspended' } })],
+      ['the cook is suspended', () => ({ [`lockouts/${chefId}`]: { cause: 'suspended' } })],
+      ['the post is removed', () => ({ [`posts/${postId}`]: { ...post, status: 'removed' } })],
+    ])('can only be taken back once %s', async (_, change) => {
+      post = { ...post, visibility };
+      await arrange({
+        [`posts/${postId}`]: post,
+        [`follows/${myId}_${chefId}`]: {},
+        [`follows/${chefId}_${myId}`]: {},
+      });
+      await expectAllowed(choose(name, { commentId }));
+      await arrange(change());
+      await expectDenied(choose(name, { commentId }));
+      await expectAllowed(deleteDoc(doc(me, name, `${myId}_${postId}_${commentId}`)));
+    });
   });
 
   it('need a comment of that post that everyone can read, and no block with its author', async () => {
