@@ -161,3 +161,19 @@ it('stops and hides a suspended person, until they are reinstated', async () => 
   expect(await callAs(cook, listBlocked, { cursor: null })).toMatchObject({ items: [] });
   expect(await textsSeenBy(reporter, post)).toEqual(['Buy my pans']);
 });
+
+it('ends a file’s address, with its post, once its owner is suspended', async () => {
+  const cook = await makeUser();
+  const [posted, bare, spared] = await Promise.all([1, 2, 3].map(() => makePicture(cook)));
+  const post = await makePost(cook, { mediaPaths: [posted] });
+  const remove = (path) => moderator.run(`remove-file https://media.example/${path} --reason hate`);
+  await expect(remove(bare)).rejects.toThrow('not suspended');
+  await moderator.run(`suspend ${cook.handle} --reason hate`);
+  for (const path of [posted, bare]) await remove(path);
+
+  await expect(remove(bare)).rejects.toThrow('no such');
+  expect(await scanMedia(`${cook.id}/`)).toEqual([spared]);
+  expect(await stored(`posts/${post.id}`)).toBeUndefined();
+  expect(await toldTo(cook)).toEqual(['post-removed: hate']);
+  expect(await moderator.run('log')).toContain(`remove-file user ${cook.id}`);
+});

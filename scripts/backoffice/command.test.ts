@@ -23,6 +23,7 @@ it.each([
   ['', /^Usage/],
   ['ban cook_a', /^The action/],
   ['dismiss ../accounts/a', /^The target/],
+  ['remove-file https://media.example/../a.jpg --reason spam', /^The target/],
   ['suspend cook_a', /^The reason/],
   ['suspend cook_a cook_b --reason spam', /^Usage/],
 ])('refuses "%s"', (line, message) => {

@@ -26,6 +26,7 @@ For a moderator:
   reject-boost BOOST --reason R
   suspend HANDLE --reason R
   reinstate HANDLE
+  remove-file URL --reason R    Deletes a suspended person's file, and its post
 
 For the project's operator:
   grant HANDLE | revoke HANDLE
@@ -36,7 +37,8 @@ const REFUSALS: Record<string, string> = {
   'signed-out': 'Sign in first: npm run backoffice -- sign-in EMAIL',
   'not-allowed': 'Only a moderator may do this. The operator grants the role.',
   'report-closed': 'A moderator has already acted on that report.',
-  unavailable: 'There is no such report, live, boost or handle.',
+  'not-suspended': 'The owner of that file is not suspended.',
+  unavailable: 'There is no such report, live, boost, file or handle.',
 };
 
 const verbSchema = z.discriminatedUnion('action', [
@@ -56,6 +58,11 @@ export type Desk = {
   loadOperator: () => Promise<typeof operator>;
 };
 
+/** A media path is the last two parts of a file's address. */
+function targetOf(action: string, typed: string): string {
+  return action === 'remove-file' ? typed.split('/').slice(-2).join('/') : typed.replace(/^@/, '');
+}
+
 export function readCommand(args: string[]): Command {
   const text = { type: 'string' } as const;
   const options = { project: text, reason: text, help: { type: 'boolean' } } as const;
@@ -64,7 +71,7 @@ export function readCommand(args: string[]): Command {
   if (!action || values.help || extra.length > 0) throw new Error(USAGE);
   const { data, error } = verbSchema.safeParse({
     action,
-    target: target?.replace(/^@/, ''),
+    target: target && targetOf(action, target),
     reason: values.reason,
   });
   if (data) return { ...data, project: values.project };

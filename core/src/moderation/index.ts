@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { deleteAccount, getMyData } from '../account';
 import { boostSchema } from '../boost';
 import { callable, cursorSchema, idSchema, pageOf, timeSchema } from '../contract';
+import { mediaPathSchema } from '../media';
 import { handleSchema } from '../profile';
 import { REPORT_REASONS, reportSchema } from '../report';
 import { stateRegion, verifyIdentity } from '../wallet';
@@ -30,10 +31,12 @@ const orderSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('reject-boost'), target: idSchema, reason }),
   z.object({ action: z.literal('suspend'), target: handleSchema, reason }),
   z.object({ action: z.literal('reinstate'), target: handleSchema }),
+  /** A suspension hides a file but leaves its address working. This deletes it, and its post. */
+  z.object({ action: z.literal('remove-file'), target: mediaPathSchema, reason }),
 ]);
 export type Order = z.infer<typeof orderSchema>;
 
-export type ModerationRefusalCode = 'report-closed';
+export type ModerationRefusalCode = 'report-closed' | 'not-suspended';
 
 /** `moderationLog/{id}`. It holds ids only, so that a deleted person can be taken out of it. */
 export const logEntrySchema = z.object({

@@ -5,18 +5,26 @@ import { db } from '../shared/firebase';
 import type { Caller, InputOf } from '../shared/serve';
 import { mediaStore } from './configured-store';
 
-async function isInUse(path: string): Promise<boolean> {
-  const ownerId = mediaOwnerId(path);
-  const owned = (collection: string): Query =>
-    db.collection(collection).where('authorId', '==', ownerId).limit(1);
-  const [profile, ...uses] = await Promise.all([
-    db.doc(`profiles/${ownerId}`).get(),
-    owned('posts').where('mediaPaths', 'array-contains', path).get(),
-    owned('posts').where('thumbPath', '==', path).get(),
-    owned('recipes').where('photoPath', '==', path).get(),
-    owned('recipes').where('morePhotoPaths', 'array-contains', path).get(),
+function oneOfOwner(collection: string, path: string): Query {
+  return db.collection(collection).where('authorId', '==', mediaOwnerId(path)).limit(1);
+}
+
+export async function idOfPostShowing(path: string): Promise<string | null> {
+  const uses = await Promise.all([
+    oneOfOwner('posts', path).where('mediaPaths', 'array-contains', path).get(),
+    oneOfOwner('posts', path).where('thumbPath', '==', path).get(),
   ]);
-  return profile.get('avatarPath') === path || uses.some((use) => !use.empty);
+  return uses.flatMap(({ docs }) => docs)[0]?.id ?? null;
+}
+
+async function isInUse(path: string): Promise<boolean> {
+  const [profile, postId, ...uses] = await Promise.all([
+    db.doc(`profiles/${mediaOwnerId(path)}`).get(),
+    idOfPostShowing(path),
+    oneOfOwner('recipes', path).where('photoPath', '==', path).get(),
+    oneOfOwner('recipes', path).where('morePhotoPaths', 'array-contains', path).get(),
+  ]);
+  return profile.get('avatarPath') === path || postId !== null || uses.some((use) => !use.empty);
 }
 
 /** False if the file stays, because its owner's profile, a post or a recipe still shows it. */

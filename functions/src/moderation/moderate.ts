@@ -1,12 +1,16 @@
 import { Refusal } from '@cooking/core/contract';
+import { mediaOwnerId } from '@cooking/core/media';
 import type { ModerationRefusalCode, Order } from '@cooking/core/moderation';
 import { reportSchema } from '@cooking/core/report';
 import { requireOwnerOf } from '../account/accounts';
 import { boosts } from '../boost/store';
 import { loadLive } from '../live/store';
+import { mediaStore } from '../media/configured-store';
+import { idOfPostShowing } from '../media/remove';
 import { reports } from '../report/reports';
 import { loadOne } from '../shared/documents';
 import { drain } from '../shared/drain';
+import { lockouts } from '../shared/lockouts';
 import type { Caller } from '../shared/serve';
 import { addToLog } from './log';
 import { setSuspension, takeDown, type Case } from './measures';
@@ -14,6 +18,16 @@ import { setSuspension, takeDown, type Case } from './measures';
 function found<Value>(value: Value | null | undefined): Value {
   if (!value) throw new Refusal('unavailable');
   return value;
+}
+
+/** The post that shows the file or, without one, its owner. */
+async function caseOfFile(path: string, reason: Case['reason']): Promise<Case> {
+  const ownerId = mediaOwnerId(path);
+  const postId = await idOfPostShowing(path);
+  if (!postId) found(await mediaStore().sizeOf(path));
+  const lockout = await lockouts.doc(ownerId).get();
+  if (!lockout.exists) throw new Refusal<ModerationRefusalCode>('not-suspended');
+  return { targetType: postId ? 'post' : 'user', targetId: postId ?? ownerId, ownerId, reason };
 }
 
 async function caseOf(order: Order): Promise<Case> {
@@ -35,6 +49,8 @@ async function caseOf(order: Order): Promise<Case> {
       const ownerId = found<string>((await boosts.doc(target).get()).get('buyerId'));
       return { targetType: 'boost', targetId: target, ownerId, reason };
     }
+    case 'remove-file':
+      return caseOfFile(target, reason);
     case 'suspend':
     case 'reinstate': {
       const ownerId = await requireOwnerOf(target);
@@ -60,10 +76,11 @@ export async function handleModerate(order: Order, { userId, now }: Caller): Pro
   await addToLog({ ...matter, action, moderatorId: userId, createdAt: now });
   if (action === 'dismiss') await reports.doc(order.target).update({ status: 'dismissed' });
   else if (action === 'reinstate') await setSuspension(matter.ownerId, null, now);
-  else {
+  else if (action !== 'remove-file' || matter.targetType === 'post') {
     if (action === 'suspend') await setSuspension(matter.ownerId, matter.reason, now);
     else await takeDown(matter, now);
     await closeReportsOn(matter);
   }
+  if (action === 'remove-file') await mediaStore().remove(order.target);
   return null;
 }
