@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { callable } from '../contract';
 
 export const MEGABYTE = 1024 * 1024;
+export const GIGABYTE = 1024 * MEGABYTE;
 
 export const MEDIA_TYPES = {
   jpg: { contentType: 'image/jpeg', maxBytes: 10 * MEGABYTE },
@@ -28,7 +29,22 @@ export function mediaTypeOf(path: string): (typeof MEDIA_TYPES)[MediaExtension] 
   return MEDIA_TYPES[path.slice(path.lastIndexOf('.') + 1) as MediaExtension];
 }
 
-export type MediaRefusalCode = 'file-too-large';
+/** What one account may upload: an import of 10,000 photos at 5 MB each still fits. */
+export const UPLOAD_BYTES_A_MONTH = 50 * GIGABYTE;
+
+/** A small file counts as this much, which bounds the number of files too. */
+const LEAST_CHARGE = MEGABYTE / 4;
+
+export function chargeFor(bytes: number): number {
+  return Math.max(bytes, LEAST_CHARGE);
+}
+
+/** The calendar month in UTC, such as `2027-01`. */
+export function uploadMonthOf(time: number): string {
+  return new Date(time).toISOString().slice(0, 7);
+}
+
+export type MediaRefusalCode = 'file-too-large' | 'upload-limit';
 
 /** Answers with where to PUT the file's bytes, and the headers to send. */
 export const requestUpload = callable(

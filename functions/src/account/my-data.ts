@@ -30,6 +30,7 @@ function sectionsOf(userId: string): Record<string, Query> {
     blocked: by('blockerId', 'blocks'),
     posts: by('authorId', 'posts'),
     recipes: by('authorId', 'recipes'),
+    uploads: own('uploadTotals'),
     cookbook: db.collection(entriesPath(userId)),
     collections: by('ownerId', 'collections'),
     shoppingList: db.collection(`accounts/${userId}/shopping`),

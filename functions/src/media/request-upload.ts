@@ -8,6 +8,7 @@ import {
 } from '@cooking/core/media';
 import { requireAccount } from '../account/accounts';
 import type { Caller, InputOf } from '../shared/serve';
+import { chargeUpload } from './allowance';
 import { mediaStore } from './configured-store';
 import { ABANDONED_AFTER_MS, looseFile, looseUntil } from './loose-files';
 import type { UploadTarget } from './store';
@@ -22,6 +23,7 @@ export async function handleRequestUpload(
     throw new Refusal<MediaRefusalCode>('file-too-large', { megabytes: maxBytes / MEGABYTE });
   }
   await requireAccount(caller.userId);
+  await chargeUpload(upload, caller);
   if (forPost) {
     await looseFile(upload.path).set(looseUntil(upload.path, caller.now + ABANDONED_AFTER_MS));
   }

@@ -4,6 +4,7 @@ import { currentCatalogue } from '../../catalogue/replica';
 import { readHead } from '../../catalogue/snapshot';
 import { compactCatalogue } from '../../catalogue/tend';
 import { announceAuthor } from '../../cookbook/announce';
+import { uploadTotals } from '../../media/allowance';
 import { mediaStore } from '../../media/configured-store';
 import { erasePost } from '../../publishing/delete-post';
 import { settleCounts } from '../../shared/counter';
@@ -13,10 +14,7 @@ import { naming } from '../rows';
 
 export function erasePostsOf(userId: string, now: number): Promise<void> {
   return drain(naming('posts', 'authorId', userId).select(), async (posts) => {
-    for (const { id } of posts) {
-      await drain(naming('viewers', 'postId', id));
-      await erasePost(id, now);
-    }
+    for (const { id } of posts) await erasePost(id, now);
   });
 }
 
@@ -44,6 +42,7 @@ export async function eraseMediaOf(userId: string): Promise<void> {
     db.collection('looseFiles').where('path', '>=', `${userId}/`).where('path', '<', `${userId}0`),
   );
   await mediaStore().removeAllOf(userId);
+  await uploadTotals.doc(userId).delete();
 }
 
 /** Takes their words out of the stored catalogue: once from its snapshot, and then from its log. */

@@ -162,6 +162,12 @@ export const common = {
     fr: 'Ce fichier est trop volumineux.',
     ar: 'الملف كبير جدًا.',
   },
+  'error-upload-limit': {
+    en: 'You’ve reached this month’s upload limit of {{gigabytes}} GB. Try again next month.',
+    es: 'Has llegado al límite de {{gigabytes}} GB de subidas de este mes. Inténtalo el mes que viene.',
+    fr: 'Vous avez atteint la limite de {{gigabytes}} Go d’envois ce mois-ci. Réessayez le mois prochain.',
+    ar: 'بلغت حدّ الرفع لهذا الشهر، وهو {{gigabytes}} غيغابايت. حاول مجددًا في الشهر القادم.',
+  },
   'error-file-missing': {
     en: 'The file is no longer on this device.',
     es: 'El archivo ya no está en este dispositivo.',
