@@ -16,6 +16,7 @@ import {
   makeUser,
   uniqueId,
 } from './kit';
+import { makeChoice } from './kit/engagement';
 
 const DAY = 86_400_000;
 let author, viewer;
@@ -155,4 +156,19 @@ describe.each(FEED_NAMES)('%s', (feed) => {
     viewer = { id: uniqueId() };
     await expect(pageOf(feed)).rejects.toThrow('no-account');
   });
+});
+
+it('gives the tally of a post only if the viewer has chosen nothing on it', async () => {
+  await makeFollow(viewer, author);
+  const counters = { likeCount: 5, reactionCounts: { fire: 2 } };
+  const [liked, reacted] = await Promise.all(
+    [1, 2, 3].map((days) => makePost(author, { ...counters, createdAt: Date.now() - days * DAY })),
+  );
+  await Promise.all([makeChoice(viewer, liked), makeChoice(viewer, reacted, { emoji: '😋' })]);
+  const { items } = await callAs(viewer, getFeed, { feed: 'following', cursor: null });
+  expect(items.map(({ tally }) => tally ?? null)).toEqual([
+    null,
+    null,
+    { liked: false, otherLikes: 5, reaction: null, otherReactions: { fire: 2 } },
+  ]);
 });

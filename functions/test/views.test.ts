@@ -1,8 +1,20 @@
 import { recordView } from '@cooking/core/feed';
 import { beforeEach, expect, it } from 'vitest';
+import { eraseViewsOf } from '../src/account/erasing/traces';
+import { naming } from '../src/account/rows';
+import { rollUpsOf } from '../src/analytics/roll-ups';
 import { handleRecordView } from '../src/feed/record-view';
 import { loadSeenIds } from '../src/feed/seen';
-import { callAs, callerOf, makeBlock, makePost, makeUser, stored, uniqueId } from './kit';
+import {
+  callAs,
+  callerOf,
+  countReads,
+  makeBlock,
+  makePost,
+  makeUser,
+  stored,
+  uniqueId,
+} from './kit';
 
 let author, viewer, post;
 
@@ -28,7 +40,7 @@ async function tallies() {
 it('records the watch time and completion of a stay', async () => {
   const input = stay({ watchedSec: 12.5 });
   await callAs(viewer, recordView, input);
-  expect(await stored(`views/${viewer.id}_${input.id}`)).toMatchObject({
+  expect(await stored(`views/${viewer.id}_${post.id}`)).toMatchObject({
     userId: viewer.id,
     postId: post.id,
     authorId: author.id,
@@ -52,6 +64,29 @@ it('counts a completion on a later visit, once', async () => {
   expect(await tallies()).toEqual([1, 0]);
   for (const input of [stay(), glance(), stay()]) await watch(viewer, input);
   expect(await tallies()).toEqual([1, 1]);
+});
+
+it('keeps each stay once, however often it is sent, and erasing takes back its counts', async () => {
+  const stays = [stay({ watchedSec: 1, completed: false }), stay(), stay({ watchedSec: 20 })];
+  for (const input of [...stays, ...stays]) await watch(viewer, input);
+  const kept = async () => (await naming('views', 'userId', viewer.id).get()).size;
+  const { docs: days } = await rollUpsOf(author.id).get();
+  expect(days.reduce((sum, day) => sum + day.get('watchSec'), 0)).toBe(31);
+  expect([await kept(), await tallies()]).toEqual([3, [1, 1]]);
+  await eraseViewsOf(viewer.id);
+  expect([await kept(), await tallies()]).toEqual([0, [0, 0]]);
+});
+
+it('reads at most 8 documents for a view, and keeps the viewer in their first country', async () => {
+  const earlier = await makePost(await makeUser());
+  await watch(viewer, stay({ postId: earlier.id, country: 'FR' }));
+  const { reads } = await countReads(() => watch(viewer, stay({ country: 'JP' })));
+  expect(reads).toBeLessThanOrEqual(8);
+  const { ageBand } = await stored(`audiences/${earlier.authorId}_${viewer.id}`);
+  expect(await stored(`audiences/${author.id}_${viewer.id}`)).toMatchObject({
+    country: 'FR',
+    ageBand,
+  });
 });
 
 it('counts many people at once exactly', async () => {

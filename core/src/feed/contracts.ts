@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { callable, cursorSchema, idSchema, pageOf } from '../contract';
 import { postCardSchema } from '../post';
+import { tallySchema } from '../reaction';
 import { countrySchema } from '../wallet';
 
 export const FEED_PAGE_SIZE = 10;
@@ -8,8 +9,12 @@ export const FEED_PAGE_SIZE = 10;
 export const FEED_NAMES = ['for-you', 'following'] as const;
 export type FeedName = (typeof FEED_NAMES)[number];
 
-/** `boostId` is on a post that a boost put into the feed. */
-const feedCardSchema = postCardSchema.extend({ boostId: idSchema.nullish() });
+const feedCardSchema = postCardSchema.extend({
+  /** On a post that a boost put into the feed. */
+  boostId: idSchema.nullish(),
+  /** On a post that the viewer has neither liked nor reacted to, which then needs no request. */
+  tally: tallySchema.nullish(),
+});
 export type FeedCard = z.infer<typeof feedCardSchema>;
 
 export const getFeed = callable(

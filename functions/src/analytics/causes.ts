@@ -1,4 +1,4 @@
-import { ageBandAt, OTHERS } from '@cooking/core/analytics';
+import { ageBandAt, OTHERS, type RollUp } from '@cooking/core/analytics';
 import { pairId } from '@cooking/core/contract';
 import { dayOf } from '@cooking/core/day';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
@@ -7,7 +7,6 @@ import { markerOf } from '../shared/counter';
 import { parsed, versioned } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Caller } from '../shared/serve';
-import { fixRegion } from '../wallet/region';
 import { addToDay } from './roll-ups';
 
 /** `audiences/{creator}_{viewer}`: where a viewer stands in a creator's roll-ups. */
@@ -22,9 +21,12 @@ type Viewing = {
   watchedSec: number;
   replay: boolean;
   birthDate: string;
-  /** As the viewer's device states it. */
-  country?: string | null;
+  country: string | null;
 };
+
+function peopleAt({ country, ageBand }: Place, step: number): Pick<RollUp, 'countries' | 'ages'> {
+  return { countries: { [country]: step }, ages: { [ageBand]: step } };
+}
 
 /** Call it in the transaction that records the stay, before that writes. A replay is no view. */
 export async function rollUpView(
@@ -35,19 +37,13 @@ export async function rollUpView(
   const day = dayOf(now);
   const member = await transaction.get(audiences.doc(pairId(authorId, userId)));
   const view = replay ? {} : { views: 1, postViews: { [postId]: 1 } };
-  addToDay(transaction, authorId, day, { watchSec: watchedSec, ...view });
+  const watching = { watchSec: watchedSec, ...view };
 
   const before = parsed(placeSchema, member);
-  if (before && before.day >= day) return;
-  const region = country ? await fixRegion(userId, country) : null;
-  const place = { day, country: region?.country ?? OTHERS, ageBand: ageBandAt(birthDate, now) };
-  const count = (at: Place, step: number): void =>
-    addToDay(transaction, authorId, at.day, {
-      countries: { [at.country]: step },
-      ages: { [at.ageBand]: step },
-    });
-  if (before) count(before, -1);
-  count(place, 1);
+  if (before && before.day >= day) return addToDay(transaction, authorId, day, watching);
+  const place = { day, country: country ?? OTHERS, ageBand: ageBandAt(birthDate, now) };
+  if (before) addToDay(transaction, authorId, before.day, peopleAt(before, -1));
+  addToDay(transaction, authorId, day, { ...watching, ...peopleAt(place, 1) });
   transaction.set(member.ref, versioned({ creatorId: authorId, viewerId: userId, ...place }));
 }
 

@@ -1,15 +1,18 @@
 import type { Page } from '@cooking/core/contract';
-import type { getFeed } from '@cooking/core/feed';
-import type { PostCard } from '@cooking/core/post';
+import type { FeedCard, getFeed } from '@cooking/core/feed';
 import { requireAccount } from '../account/accounts';
 import type { Caller, InputOf } from '../shared/serve';
 import { followingPage } from './following';
 import { forYouPage } from './for-you';
+import { withTallies } from './tallies';
 
 export async function handleGetFeed(
   { feed, cursor }: InputOf<typeof getFeed>,
   caller: Caller,
-): Promise<Page<PostCard>> {
+): Promise<Page<FeedCard>> {
   const { interests } = await requireAccount(caller.userId);
-  return feed === 'for-you' ? forYouPage(interests, cursor, caller) : followingPage(cursor, caller);
+  const { items, next } = await (feed === 'for-you'
+    ? forYouPage(interests, cursor, caller)
+    : followingPage(cursor, caller));
+  return { items: await withTallies(items, caller.userId), next };
 }

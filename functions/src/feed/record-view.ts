@@ -1,48 +1,57 @@
 import { pairId, Refusal } from '@cooking/core/contract';
 import { creditedStay, type recordView } from '@cooking/core/feed';
+import { postSchema } from '@cooking/core/post';
+import { maySee } from '@cooking/core/visibility';
 import { FieldValue, GrpcStatus, Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { requireAccount } from '../account/accounts';
 import { rollUpView } from '../analytics/causes';
 import { countReach } from '../boost/delivery';
-import { requireVisiblePost } from '../post/cards';
-import { failedWith, versioned } from '../shared/documents';
+import { loadStandings } from '../relation/standings';
+import { failedWith, loadOne, versioned } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Caller, InputOf } from '../shared/serve';
-import { loadSeenIds, saveSeenIds } from './seen';
+import { noteSeen, requireViewer } from './seen';
 
-/** Keeps every stay, but counts each person once as a viewer and once as having finished. */
+const views = db.collection('views');
+
+/**
+ * Keeps every stay, but counts each person once as a viewer and once as having finished. The record
+ * of their first stay on a post is also the mark of what has been counted.
+ */
 export async function handleRecordView(
   { id, postId, boostId, country, ...reported }: InputOf<typeof recordView>,
   caller: Caller,
 ): Promise<null> {
   const { userId, now } = caller;
-  const { birthDate } = await requireAccount(userId);
-  const { authorId, durationSec } = await requireVisiblePost(postId, caller);
+  const post = await loadOne('posts', postSchema, postId);
+  if (!post) throw new Refusal('unavailable');
+  const { authorId, durationSec } = post;
   if (authorId === userId) return null;
+  // Asked as for a list, a stranger's standing costs fewer reads.
+  const standingTo = await loadStandings(userId, [authorId]);
+  if (!maySee(standingTo(authorId), post, now)) throw new Refusal('unavailable');
 
   const stay = creditedStay(reported, durationSec);
+  const view = versioned({ userId, postId, authorId, ...stay, at: Timestamp.fromMillis(now) });
+  const asFirst = views.doc(pairId(userId, postId));
+  const asReplay = views.doc(pairId(asFirst.id, id));
 
   async function record(transaction: Transaction): Promise<void> {
-    const [view, viewer, seenIds] = await Promise.all([
-      transaction.get(db.collection('views').doc(pairId(userId, id))),
-      transaction.get(db.collection('viewers').doc(pairId(userId, postId))),
-      loadSeenIds(userId, transaction),
-    ]);
-    if (view.exists) return;
-    const replay = viewer.exists;
-    const viewing = { authorId, postId, ...stay, replay, birthDate, country };
-    await rollUpView(transaction, viewing, caller);
+    const first = await transaction.get(asFirst);
+    const replay = first.exists;
+    if (replay && (first.get('stayId') === id || (await transaction.get(asReplay)).exists)) return;
+    const viewer = await requireViewer(transaction, userId, country);
+    await rollUpView(transaction, { authorId, postId, ...stay, replay, ...viewer }, caller);
     if (boostId && !replay) await countReach(transaction, boostId, postId);
-    const at = Timestamp.fromMillis(now);
-    transaction.set(view.ref, versioned({ userId, postId, authorId, ...stay, replay, at }));
-    if (!seenIds.has(postId)) saveSeenIds(transaction, userId, seenIds.add(postId));
+    noteSeen(transaction, userId, viewer, postId);
+    if (replay) transaction.set(asReplay, { ...view, replay });
 
-    const firstCompletion = stay.completed && viewer.get('completed') !== true;
-    if (replay && !firstCompletion) return;
-    transaction.set(viewer.ref, versioned({ userId, postId, completed: stay.completed }));
+    const finished = stay.completed && first.get('finished') !== true;
+    if (!replay) transaction.set(asFirst, { ...view, replay, stayId: id, finished });
+    else if (finished) transaction.update(asFirst, { finished });
+    else return;
     transaction.update(db.doc(`posts/${postId}`), {
       viewCount: FieldValue.increment(replay ? 0 : 1),
-      completionCount: FieldValue.increment(firstCompletion ? 1 : 0),
+      completionCount: FieldValue.increment(finished ? 1 : 0),
     });
   }
 

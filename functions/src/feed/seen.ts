@@ -1,17 +1,45 @@
-import type { Transaction } from 'firebase-admin/firestore';
-import { versioned, type Reader } from '../shared/documents';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { requireAccount } from '../account/accounts';
+import { versioned } from '../shared/documents';
 import { db } from '../shared/firebase';
+import { fixRegion } from '../wallet/region';
 
 /** A post that someone saw this many posts ago may be offered to them as new. */
 const REMEMBERED_POSTS = 5000;
 
-/** The posts that someone saw lately, oldest first, in one read. */
-export async function loadSeenIds(userId: string, reader: Reader = db): Promise<Set<string>> {
-  const [seen] = await reader.getAll(db.doc(`seen/${userId}`));
-  return new Set(seen?.get('postIds'));
+/** A birth date and a country never change, so a copy of them saves each view two reads. */
+type Viewer = { seenIds: Set<string>; birthDate: string; country: string | null };
+
+function seenBy(userId: string): DocumentReference {
+  return db.doc(`seen/${userId}`);
 }
 
-export function saveSeenIds(transaction: Transaction, userId: string, ids: Iterable<string>): void {
-  const postIds = [...ids].slice(-REMEMBERED_POSTS);
-  transaction.set(db.doc(`seen/${userId}`), versioned({ postIds }));
+/** The posts that someone saw lately, oldest first, in one read. */
+export async function loadSeenIds(userId: string): Promise<Set<string>> {
+  return new Set((await seenBy(userId).get()).get('postIds'));
+}
+
+export async function requireViewer(
+  transaction: Transaction,
+  userId: string,
+  deviceCountry: string | null = null,
+): Promise<Viewer> {
+  const seen = await transaction.get(seenBy(userId));
+  return {
+    seenIds: new Set(seen.get('postIds')),
+    birthDate: seen.get('birthDate') ?? (await requireAccount(userId)).birthDate,
+    country:
+      seen.get('country') ?? (deviceCountry && (await fixRegion(userId, deviceCountry)).country),
+  };
+}
+
+export function noteSeen(
+  transaction: Transaction,
+  userId: string,
+  { seenIds, ...copied }: Viewer,
+  postId: string,
+): void {
+  if (seenIds.has(postId)) return;
+  const postIds = [...seenIds, postId].slice(-REMEMBERED_POSTS);
+  transaction.set(seenBy(userId), versioned({ postIds, ...copied }));
 }

@@ -32,21 +32,21 @@ export async function unnameInComments(id: string, handle: string): Promise<void
 
 /** What they watched, taken out of each post's counts, and who watched them. */
 export async function eraseViewsOf(userId: string): Promise<void> {
-  await drain(naming('viewers', 'userId', userId), async (viewers) => {
-    for (const viewer of viewers) {
+  await drain(naming('views', 'userId', userId), async (views) => {
+    for (const first of views.filter((view) => !view.get('replay'))) {
       await db
         .batch()
-        .delete(viewer.ref, { exists: true })
-        .update(db.doc(`posts/${viewer.get('postId')}`), {
+        .delete(first.ref, { exists: true })
+        .update(db.doc(`posts/${first.get('postId')}`), {
           viewCount: FieldValue.increment(-1),
-          completionCount: FieldValue.increment(viewer.get('completed') ? -1 : 0),
+          completionCount: FieldValue.increment(first.get('finished') ? -1 : 0),
         })
         .commit()
         .catch(unlessGone);
     }
-    await deleteRows(viewers);
+    await deleteRows(views);
   });
-  for (const field of ['userId', 'authorId']) await drain(naming('views', field, userId));
+  await drain(naming('views', 'authorId', userId));
   for (const field of ['viewerId', 'authorId']) await drain(naming('storyMarks', field, userId));
   await drain(naming('scrolls', 'userId', userId));
   await db.doc(`seen/${userId}`).delete();

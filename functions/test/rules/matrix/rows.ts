@@ -207,7 +207,7 @@ const SERVER_ONLY = [
   'seen',
   'shares',
   'threads/post/digests',
-  'viewers',
+  'uploadTotals',
   'views',
 ];
 

@@ -24,6 +24,7 @@ export function storeOfflineFeed(
   const cards = offlineFeed(scroll, index, readOfflineFeed(name).filter(stillShown));
   queryClient.setQueryData(
     [...KEY, name],
-    cards.map((card) => withNews(card, heard.get(card.id))),
+    // By the time they are shown again, I may have liked one on another device.
+    cards.map((card) => ({ ...withNews(card, heard.get(card.id)), tally: null })),
   );
 }
