@@ -117,8 +117,8 @@ test('only the visible video ever plays, and watching is recorded', async ({ vis
   await expect(postOn(page)).toBeInViewport({ ratio: 1 });
   await expect(page.locator('video')).toHaveCount(3);
   await expect
-    .poll(() => stored(`viewers/${viewer.id}_${first.id}`))
-    .toMatchObject({ completed: true });
+    .poll(() => stored(`views/${viewer.id}_${first.id}`))
+    .toMatchObject({ finished: true });
 
   await tab(page, 'Search').click();
   await expectSilence(page);
@@ -152,6 +152,31 @@ test('only the visible video ever plays, and watching is recorded', async ({ vis
   await page.keyboard.press('ArrowUp');
   await expectOnlyPlaying(page, 'Tamales', true);
   await expect(page.getByText('Gnocchi')).toHaveCount(0);
+});
+
+test('a video without a recipe is checked against my avoid list by its caption', async ({
+  visit,
+}) => {
+  const [cook, viewer] = await Promise.all([makeUser(), makeUser()]);
+  await makeFollow(viewer, cook);
+  await db
+    .doc(`searchLists/${viewer.id}`)
+    .set({ v: 1, avoidedAllergens: ['peanuts'], avoidedFoods: ['caper'] });
+  const [, tagged] = await makeVideos(
+    [cook, 'Eating a huge bowl of peanut noodles'],
+    [cook, 'So crunchy'],
+    [cook, 'A tour of my kitchen'],
+  );
+  await db.doc(`posts/${tagged.id}`).update({ hashtags: ['fried_capers'] });
+  const page = await visit(viewer, '/');
+  await tab(page, 'Following').click();
+  await expect(postOn(page)).toContainText('Eating a huge bowl');
+  await expect(postOn(page)).toContainText('The caption suggests what you avoid: peanuts');
+  await checkScreen(page, 'feed-caption-warning');
+  await page.keyboard.press('ArrowDown');
+  await expect(postOn(page)).toContainText('The caption suggests what you avoid: caper');
+  await page.keyboard.press('ArrowDown');
+  await expect(postOn(page)).toContainText('Not checked against your avoid list');
 });
 
 test('watched videos play offline after a restart', async ({ visit }) => {
@@ -205,7 +230,7 @@ test('watched videos play offline after a restart', async ({ visit }) => {
   await goOnline(page);
   await expectOnlyPlaying(page, 'Arepas', MUTED_OR_NOT);
   await expect(postOn(page)).toBeInViewport({ ratio: 1 });
-  await expect.poll(() => stored(`viewers/${viewer.id}_${posts[2].id}`)).toBeDefined();
+  await expect.poll(() => stored(`views/${viewer.id}_${posts[2].id}`)).toBeDefined();
 
   await page.goto('/settings');
   await expect(button(page, 'Clear stored videos')).toContainText(/[1-9] MB/);

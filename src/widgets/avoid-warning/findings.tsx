@@ -2,6 +2,7 @@ import { dietName } from '@cooking/core/diet';
 import { linesToCheck } from '@cooking/core/diet-check';
 import { allergenName } from '@cooking/core/food';
 import { keepNumbersInOrder } from '@cooking/core/ingredient';
+import type { Post } from '@cooking/core/post';
 import type { Recipe } from '@cooking/core/recipe';
 import { avoidWarnings, ingredientLabel, type AvoidWarning } from '@cooking/core/search';
 import type { AvoidList } from '@cooking/core/search-lists';
@@ -10,7 +11,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { space } from '@/shared/design';
 import { useLanguage, useText } from '@/shared/i18n';
-import { WarningLine } from './warning-line';
+import { NotChecked, WarningLine } from './warning-line';
 
 const VERDICTS = ['contains', 'check-label'] as const;
 
@@ -21,9 +22,22 @@ export type FindingsProps = {
   brief?: boolean;
 };
 
+function useNames(): (warnings: AvoidWarning[]) => string {
+  const t = useText();
+  const language = useLanguage();
+  function nameOf({ kind, value }: AvoidWarning): string {
+    if (kind === 'diet') return t('search.againstDiet', { diet: dietName(value, language) });
+    return kind === 'food'
+      ? ingredientLabel(value, language)
+      : allergenName(value, language).toLowerCase();
+  }
+  return (warnings) => uniq(warnings.map(nameOf)).join(`${t('search.comma')} `);
+}
+
 export function Findings({ recipe, avoid, brief }: FindingsProps): ReactElement | null {
   const t = useText();
   const language = useLanguage();
+  const namesOf = useNames();
   const checked = useMemo(
     () => ({ lines: linesToCheck(recipe), language: recipe.language }),
     [recipe],
@@ -33,17 +47,10 @@ export function Findings({ recipe, avoid, brief }: FindingsProps): ReactElement 
     [checked, avoid, language],
   );
 
-  function nameOf({ kind, value }: AvoidWarning): string {
-    if (kind === 'diet') return t('search.againstDiet', { diet: dietName(value, language) });
-    return kind === 'food'
-      ? ingredientLabel(value, language)
-      : allergenName(value, language).toLowerCase();
-  }
-
   const lines = VERDICTS.flatMap((verdict) => {
     const found = warnings.filter((warning) => warning.verdict === verdict);
     if (found.length === 0) return [];
-    const foods = uniq(found.map(nameOf)).join(`${t('search.comma')} `);
+    const foods = namesOf(found);
     const detail = uniq(found.flatMap((warning) => warning.lines))
       .map((line) => keepNumbersInOrder(checked.lines[line]?.text ?? ''))
       .join('\n');
@@ -59,4 +66,20 @@ export function Findings({ recipe, avoid, brief }: FindingsProps): ReactElement 
   });
   if (lines.length === 0) return null;
   return <View style={{ gap: space.sm }}>{brief ? lines[0] : lines}</View>;
+}
+
+type CaptionFindingsProps = Pick<Post, 'caption' | 'hashtags'> & { avoid: AvoidList };
+
+/** As in search, a caption can name a food but can never rule one out. */
+export function CaptionFindings({ caption, hashtags, avoid }: CaptionFindingsProps): ReactElement {
+  const t = useText();
+  const language = useLanguage();
+  const namesOf = useNames();
+  const tags = hashtags.join('; ').replace(/_/g, ' ');
+  const named = useMemo(() => {
+    const words = { lines: [{ text: caption }, { text: tags }], language: null };
+    return avoidWarnings(words, avoid, language).filter(({ verdict }) => verdict === 'contains');
+  }, [caption, tags, avoid, language]);
+  if (named.length === 0) return <NotChecked brief />;
+  return <WarningLine brief certain text={t('feed.captionWarning', { foods: namesOf(named) })} />;
 }

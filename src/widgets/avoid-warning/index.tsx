@@ -1,14 +1,15 @@
+import type { Post } from '@cooking/core/post';
 import { avoidsAnything } from '@cooking/core/search-lists';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useAvoidList, useRecipeToCheck, useSearchLists } from '@/entities/search-lists';
 import { deferred } from '@/shared/deferred';
-import { useText } from '@/shared/i18n';
 import type { FindingsProps } from './findings';
-import { WarningLine } from './warning-line';
+import { NotChecked } from './warning-line';
 
-// It brings the food vocabulary, which someone with no avoid list never needs.
+// They bring the food vocabulary, which someone with no avoid list never needs.
 const Findings = deferred('Findings');
+const CaptionFindings = deferred('CaptionFindings');
 
 /** What a recipe has, or may have, of my avoid list. */
 export function AvoidWarning(props: Omit<FindingsProps, 'avoid'>): ReactElement | null {
@@ -22,11 +23,14 @@ export function AvoidWarning(props: Omit<FindingsProps, 'avoid'>): ReactElement 
 }
 
 /** The same in one line, over a video. The recipe is read only if there is something to avoid. */
-export function PostAvoidWarning({ recipeId }: { recipeId: string }): ReactElement | null {
-  return avoidsAnything(useAvoidList()) ? (
-    <CheckedPost recipeId={recipeId} />
-  ) : (
-    <UnreadList brief />
+export function PostAvoidWarning({ post }: { post: Post }): ReactElement | null {
+  const avoid = useAvoidList();
+  if (!avoidsAnything(avoid)) return <UnreadList brief />;
+  if (post.recipe) return <CheckedPost recipeId={post.recipe.id} />;
+  return (
+    <ErrorBoundary fallback={<NotChecked brief />}>
+      <CaptionFindings caption={post.caption} hashtags={post.hashtags} avoid={avoid} />
+    </ErrorBoundary>
   );
 }
 
@@ -40,9 +44,4 @@ function CheckedPost({ recipeId }: { recipeId: string }): ReactElement | null {
 function UnreadList({ brief }: { brief?: boolean }): ReactElement | null {
   const { data, error } = useSearchLists();
   return error && !data ? <NotChecked brief={brief} /> : null;
-}
-
-function NotChecked({ brief }: { brief?: boolean }): ReactElement {
-  const t = useText();
-  return <WarningLine brief={brief} certain={false} text={t('search.notChecked')} />;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon } from '@/shared/components';
 import { corners, space, useColors } from '@/shared/design';
+import { useText } from '@/shared/i18n';
 
 type WarningLineProps = { text: string; detail?: string; certain: boolean; brief?: boolean };
 
@@ -31,4 +32,9 @@ export function WarningLine({ text, detail, certain, brief }: WarningLineProps):
       </View>
     </View>
   );
+}
+
+export function NotChecked({ brief }: { brief?: boolean }): ReactElement {
+  const t = useText();
+  return <WarningLine brief={brief} certain={false} text={t('search.notChecked')} />;
 }

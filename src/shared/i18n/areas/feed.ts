@@ -11,6 +11,12 @@ export const feed = {
     fr: 'Position dans la vidéo',
     ar: 'الموضع في الفيديو',
   },
+  captionWarning: {
+    en: 'The caption suggests what you avoid: {{foods}}',
+    es: 'La descripción sugiere algo que evitas: {{foods}}',
+    fr: 'La légende évoque ce que vous évitez : {{foods}}',
+    ar: 'يشير الوصف إلى ما تتجنّبه: {{foods}}',
+  },
   videoFailed: {
     en: 'This video didn’t load.',
     es: 'El vídeo no se ha cargado.',

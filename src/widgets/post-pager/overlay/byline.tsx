@@ -17,7 +17,7 @@ export function Byline({ post }: PostPartProps): ReactElement {
       {post.caption ? <Caption text={post.caption} /> : null}
       {post.remixOfId !== null && <RemixCredit sourceId={post.remixOfId} />}
       <Tags kind={post.kind} hashtags={post.hashtags} />
-      {post.recipe && <PostAvoidWarning recipeId={post.recipe.id} />}
+      <PostAvoidWarning post={post} />
       {post.recipe && <RecipeChip recipe={post.recipe} />}
     </>
   );
