@@ -85,7 +85,13 @@ test('a creator goes live, and a follower is pushed, watches and chats @check-8'
   await chatOf(host).getByRole('button').first().click();
   await button(host, 'Mute for the rest of this live').click();
   await expect(shown(viewer, 'The host has muted you')).toBeVisible();
-  await button(host, 'Close').click();
+  await button(host, 'Report').click();
+  await host.getByRole('radio', { name: 'Harassment' }).click();
+  await button(host, 'Send report').click();
+  await button(host, 'Done').click();
+  await expect
+    .poll(() => stored(`reports/${chef.id}_user_${fan.id}`))
+    .toMatchObject({ excerpt: expect.stringContaining('Which flour is that?') });
   await button(host, 'Battle').click();
   await expect(shown(host, 'both must be open to everyone')).toBeVisible();
   await button(host, 'Close').click();

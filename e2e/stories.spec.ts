@@ -50,6 +50,14 @@ test('a story rings for followers, and after 25 h is only in its author’s arch
   await expect(shown(fan, 'Market morning')).toBeVisible();
   await button(fan, 'Pause').click();
   await checkScreen(fan, 'create-story');
+  await button(fan, 'More options').click();
+  await button(fan, 'Report').click();
+  await choose(fan, 'Spam or scam');
+  await button(fan, 'Send report').click();
+  await button(fan, 'Done').click();
+  await expect
+    .poll(() => stored(`reports/${follower.id}_post_${photo.id}`))
+    .toMatchObject({ ownerId: author.id, excerpt: 'Market morning' });
   await button(fan, 'Next story').click();
   await expect(shown(fan, /^Lunch$/)).toBeVisible();
   await expect(fan.getByRole('link', { name: 'Seen story: Rosa' })).toBeVisible();
