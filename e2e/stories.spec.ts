@@ -1,3 +1,4 @@
+import { STORY_PHOTO_SEC } from '@cooking/core/story';
 import { Timestamp } from 'firebase-admin/firestore';
 import {
   button,
@@ -46,9 +47,21 @@ test('a story rings for followers, and after 25 h is only in its author’s arch
   const fan = await visit(follower);
   await expect(fan.getByRole('link', { name: 'New story: Rosa' })).toBeVisible();
   await checkScreen(fan, 'create-rings');
+  const photoUrl = `**/${photo.mediaPaths[0]}`;
+  await fan.route(photoUrl, (route) => route.abort());
   await fan.getByRole('link', { name: 'New story: Rosa' }).click();
+  await expect(shown(fan, 'This photo didn’t load.')).toBeVisible();
+  await checkScreen(fan, 'create-story-failed');
+  // A photo's time runs only while it shows.
+  await fan.waitForTimeout((STORY_PHOTO_SEC + 1) * 1000);
   await expect(shown(fan, 'Market morning')).toBeVisible();
   await button(fan, 'Pause').click();
+  await fan.unroute(photoUrl);
+  await button(fan, 'Retry').click();
+  await expect(fan.locator(`img[src$="${photo.mediaPaths[0]}"]:visible`)).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
   await checkScreen(fan, 'create-story');
   await button(fan, 'More options').click();
   await button(fan, 'Report').click();

@@ -5,7 +5,9 @@ import { corners, space, stage } from '@/shared/design';
 import { useText } from '@/shared/i18n';
 import { useOnline } from '@/shared/query';
 
-type MediaFailureProps = { medium: 'video' | 'photo'; onRetry: () => void };
+export type Medium = 'video' | 'photo';
+
+type MediaFailureProps = { medium: Medium; onRetry: () => void };
 
 export function MediaFailure({ medium, onRetry }: MediaFailureProps): ReactElement {
   const t = useText();

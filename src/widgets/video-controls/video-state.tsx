@@ -3,21 +3,27 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Video } from '@/modules/video';
 import { SchemeContext, stage } from '@/shared/design';
 import { useText } from '@/shared/i18n';
-import { MediaFailure } from './media-failure';
+import { MediaFailure, type Medium } from './media-failure';
 
 /** A shorter wait, such as a seek or the start of a loop, passes without a spinner. */
 const NOTICED_WAIT_MS = 500;
 
-/** Lies over a video, and says when it is stalled or has failed. */
-export function VideoState({ video }: { video: Video }): ReactElement {
+type MediaStateProps = Pick<Video, 'status' | 'playing' | 'retry'> & { medium: Medium };
+
+/** Lies over a video or a photo, and says when it is stalled or has failed. */
+export function MediaState({ medium, status, playing, retry }: MediaStateProps): ReactElement {
   return (
     <SchemeContext value="dark">
       <View style={[StyleSheet.absoluteFill, styles.centre]}>
-        {video.status === 'loading' && video.playing && <Stalled />}
-        {video.status === 'failed' && <MediaFailure medium="video" onRetry={video.retry} />}
+        {status === 'loading' && playing && <Stalled />}
+        {status === 'failed' && <MediaFailure medium={medium} onRetry={retry} />}
       </View>
     </SchemeContext>
   );
+}
+
+export function VideoState({ video }: { video: Video }): ReactElement {
+  return <MediaState medium="video" {...video} />;
 }
 
 function Stalled(): ReactElement | null {

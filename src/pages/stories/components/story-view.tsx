@@ -8,13 +8,14 @@ import { useLivePost, useStillView, useVideoView } from '@/entities/post';
 import { useMarkSeen } from '@/entities/story';
 import { useInView, useVideo, VideoSurface } from '@/modules/video';
 import { DirectionView } from '@/shared/components';
+import { FillingImage } from '@/shared/components/filling-image';
 import { space, stage } from '@/shared/design';
 import { useText } from '@/shared/i18n';
-import { Picture } from '@/widgets/picture';
 import { PostDecor } from '@/widgets/post-decor';
 import { PostMenu } from '@/widgets/post-menu';
-import { VideoState } from '@/widgets/video-controls';
+import { MediaState, VideoState } from '@/widgets/video-controls';
 import type { Reel } from '../hooks/use-reel';
+import { useStoryPhoto } from '../hooks/use-story-photo';
 import { Segments } from './segments';
 import { StoryFoot, StoryHead } from './story-bars';
 
@@ -28,6 +29,7 @@ export function StoryView({ reel }: { reel: Reel }): ReactElement {
   const [menuOpen, setMenuOpen] = useState(false);
   const running = inView && !paused && !menuOpen;
   const videoPath = videoPathOf(story);
+  const { image, ...still } = useStoryPhoto(videoPath ? null : (story.mediaPaths[photo] ?? null));
 
   useMarkSeen(story);
   useStillView(story.id, inView && videoPath === null);
@@ -47,11 +49,7 @@ export function StoryView({ reel }: { reel: Reel }): ReactElement {
       {videoPath ? (
         <VideoSurface video={video} style={StyleSheet.absoluteFill} />
       ) : (
-        <Picture
-          path={story.mediaPaths[photo] ?? null}
-          fit="contain"
-          style={[StyleSheet.absoluteFill, styles.ground]}
-        />
+        image && <FillingImage {...image} />
       )}
       <PostDecor post={story} fit="contain" video={videoPath ? video : undefined} />
       <DirectionView direction="ltr" style={[StyleSheet.absoluteFill, styles.halves]}>
@@ -79,7 +77,7 @@ export function StoryView({ reel }: { reel: Reel }): ReactElement {
           reel={reel}
           video={video}
           photo={photo}
-          running={running}
+          running={running && still.status === 'ready'}
           onPhotoEnd={next}
         />
         <StoryHead story={story} onMenu={() => setMenuOpen(true)} />
@@ -91,7 +89,7 @@ export function StoryView({ reel }: { reel: Reel }): ReactElement {
       >
         <StoryFoot story={story} paused={paused} onPaused={setPaused} />
       </LinearGradient>
-      {videoPath !== null && <VideoState video={video} />}
+      {videoPath ? <VideoState video={video} /> : <MediaState medium="photo" playing {...still} />}
       {menuOpen && <PostMenu post={story} onClose={() => setMenuOpen(false)} />}
     </View>
   );
@@ -99,7 +97,6 @@ export function StoryView({ reel }: { reel: Reel }): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'space-between', backgroundColor: stage.backdrop },
-  ground: { backgroundColor: stage.backdrop },
   halves: { flexDirection: 'row' },
   head: { gap: space.xs, paddingBottom: space.xl },
   foot: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.huge },
