@@ -19,7 +19,7 @@ For the pastry:
 200 g flour
 125 g butter
 For the filling:
-2 leeks, sliced
+2 leeks, or three if thin
 1 cup milk
 100 g Gruyère
 A teacup of peas
@@ -75,6 +75,7 @@ test('a recipe scales, converts, explains its allergens and seeks @check-3', asy
   await expect(shown(page, '6 servings')).toBeVisible();
   await expect(line(page, '300 g flour')).toBeVisible();
   await expect(line(page, 'A teacup of peas, Not scaled')).toBeVisible();
+  await expect(line(page, '3 leeks, or three if thin, Partly scaled')).toBeVisible();
   await expect(shown(page, 'add 3 tbsp cold water and chill for 10 minutes')).toBeVisible();
   await page.getByRole('radio', { name: 'Metric' }).click();
   await line(page, '350 ml milk').click();
