@@ -373,7 +373,7 @@ export const search = {
   leftOut: {
     en: 'No match for “{{words}}”',
     es: 'No coincide con «{{words}}»',
-    fr: 'Ne correspond pas à « {{words}} »',
+    fr: 'Ne correspond pas à « {{words}} »',
     ar: 'لا تطابق «{{words}}»',
   },
   searchFor: {
