@@ -93,7 +93,9 @@ test('two people in one thread see the same counts, until a block parts them', a
     expect(await stored(`posts/${post.id}`)).toMatchObject({ commentCount: 4 });
     await press(commentSheet(b), 'Discard');
     await a.goto('/inbox');
-    await expect(a.getByRole('link', { name: 'Cy Twombly' })).toHaveCount(4);
+    await expect(a.getByRole('link', { name: 'Cy Twombly' })).toHaveCount(2);
+    for (const name of ['3 comments on your post, the latest from Cy', 'Cy Twombly mentioned you'])
+      await expect(a.getByRole('link', { name })).toBeVisible();
     await expect(shown(a, 'Ben')).toHaveCount(0);
   });
 

@@ -68,6 +68,12 @@ test('activity is grouped, counted, pushed and muted, and leads to its subject',
   await page.getByRole('radio', { name: 'Comments' }).click();
   await expect(link(page, 'commented on your post')).toBeVisible();
   await expect(link(page, 'liked your post')).toHaveCount(0);
+  await makeComment(fans[0], post, 'So crisp');
+  await expect(
+    link(page, '2 comments on your post, the latest from Ben Okafor. So crisp'),
+  ).toBeVisible();
+  await expect(link(page, 'commented on your post')).toHaveCount(0);
+  await checkScreen(page, 'inbox-comments');
   await page.getByRole('radio', { name: 'All' }).click();
 
   await button(page, 'More options').first().click();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { commentKindSchema } from '../comment';
 import { callable, cursorSchema, idSchema, pageOf, timeSchema } from '../contract';
-import { listedPersonSchema } from '../relation';
+import { personSchema } from '../profile';
 import { ACTIVITY_FILTERS, KINDS, type ActivityFilter, type NotificationKind } from './kinds';
 
 /** The badge counts this far, and then says "9+". */
@@ -15,16 +15,18 @@ export const notificationRowSchema = z.object({
   commentId: idSchema.nullable(),
   subjectId: z.string().nullable(),
   values: z.record(z.string(), z.union([z.string(), z.number()])),
-  /** How many people did it. */
+  /** How many people did it, or how many comments the row gathers. */
   count: z.int(),
   createdAt: timeSchema,
 });
 export type NotificationRow = z.infer<typeof notificationRowSchema>;
 
 const notificationSchema = notificationRowSchema.extend({
-  /** The latest few, newest first. */
-  actors: z.array(listedPersonSchema),
-  /** The comment's words, or else the post's. */
+  /** The latest two, newest first. */
+  actors: z.array(personSchema),
+  /** Whether the reader follows a lone new follower. */
+  followedBack: z.boolean(),
+  /** The words of the row's latest comment, or else the post's. */
   excerpt: z.string(),
   commentKind: commentKindSchema.nullable(),
   thumbPath: z.string().nullable(),

@@ -21,9 +21,9 @@ export const KINDS = {
   'comment-like': { topic: 'likes', grouped: true, opens: 'post', icon: 'heart' },
   reaction: { topic: 'reactions', grouped: true, opens: 'post', icon: 'happy' },
   'comment-reaction': { topic: 'reactions', grouped: true, opens: 'post', icon: 'happy' },
-  comment: { topic: 'comments', grouped: false, opens: 'post', icon: 'chatbubble' },
-  reply: { topic: 'replies', grouped: false, opens: 'post', icon: 'arrow-undo' },
-  mention: { topic: 'mentions', grouped: false, opens: 'post', icon: 'at' },
+  comment: { topic: 'comments', grouped: true, opens: 'post', icon: 'chatbubble' },
+  reply: { topic: 'replies', grouped: true, opens: 'post', icon: 'arrow-undo' },
+  mention: { topic: 'mentions', grouped: true, opens: 'post', icon: 'at' },
   live: { topic: 'lives', grouped: false, opens: 'live', icon: 'radio' },
   follow: { topic: 'follows', grouped: true, opens: 'people', icon: 'person-add' },
   tip: { topic: 'earnings', grouped: true, opens: 'wallet', icon: 'gift' },
@@ -31,6 +31,11 @@ export const KINDS = {
 } as const satisfies Record<string, KindRow>;
 
 export type NotificationKind = keyof typeof KINDS;
+
+/** A row of these kinds gathers different comments, where any other gathers different people. */
+export function gathersComments(kind: NotificationKind): boolean {
+  return kind === 'comment' || kind === 'reply' || kind === 'mention';
+}
 
 /** Messages have a list of their own, so their switch stops only the push. */
 export type Topic = NonNullable<(typeof KINDS)[NotificationKind]['topic']> | 'messages';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { StoredComment } from '../comment';
 import { dayOf } from '../day';
-import { KINDS, type NotificationKind } from './kinds';
+import { gathersComments, KINDS, type NotificationKind } from './kinds';
 
 /** One thing that one person should hear of. */
 export type Notice = {
@@ -14,13 +14,15 @@ export type Notice = {
   commentId?: string | null;
   /** Any other subject, such as a live or a gift. */
   subjectId?: string | null;
+  /** Of a comment: those on one post that have the same share a row. */
+  group?: string | null;
   /** For its phrase. They are shown unchecked, so they must name nobody. */
   values?: Record<string, string | number>;
 };
 
 function subjectKey({ recipientId, kind, postId, commentId, subjectId }: Notice): string {
   // A comment may be a reply and a mention at once, and is still one piece of news.
-  const what = kind === 'reply' || kind === 'mention' ? 'comment' : kind;
+  const what = gathersComments(kind) ? 'comment' : kind;
   return [recipientId, what, postId, commentId, subjectId].join('/');
 }
 
@@ -31,8 +33,10 @@ export function noticeKey(notice: Notice): string {
 
 /** Notices with one key share a row of the inbox. */
 export function rowKey(notice: Notice, now: number): string {
-  if (!KINDS[notice.kind].grouped) return noticeKey(notice);
-  return `${subjectKey(notice)}/${dayOf(now)}`;
+  const { recipientId, kind, postId, group } = notice;
+  if (!KINDS[kind].grouped) return noticeKey(notice);
+  const subject = gathersComments(kind) ? [recipientId, kind, postId, group] : [subjectKey(notice)];
+  return [...subject, dayOf(now)].join('/');
 }
 
 /** `notificationSettings/{uid}`. Devices write single fields, so any may be missing. */
@@ -52,17 +56,22 @@ export function isWanted({ kind, postId }: Notice, settings: NotificationSetting
 
 type Written = Pick<
   StoredComment,
-  'id' | 'postId' | 'authorId' | 'creatorId' | 'replyToId' | 'mentions'
+  'id' | 'postId' | 'parentId' | 'kind' | 'authorId' | 'creatorId' | 'replyToId' | 'mentions'
 >;
 
 /** The closest reason comes first, and each person gets the first that they have not turned off. */
 export function noticesOfComment(comment: Written, parentAuthorId: string | null): Notice[] {
   const about = { actorId: comment.authorId, postId: comment.postId, commentId: comment.id };
-  const to = (kind: NotificationKind, recipientId: string | null): Notice[] =>
-    recipientId === null ? [] : [{ ...about, kind, recipientId }];
+  const to = (
+    kind: NotificationKind,
+    recipientId: string | null,
+    group: string | null,
+  ): Notice[] => (recipientId === null ? [] : [{ ...about, kind, recipientId, group }]);
+  const topLevelId = comment.parentId ?? comment.id;
   return [
-    ...to('reply', comment.replyToId ?? parentAuthorId),
-    ...comment.mentions.flatMap(({ id }) => to('mention', id)),
-    ...to('comment', comment.creatorId),
+    ...to('reply', comment.replyToId ?? parentAuthorId, topLevelId),
+    ...comment.mentions.flatMap(({ id }) => to('mention', id, topLevelId)),
+    // By kind, so that praise does not bury a question.
+    ...to('comment', comment.creatorId, comment.kind),
   ];
 }

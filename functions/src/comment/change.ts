@@ -39,7 +39,7 @@ export async function actOn(
     writeChange(transaction, { before, after, parent });
   });
   if (action === 'delete') await eraseReactions('commentId', comment.id);
-  if (action === 'delete' || action === 'show') await notifyOfComment(comment.id);
+  if (['delete', 'hide', 'show'].includes(action)) await notifyOfComment(comment.id);
 }
 
 /** A creator cannot unpin what they cannot see, such as the comment of someone suspended. */

@@ -16,7 +16,7 @@ export async function loadLines({ recipe }: Post): Promise<Line[]> {
   return content ? linesOf(content) : [];
 }
 
-async function loadBlockedIds(
+export async function loadBlockedIds(
   userIds: (string | null)[],
   { viewerId, readTime }: Viewing,
 ): Promise<Set<string | null>> {

@@ -1,26 +1,31 @@
 import { pairId } from '@cooking/core/contract';
 import { noticesOfComment } from '@cooking/core/notification';
 import type { Target } from '@cooking/core/reaction';
-import { loadComments } from '../comment/store';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { comments, loadComments } from '../comment/store';
 import { choiceOf, pathOfTarget, type ChoiceCollection } from '../reaction/choices';
 import { loadPeople } from '../relation/people';
 import { db } from '../shared/firebase';
 import { eraseNotifications } from './erase';
-import { notify, notifyWhile } from './notify';
+import { notifyWhile } from './notify';
 import { signalInbox } from './store';
+
+function isShown(comment: DocumentSnapshot): boolean {
+  return comment.get('state') === 'shown' && !comment.get('deleted');
+}
 
 // Each of these acts on what is stored now, so it is safe to repeat and to run in any order.
 
-/** Follows the writing, editing, showing and deleting of a comment. */
+/** Follows the writing, editing, hiding, showing and deleting of a comment. */
 export async function notifyOfComment(id: string): Promise<void> {
   const [comment] = await loadComments([id]);
   if (!comment || comment.deleted) return eraseNotifications('commentId', id);
-  if (comment.state !== 'shown') return;
   const [parent] = await loadComments([comment.parentId]);
   // Otherwise someone whose comment was hidden could still reach the creator by replying to it.
-  if (parent && parent.state !== 'shown') return;
+  if (comment.state === 'shown' && parent && parent.state !== 'shown') return;
+  const notices = noticesOfComment(comment, parent?.authorId ?? null);
   // One person's notices take their turns in this order.
-  await Promise.all(noticesOfComment(comment, parent?.authorId ?? null).map(notify));
+  await Promise.all(notices.map((notice) => notifyWhile(comments.doc(id), notice, isShown)));
 }
 
 export async function notifyOfChoice(

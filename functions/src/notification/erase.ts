@@ -1,16 +1,33 @@
+import { gathersComments } from '@cooking/core/notification';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { deleteAll } from '../shared/documents';
-import { drain } from '../shared/drain';
+import { deleteRows, drain } from '../shared/drain';
 import { db } from '../shared/firebase';
 import { setStanding } from './notify';
 import { inboxOf, notices, notifications, settingsOf, signalInbox } from './store';
+
+/** Takes them out of their rows' counts too. */
+async function eraseActs(records: QueryDocumentSnapshot[]): Promise<void> {
+  for (const { ref } of records) {
+    await db.runTransaction(async (transaction) => {
+      const record = await transaction.get(ref);
+      if (record.exists) setStanding(transaction, record, false);
+      transaction.delete(ref);
+    });
+  }
+}
 
 /** Takes all that concerns a deleted subject out of every inbox. */
 export async function eraseNotifications(
   field: 'postId' | 'commentId' | 'subjectId',
   id: string,
 ): Promise<void> {
-  await drain(notices.where(field, '==', id));
+  const leavesItsRow = (record: QueryDocumentSnapshot): boolean =>
+    field === 'commentId' && gathersComments(record.get('kind'));
+  await drain(notices.where(field, '==', id), async (records) => {
+    await eraseActs(records.filter(leavesItsRow));
+    await deleteRows(records.filter((record) => !leavesItsRow(record)));
+  });
   await drain(notifications.where(field, '==', id), async (rows) => {
     if (rows.length === 0) return;
     const batch = db.batch();
@@ -20,16 +37,6 @@ export async function eraseNotifications(
     }
     await batch.commit();
   });
-}
-
-async function eraseActs(records: QueryDocumentSnapshot[]): Promise<void> {
-  for (const { ref } of records) {
-    await db.runTransaction(async (transaction) => {
-      const record = await transaction.get(ref);
-      if (record.exists) setStanding(transaction, record, false);
-      transaction.delete(ref);
-    });
-  }
 }
 
 /** Removes a person's inbox, and the person from everyone else's. Safe to repeat. */

@@ -1,5 +1,6 @@
 import { pairId } from '@cooking/core/contract';
 import {
+  gathersComments,
   isWanted,
   noticeKey,
   notificationSettingsSchema,
@@ -23,9 +24,14 @@ function create(transaction: Transaction, record: DocumentReference, notice: Not
   const { postId = null, commentId = null, subjectId = null } = notice;
   const rowId = idOf(rowKey(notice, Date.now()));
   const createdAt = FieldValue.serverTimestamp();
-  const common = versioned({ recipientId, postId, commentId, subjectId, createdAt });
-  const row = { ...common, kind, values, count: FieldValue.increment(1) };
-  transaction.create(record, { ...common, actorId, rowId, stands: true });
+  const common = versioned({ recipientId, kind, postId, subjectId, createdAt });
+  const row = {
+    ...common,
+    commentId: gathersComments(kind) ? null : commentId,
+    values,
+    count: FieldValue.increment(1),
+  };
+  transaction.create(record, { ...common, commentId, actorId, rowId, stands: true });
   transaction.set(notifications.doc(rowId), row, { merge: true });
   signalInbox(transaction, recipientId, 'notifications');
 }
@@ -44,20 +50,23 @@ export function setStanding(
   signalInbox(transaction, recipientId, 'notifications');
 }
 
-async function settle(notice: Notice, cause: boolean | DocumentReference): Promise<void> {
+type Cause = { source: DocumentReference; holds: (source: DocumentSnapshot) => boolean };
+
+async function settle(notice: Notice, cause: boolean | Cause): Promise<void> {
   const { recipientId, actorId } = notice;
   if (recipientId === actorId) return;
   const record = notices.doc(idOf(noticeKey(notice)));
   const pairIds = actorId ? [pairId(recipientId, actorId), pairId(actorId, recipientId)] : [];
   const blocks = pairIds.map((id) => db.doc(`blocks/${id}`));
-  const sources = typeof cause === 'boolean' ? [] : [cause];
+  const sources = typeof cause === 'boolean' ? [] : [cause.source];
 
   async function readAndWrite(transaction: Transaction): Promise<void> {
     const read = await transaction.getAll(record, settingsOf(recipientId), ...blocks, ...sources);
     const [earlier, chosen] = read;
     const isThere = ({ path }: DocumentReference): boolean =>
       read.some(({ exists, ref }) => exists && ref.path === path);
-    const stands = typeof cause === 'boolean' ? cause : isThere(cause);
+    const source = read.at(-1);
+    const stands = typeof cause === 'boolean' ? cause : !!source?.exists && cause.holds(source);
     if (earlier?.exists) return setStanding(transaction, earlier, stands);
     const settings = notificationSettingsSchema.parse(chosen?.data() ?? {});
     if (stands && !blocks.some(isThere) && isWanted(notice, settings)) {
@@ -79,7 +88,11 @@ export function withdraw(notice: Notice): Promise<void> {
   return settle(notice, false);
 }
 
-/** For triggers, whose events come in any order: the notice stands while `source` exists. */
-export function notifyWhile(source: DocumentReference, notice: Notice): Promise<void> {
-  return settle(notice, source);
+/** For events that come in any order: the notice stands while `source` exists and `holds`. */
+export function notifyWhile(
+  source: DocumentReference,
+  notice: Notice,
+  holds: Cause['holds'] = () => true,
+): Promise<void> {
+  return settle(notice, { source, holds });
 }

@@ -15,13 +15,16 @@ export function useInboxSignal(): InboxSignal | undefined {
   const myId = useMyId();
   const [first, setFirst] = useState<InboxSignal>();
   useEffect(() => {
+    const refreshBadge = refresherOf(notificationKeys.unread);
     const refreshNotifications = refresherOf(notificationKeys.news);
     const refreshThreads = refresherOf(messageKeys.threads);
     const refreshPeople = refresherOf(presenceKeys.friends, EVERY_PROFILE, shareKeys.all);
     let last: InboxSignal | undefined;
     return watchInbox(myId, (signal) => {
       const retied = last !== undefined && signal.ties !== last.ties;
-      if (retied || signal.notifications !== (last?.notifications ?? 0)) refreshNotifications();
+      // The first signal is no change, and an open list has just asked for itself.
+      if (!last && signal.notifications > 0) refreshBadge();
+      if (retied || (last && signal.notifications !== last.notifications)) refreshNotifications();
       if (retied || signal.messages !== (last?.messages ?? 0)) refreshThreads();
       if (retied) refreshPeople();
       if (!last) setFirst(signal);

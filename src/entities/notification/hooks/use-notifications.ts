@@ -6,11 +6,16 @@ import { useMyId } from '@/entities/session';
 import { call } from '@/modules/firebase';
 import { useWish } from '@/modules/outbox';
 import { usePagedQuery, type Fetched, type PagedQuery } from '@/shared/query';
+import { useCatchUp } from '@/shared/query/use-catch-up';
 import { notificationKeys, SEEN_WISH, wishSeen } from '../api/notification-api';
 import { useUnread } from './use-unread';
 
 function useSeenHere(): number {
   return useWish<number>(SEEN_WISH, 0)?.value ?? 0;
+}
+
+function newestOf(notifications: readonly Notification[]): number {
+  return Math.max(0, ...notifications.map(({ createdAt }) => createdAt));
 }
 
 /** False for one that names someone whom I have blocked since it was fetched. */
@@ -32,11 +37,15 @@ export function useNotifications(
     enabled: inView,
     staleTime: 0,
   });
-  // The badge may still count something that the list no longer has, such as a hidden comment.
-  const listedAt = query.data?.[0]?.fetchedAt ?? query.dataUpdatedAt;
-  const counted = useUnreadNotifications().filter(({ fetchedAt }) => fetchedAt < listedAt);
-  const unread = [...(query.data ?? []), ...counted].filter((item) => item.unread);
-  const newestAt = Math.max(0, ...unread.map(({ createdAt }) => createdAt));
+  const listed = query.data ?? [];
+  const listedAt = listed[0]?.fetchedAt ?? query.dataUpdatedAt;
+  const counted = useUnreadNotifications();
+  // What arrives before the inbox's listener has started reaches only the badge.
+  const countedSince = counted.filter(({ fetchedAt }) => fetchedAt >= listedAt);
+  useCatchUp(query, inView && !filter && newestOf(countedSince) > newestOf(listed));
+  // The badge may still count something that the list no longer has, such as a post made private.
+  const countedBefore = counted.filter(({ fetchedAt }) => fetchedAt < listedAt);
+  const newestAt = newestOf([...listed, ...countedBefore].filter(({ unread }) => unread));
   useEffect(() => {
     if (inView && !filter && newestAt > seenAt) wishSeen(myId, newestAt);
   }, [myId, inView, filter, newestAt, seenAt]);

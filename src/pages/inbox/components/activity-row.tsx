@@ -40,7 +40,8 @@ export function ActivityRow({ item, onMenu }: ActivityRowProps): ReactElement {
       );
     }
     if (kind !== 'follow' || item.count > 1 || !actor) return null;
-    return <FollowButton followsMe person={{ ...actor, fetchedAt }} style={styles.follow} />;
+    const person = { ...actor, followed: item.followedBack, fetchedAt };
+    return <FollowButton followsMe person={person} style={styles.follow} />;
   }
 
   return (

@@ -142,22 +142,61 @@ export const notification = {
     },
   },
   'did-comment': {
-    en: '{{who}} commented on your post',
-    es: '{{who}} comentó tu publicación',
-    fr: '{{who}} a commenté votre publication',
-    ar: 'تعليق على منشورك من {{who}}',
+    en: {
+      one: '{{who}} commented on your post',
+      other: '{{count}} comments on your post, the latest from {{who}}',
+    },
+    es: {
+      one: '{{who}} comentó tu publicación',
+      other: '{{count}} comentarios en tu publicación, el último de {{who}}',
+    },
+    fr: {
+      one: '{{who}} a commenté votre publication',
+      other: '{{count}} commentaires sur votre publication, le dernier par {{who}}',
+    },
+    ar: {
+      one: 'تعليق على منشورك من {{who}}',
+      two: 'تعليقان على منشورك، آخرهما من {{who}}',
+      few: '{{count}} تعليقات على منشورك، آخرها من {{who}}',
+      many: '{{count}} تعليقًا على منشورك، آخرها من {{who}}',
+      other: '{{count}} تعليق على منشورك، آخرها من {{who}}',
+    },
   },
   'did-reply': {
-    en: '{{who}} replied to you',
-    es: '{{who}} te respondió',
-    fr: '{{who}} vous a répondu',
-    ar: 'ردّ عليك من {{who}}',
+    en: {
+      one: '{{who}} replied to you',
+      other: '{{count}} replies to you, the latest from {{who}}',
+    },
+    es: {
+      one: '{{who}} te respondió',
+      other: '{{count}} respuestas para ti, la última de {{who}}',
+    },
+    fr: {
+      one: '{{who}} vous a répondu',
+      other: '{{count}} réponses pour vous, la dernière par {{who}}',
+    },
+    ar: {
+      one: 'ردّ عليك من {{who}}',
+      two: 'ردّان عليك، آخرهما من {{who}}',
+      few: '{{count}} ردود عليك، آخرها من {{who}}',
+      many: '{{count}} ردًّا عليك، آخرها من {{who}}',
+      other: '{{count}} ردّ عليك، آخرها من {{who}}',
+    },
   },
   'did-mention': {
-    en: '{{who}} mentioned you',
-    es: '{{who}} te mencionó',
-    fr: '{{who}} vous mentionne',
-    ar: 'إشارة إليك من {{who}}',
+    en: {
+      one: '{{who}} mentioned you',
+      other: '{{count}} mentions of you, the latest from {{who}}',
+    },
+    es: { one: '{{who}} te mencionó', other: '{{count}} menciones, la última de {{who}}' },
+    fr: { one: '{{who}} vous mentionne', other: '{{count}} mentions, la dernière par {{who}}' },
+    ar: {
+      one: 'إشارة إليك من {{who}}',
+      two: 'إشارتان إليك، آخرهما من {{who}}',
+      few: '{{count}} إشارات إليك، آخرها من {{who}}',
+      many: '{{count}} إشارة إليك، آخرها من {{who}}',
+      other: '{{count}} إشارة إليك، آخرها من {{who}}',
+    },
   },
   'did-follow': {
     en: { one: '{{who}} followed you', other: '{{who}} followed you' },
@@ -193,22 +232,67 @@ export const notification = {
     ar: 'وصلتك دفعة من برنامج المبدعين.',
   },
   'wrote-question': {
-    en: '{{who}} asked you a question',
-    es: '{{who}} te hizo una pregunta',
-    fr: '{{who}} vous pose une question',
-    ar: 'سؤال لك من {{who}}',
+    en: {
+      one: '{{who}} asked you a question',
+      other: '{{count}} questions for you, the latest from {{who}}',
+    },
+    es: {
+      one: '{{who}} te hizo una pregunta',
+      other: '{{count}} preguntas para ti, la última de {{who}}',
+    },
+    fr: {
+      one: '{{who}} vous pose une question',
+      other: '{{count}} questions pour vous, la dernière par {{who}}',
+    },
+    ar: {
+      one: 'سؤال لك من {{who}}',
+      two: 'سؤالان لك، آخرهما من {{who}}',
+      few: '{{count}} أسئلة لك، آخرها من {{who}}',
+      many: '{{count}} سؤالًا لك، آخرها من {{who}}',
+      other: '{{count}} سؤال لك، آخرها من {{who}}',
+    },
   },
   'wrote-tip': {
-    en: '{{who}} shared a cooking tip',
-    es: '{{who}} compartió un consejo',
-    fr: '{{who}} partage une astuce',
-    ar: 'نصيحة على منشورك من {{who}}',
+    en: {
+      one: '{{who}} shared a cooking tip',
+      other: '{{count}} cooking tips on your post, the latest from {{who}}',
+    },
+    es: {
+      one: '{{who}} compartió un consejo',
+      other: '{{count}} consejos en tu publicación, el último de {{who}}',
+    },
+    fr: {
+      one: '{{who}} partage une astuce',
+      other: '{{count}} astuces sur votre publication, la dernière par {{who}}',
+    },
+    ar: {
+      one: 'نصيحة على منشورك من {{who}}',
+      two: 'نصيحتان على منشورك، آخرهما من {{who}}',
+      few: '{{count}} نصائح على منشورك، آخرها من {{who}}',
+      many: '{{count}} نصيحة على منشورك، آخرها من {{who}}',
+      other: '{{count}} نصيحة على منشورك، آخرها من {{who}}',
+    },
   },
   'wrote-made': {
-    en: '{{who}} made your dish',
-    es: '{{who}} hizo tu plato',
-    fr: '{{who}} a cuisiné votre plat',
-    ar: 'تجربة لطبقك من {{who}}',
+    en: {
+      one: '{{who}} made your dish',
+      other: '{{count}} takes on your dish, the latest from {{who}}',
+    },
+    es: {
+      one: '{{who}} hizo tu plato',
+      other: '{{count}} versiones de tu plato, la última de {{who}}',
+    },
+    fr: {
+      one: '{{who}} a cuisiné votre plat',
+      other: '{{count}} essais de votre plat, le dernier par {{who}}',
+    },
+    ar: {
+      one: 'تجربة لطبقك من {{who}}',
+      two: 'تجربتان لطبقك، آخرهما من {{who}}',
+      few: '{{count}} تجارب لطبقك، آخرها من {{who}}',
+      many: '{{count}} تجربة لطبقك، آخرها من {{who}}',
+      other: '{{count}} تجربة لطبقك، آخرها من {{who}}',
+    },
   },
   all: { en: 'All', es: 'Todo', fr: 'Tout', ar: 'الكل' },
   noneOfKind: {
