@@ -243,7 +243,10 @@ test('53 recipes are scrolled, sorted, filtered, organised and shown to a visito
 
 test('a failed sync does not hide that a typo was corrected', async ({ visit }) => {
   const me = await makeUser();
-  await handleImportRecipes({ arrivals: [newArrival('Mackerel pie')] }, callerOf(me));
+  await handleImportRecipes(
+    { arrivals: [newArrival('Mackerel pie', { totalMinutes: 50 })] },
+    callerOf(me),
+  );
   const page = await visit(me, '/cookbook');
   await expect(card(page, 'Mackerel pie')).toBeVisible();
 

@@ -19,15 +19,21 @@ export const allPhrases = Object.entries<Phrases>(areas).flatMap(([area, phrases
   })),
 );
 
+/** French sets some marks off with a space, at which a line must not break. */
+function unbroken(words: string): string {
+  return words.replace(/« | [»:;?!]/g, (pair) => pair.replace(' ', '\u00a0'));
+}
+
 function resourcesOf(language: Language): Record<string, string> {
+  const typeset = language === 'fr' ? unbroken : String;
   return Object.fromEntries(
     allPhrases.flatMap(({ key, phrase }): [string, string][] => {
       const text = phrase[language];
-      if (typeof text === 'string') return [[key, text]];
+      if (typeof text === 'string') return [[key, typeset(text)]];
       const forms = { zero: text.other, many: text.other, ...text };
       // i18next prefers `zero` in every language, but French says "0 recette".
       if (language === 'fr') forms.zero = text.one;
-      return Object.entries(forms).map(([form, words]) => [`${key}_${form}`, words]);
+      return Object.entries(forms).map(([form, words]) => [`${key}_${form}`, typeset(words)]);
     }),
   );
 }
