@@ -24,6 +24,7 @@ import {
   openComments,
   press,
   sendComment,
+  STILL,
 } from './kit/comments';
 import { storedVideo } from './kit/videos';
 
@@ -219,6 +220,35 @@ test('a creator tends a long thread while a reader watches', async ({ visit }) =
     await expect(shown(page, 'Comments are turned off.')).toBeVisible();
     await expect(commentRow(page, 'Never mind')).toBeVisible();
   });
+});
+
+test('“Select all” takes every page of one list, and says when it cannot', async ({ visit }) => {
+  const [chef, ana] = await makeCooks();
+  const post = await makePost(chef, STILL);
+  await makeLongThread(
+    post,
+    Array.from({ length: 56 }, (_, n) => ({ authorId: ana.id, text: `Cheap pans ${n}.` })),
+  );
+  const page = await visit(chef, `/post/${post.id}`);
+  await openComments(page);
+  await expect(commentRow(page, 'Cheap pans 55.')).toBeVisible();
+  await press(page, 'Manage comments');
+  await press(page, 'Select comments');
+
+  await page.route('**/listComments', (route) => route.abort());
+  await press(page, 'Select all');
+  await expect(shown(page, 'so only these are selected')).toBeVisible();
+  await checkScreen(page, 'comment-select-all');
+  await page.unroute('**/listComments');
+
+  await page.getByRole('radio', { name: 'Newest' }).click();
+  await expect(shown(page, 'Selected: 0')).toBeVisible();
+  await press(page, 'Select all');
+  await page.getByRole('checkbox', { name: 'Cheap pans 55.' }).click();
+  await expect(shown(page, 'Selected: 55')).toBeVisible();
+  await press(page, 'Hide');
+  await expect.poll(() => commentCountOf(post), { timeout: 60_000 }).toBe(1);
+  expect(await textsSeenBy(chef, post)).toEqual(['Cheap pans 55.']);
 });
 
 test('a comment written offline outlasts a restart, the rate limit and a lost answer', async ({

@@ -1,6 +1,5 @@
-import type { CommentDraft, CommentFilter } from '@cooking/core/comment';
+import type { CommentDraft, CommentFilter, CommentOrder } from '@cooking/core/comment';
 import type { Post } from '@cooking/core/post';
-import xor from 'lodash/xor';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useThread, WHOLE_THREAD, type ShownComment, type ThreadChoice } from '@/entities/comment';
 import { useMyId } from '@/entities/session';
@@ -13,9 +12,10 @@ import { ClosedLine } from './composer/parts';
 import { KeyboardSheet } from './keyboard-sheet';
 import { FilterBar } from './list/filter-bar';
 import { ThreadHeader } from './list/thread-header';
-import { ThreadList, type ThreadListHandle } from './list/thread-list';
+import { nameOfList, ThreadList, type ThreadListHandle } from './list/thread-list';
 import { CommentSheets } from './manage/comment-sheets';
 import { SelectionBar } from './manage/selection-bar';
+import { NONE_SELECTED, useSelection } from './manage/use-selection';
 import { ThreadContext, type CommentSheetName, type ThreadActions } from './thread-context';
 
 const SEARCH_PAUSE_MS = 200;
@@ -23,6 +23,7 @@ const SEARCH_PAUSE_MS = 200;
 type ThreadPanelProps = {
   post: Post;
   linkedId?: string;
+  order?: CommentOrder;
   filter?: CommentFilter;
   writing?: Partial<CommentDraft>;
   onSeek: ThreadActions['seek'];
@@ -41,18 +42,18 @@ export function ThreadSheet({ heightShare, onClose, ...panel }: ThreadSheetProps
 }
 
 function ThreadPanel(props: ThreadPanelProps): ReactElement {
-  const { post, linkedId, filter = 'all', writing, onSeek, onFollow } = props;
+  const { post, linkedId, order = 'top', filter = 'all', writing, onSeek, onFollow } = props;
   const composer = useRef<ComposerHandle>(null);
   const list = useRef<ThreadListHandle>(null);
-  const [chosen, setChosen] = useState<ThreadChoice>({ ...WHOLE_THREAD, filter, linkedId });
+  const [chosen, setChosen] = useState<ThreadChoice>({ ...WHOLE_THREAD, order, filter, linkedId });
   const [typed, setTyped] = useState<string | null>(null);
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const [opened, setOpened] = useState<{ sheet: CommentSheetName; id: string } | null>(null);
   const [editing, setEditing] = useState<ShownComment | null>(null);
 
   const search = useSettled(typed?.trim() ?? '', typed ? SEARCH_PAUSE_MS : 0);
   const choice = search ? { ...WHOLE_THREAD, search } : chosen;
   const thread = useThread(post, choice);
+  const { selection, select, toggle } = useSelection(nameOfList(choice));
   const comments = useMemo(
     () => thread.rows.flatMap((row) => (row.type === 'more' ? [] : row.comment)),
     [thread.rows],
@@ -69,16 +70,16 @@ function ThreadPanel(props: ThreadPanelProps): ReactElement {
       seek: onSeek,
       follow: onFollow,
       open: (sheet, { id }) => setOpened({ sheet, id }),
-      toggleSelected: ({ id }) => setSelectedIds((ids) => xor(ids, [id])),
+      toggleSelected: toggle,
       reply: (comment) => {
         setEditing(null);
         composer.current?.replyTo(comment);
         list.current?.bringToTop(comment.id);
       },
     }),
-    [post, onSeek, onFollow],
+    [post, onSeek, onFollow, toggle],
   );
-  const startSelecting = useCallback(() => setSelectedIds([]), []);
+  const startSelecting = useCallback(() => select(NONE_SELECTED), [select]);
 
   const showMyComment = useCallback(({ replyTo }: CommentDraft) => {
     if (replyTo) return;
@@ -87,8 +88,8 @@ function ThreadPanel(props: ThreadPanelProps): ReactElement {
     list.current?.scrollToTop();
   }, []);
 
-  const insteadOfComposer = selectedIds ? (
-    <SelectionBar comments={comments} selectedIds={selectedIds} onChange={setSelectedIds} />
+  const insteadOfComposer = selection ? (
+    <SelectionBar thread={thread} comments={comments} selection={selection} onChange={select} />
   ) : editing ? (
     <EditBox key={editing.id} comment={editing} others={comments} onDone={() => setEditing(null)} />
   ) : (
@@ -112,7 +113,7 @@ function ThreadPanel(props: ThreadPanelProps): ReactElement {
           {typed === null && hasAnyToFilter && (
             <FilterBar post={post} choice={chosen} onChoose={setChosen} />
           )}
-          <ThreadList ref={list} thread={thread} choice={choice} selectedIds={selectedIds} />
+          <ThreadList ref={list} thread={thread} choice={choice} selection={selection} />
           <Divider />
           {insteadOfComposer}
           <Composer

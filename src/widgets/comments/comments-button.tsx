@@ -23,7 +23,8 @@ export function useCommentLink(post: Post | undefined): void {
   const linkedId = useLocalSearchParams<{ comment?: string }>().comment;
   const isHere = usePathname() === routes.post(post?.id ?? '');
   const openedId = useRef<string>(undefined);
-  const open = useEffectEvent(() => post && openComments({ post, linkedId }));
+  // A notification links to the latest of its comments, and the others should follow it.
+  const open = useEffectEvent(() => post && openComments({ post, linkedId, order: 'newest' }));
   useEffect(() => {
     if (!isHere || !linkedId || openedId.current === linkedId) return;
     openedId.current = linkedId;

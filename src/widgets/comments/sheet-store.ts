@@ -1,4 +1,4 @@
-import type { CommentDraft, CommentFilter } from '@cooking/core/comment';
+import type { CommentDraft, CommentFilter, CommentOrder } from '@cooking/core/comment';
 import type { Post } from '@cooking/core/post';
 import { EventEmitter } from 'eventemitter3';
 import { create } from 'zustand';
@@ -10,6 +10,7 @@ export type CommentsRequest = {
   post: Post;
   /** A comment to show first, marked. */
   linkedId?: string;
+  order?: CommentOrder;
   filter?: CommentFilter;
   /** Starts writing, with these choices made. */
   writing?: Partial<CommentDraft>;

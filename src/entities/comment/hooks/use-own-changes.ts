@@ -30,16 +30,26 @@ export function useWrittenSince(fetchedAt: number, postId?: string): ShownCommen
 
 export type WithOwnChanges = <Shown extends ShownComment>(comment: Shown) => Shown | null;
 
+/** One bulk action can name thousands of comments, so each must find its own without a search. */
+function byCommentId(changes: Entry<ChangeWish>[]): Map<string, Entry<ChangeWish>[]> {
+  const found = new Map<string, Entry<ChangeWish>[]>();
+  for (const entry of changes) {
+    for (const id of entry.value.ids) found.set(id, [...(found.get(id) ?? []), entry]);
+  }
+  return found;
+}
+
 /** Applies my edits and actions that came after a comment was fetched. Null if I blocked its author. */
 export function useOwnChanges(): WithOwnChanges {
-  const changes = useEntries<ChangeWish>(({ key }) => key.startsWith(CHANGE_WISH));
+  const entries = useEntries<ChangeWish>(({ key }) => key.startsWith(CHANGE_WISH));
+  const changes = useMemo(() => byCommentId(entries), [entries]);
   const blockedSince = useBlockedSince();
   return useCallback(
     (comment) => {
       const { id, author, fetchedAt } = comment;
       if (author && blockedSince(author.id, fetchedAt)) return null;
-      return changes
-        .filter((entry) => outdates(entry, fetchedAt) && entry.value.ids.includes(id))
+      return (changes.get(id) ?? [])
+        .filter((entry) => outdates(entry, fetchedAt))
         .reduce(
           (changed, { value, queuedAt }) =>
             'text' in value

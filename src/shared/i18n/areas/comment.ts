@@ -348,6 +348,25 @@ export const comment = {
     ar: 'تحديد تعليقات',
   },
   selectAll: { en: 'Select all', es: 'Todos', fr: 'Tous', ar: 'تحديد الكل' },
+  selectNone: { en: 'Select none', es: 'Ninguno', fr: 'Aucun', ar: 'إلغاء التحديد' },
+  loadingRest: {
+    en: 'Loading the rest to select them too…',
+    es: 'Cargando los demás para seleccionarlos…',
+    fr: 'Chargement des autres pour les sélectionner…',
+    ar: 'جارٍ تحميل الباقي لتحديده أيضًا…',
+  },
+  onlyLoaded: {
+    en: 'The rest could not be loaded, so only these are selected.',
+    es: 'No se pudieron cargar los demás, así que solo se seleccionan estos.',
+    fr: 'Les autres n’ont pas pu être chargés : seuls ceux-ci sont sélectionnés.',
+    ar: 'تعذّر تحميل الباقي، فحُدِّدت هذه فقط.',
+  },
+  notReplies: {
+    en: 'Replies that you have not opened are not selected.',
+    es: 'Las respuestas que no has abierto no se seleccionan.',
+    fr: 'Les réponses que vous n’avez pas ouvertes ne sont pas sélectionnées.',
+    ar: 'الردود التي لم تفتحها غير محددة.',
+  },
   selected: {
     en: 'Selected: {{number}}',
     es: 'Seleccionados: {{number}}',

@@ -14,10 +14,14 @@ import { AppText, Chip, ListEnd, Notice, QueryState, RowsSkeleton } from '@/shar
 import { space } from '@/shared/design';
 import { describeError, useText } from '@/shared/i18n';
 import { useReducedMotion } from '@/shared/platform/feel';
+import { isSelected, type Selection } from '../manage/use-selection';
 import { CommentRow } from '../row/comment-row';
 import { MoreReplies } from '../row/more-replies';
 
 const SCREENFUL = 8;
+
+/** As on a phone. The web's default is twice this, and a new comment moves every row that is drawn. */
+const DRAW_DISTANCE = 250;
 
 export type ThreadListHandle = {
   scrollToTop: () => void;
@@ -29,20 +33,24 @@ type ThreadListProps = {
   ref: Ref<ThreadListHandle>;
   thread: Thread;
   choice: ThreadChoice;
-  selectedIds: readonly string[] | null;
+  selection: Selection | null;
 };
 
-export function ThreadList({ ref, thread, choice, selectedIds }: ThreadListProps): ReactElement {
+export function nameOfList({ order, filter, search }: ThreadChoice): string {
+  return [order, filter, search].join();
+}
+
+export function ThreadList({ ref, thread, choice, selection }: ThreadListProps): ReactElement {
   const t = useText();
   const stayStill = useReducedMotion();
   const list = useRef<FlashListRef<Row>>(null);
   const { rows, replies, list: query, linkError, newCount } = thread;
   const { fetchNextPage } = query;
   const canGoOn = query.hasNextPage && query.fetchStatus === 'idle' && !query.isError;
-  const tooShort = canGoOn && rows.length < SCREENFUL;
+  const needsMore = canGoOn && (rows.length < SCREENFUL || selection?.all);
   useEffect(() => {
-    if (tooShort) void fetchNextPage({ cancelRefetch: false });
-  }, [tooShort, fetchNextPage]);
+    if (needsMore) void fetchNextPage({ cancelRefetch: false });
+  }, [needsMore, fetchNextPage, query.dataUpdatedAt]);
 
   // The list keeps what is being read in place when rows come or go above it. At the very top, new
   // rows should push in instead, and preparing for an animation is how it is told so.
@@ -80,7 +88,7 @@ export function ThreadList({ ref, thread, choice, selectedIds }: ThreadListProps
         comment={comment}
         nested={item.type === 'reply'}
         marked={comment.id === choice.linkedId}
-        selected={selectedIds?.includes(comment.id)}
+        selected={selection ? isSelected(selection, comment.id) : undefined}
       />
     );
   }
@@ -111,12 +119,13 @@ export function ThreadList({ ref, thread, choice, selectedIds }: ThreadListProps
     <View style={styles.room}>
       {linkFault}
       <FlashList
-        key={[choice.order, choice.filter, choice.search].join()}
+        key={nameOfList(choice)}
         ref={list}
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
         renderItem={renderRow}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={{ paddingTop: space.sm }}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}

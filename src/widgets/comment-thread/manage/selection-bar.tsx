@@ -2,33 +2,45 @@ import { appliesTo } from '@cooking/core/comment';
 import uniqBy from 'lodash/uniqBy';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { wishAction, type ShownComment } from '@/entities/comment';
+import { wishAction, type ShownComment, type Thread } from '@/entities/comment';
 import { useSetBlocked } from '@/entities/relation';
 import { useMyId } from '@/entities/session';
 import { AppText, Button, ConfirmSheet } from '@/shared/components';
 import { space } from '@/shared/design';
-import { useText } from '@/shared/i18n';
+import { useText, type TextKey } from '@/shared/i18n';
 import { DeleteSheet, hideWithUndo } from './actions';
+import { ALL_SELECTED, isSelected, NONE_SELECTED, type Selection } from './use-selection';
 
 type SelectionBarProps = {
+  thread: Thread;
   comments: readonly ShownComment[];
-  selectedIds: readonly string[];
+  selection: Selection;
   /** Null ends the selection. */
-  onChange: (ids: string[] | null) => void;
+  onChange: (selection: Selection | null) => void;
 };
 
-export function SelectionBar({ comments, selectedIds, onChange }: SelectionBarProps): ReactElement {
+/** What "Select all" has not reached, if anything. */
+function shortfallOf({ list, rows }: Thread): TextKey | null {
+  if (list.hasNextPage)
+    return list.isError || list.isPaused ? 'comment.onlyLoaded' : 'comment.loadingRest';
+  return rows.some((row) => row.type === 'more' && row.count > 0) ? 'comment.notReplies' : null;
+}
+
+export function SelectionBar(props: SelectionBarProps): ReactElement {
+  const { thread, comments, selection, onChange } = props;
   const t = useText();
   const myId = useMyId();
   const setBlocked = useSetBlocked();
   const [asking, setAsking] = useState<'delete' | 'block' | null>(null);
   const all = uniqBy(comments, 'id').filter(({ deleted }) => !deleted);
-  const selected = all.filter(({ id }) => selectedIds.includes(id));
+  const selected = all.filter(({ id }) => isSelected(selection, id));
   const authors = selected.flatMap(({ author }) => (author && author.id !== myId ? author : []));
   const people = uniqBy(authors, 'id');
   const toShow = selected.length > 0 && selected.every((comment) => appliesTo('show', comment));
   const end = (): void => onChange(null);
-  const button = { compact: true, disabled: selected.length === 0, style: styles.action };
+  const shortfall = selection.all ? shortfallOf(thread) : null;
+  const disabled = selected.length === 0 || shortfall === 'comment.loadingRest';
+  const button = { compact: true, disabled, style: styles.action };
 
   return (
     <>
@@ -39,11 +51,16 @@ export function SelectionBar({ comments, selectedIds, onChange }: SelectionBarPr
         <Button
           compact
           look="plain"
-          label={t('comment.selectAll')}
-          onPress={() => onChange(all.map(({ id }) => id))}
+          label={t(selection.all ? 'comment.selectNone' : 'comment.selectAll')}
+          onPress={() => onChange(selection.all ? NONE_SELECTED : ALL_SELECTED)}
         />
         <Button compact look="plain" label={t('common.done')} onPress={end} />
       </View>
+      {shortfall && (
+        <AppText role="status" variant="small" color="secondary" style={styles.shortfall}>
+          {t(shortfall)}
+        </AppText>
+      )}
       <View style={[styles.row, styles.actions]}>
         <Button
           {...button}
@@ -64,7 +81,7 @@ export function SelectionBar({ comments, selectedIds, onChange }: SelectionBarPr
         <Button
           {...button}
           look="danger"
-          disabled={people.length === 0}
+          disabled={disabled || people.length === 0}
           label={t('profile.block')}
           onPress={() => setAsking('block')}
         />
@@ -90,6 +107,7 @@ export function SelectionBar({ comments, selectedIds, onChange }: SelectionBarPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  shortfall: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   actions: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
   action: { flex: 1, paddingHorizontal: space.xs },
 });
