@@ -1,11 +1,11 @@
 import { likeCountOf } from '@cooking/core/reaction';
-import { useState, type ReactElement } from 'react';
-import { Animated } from 'react-native';
+import { useRef, type ReactElement } from 'react';
 import type { Reacting } from '@/entities/reaction';
 import { Icon, type TappableProps } from '@/shared/components';
 import type { ColorName } from '@/shared/design';
 import { useText } from '@/shared/i18n';
-import { animatesNatively, useReducedMotion } from '@/shared/platform/feel';
+import { useReducedMotion } from '@/shared/platform/feel';
+import { Popping } from '@/shared/platform/popping';
 
 type Heart = { count: number; icon: ReactElement; button: TappableProps };
 
@@ -13,16 +13,13 @@ type Heart = { count: number; icon: ReactElement; button: TappableProps };
 export function useHeart({ tally, setLiked }: Reacting, size: number, resting: ColorName): Heart {
   const t = useText();
   const stayStill = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(1));
+  const pop = useRef<() => void>(null);
   const { liked } = tally;
   const count = likeCountOf(tally);
 
   function toggle(): void {
     setLiked(!liked);
-    if (liked || stayStill) return;
-    scale.setValue(0.6);
-    const spring = { toValue: 1, speed: 18, bounciness: 18, useNativeDriver: animatesNatively };
-    Animated.spring(scale, spring).start();
+    if (!liked && !stayStill) pop.current?.();
   }
 
   return {
@@ -34,13 +31,13 @@ export function useHeart({ tally, setLiked }: Reacting, size: number, resting: C
       onPress: toggle,
     },
     icon: (
-      <Animated.View style={{ transform: [{ scale }] }}>
+      <Popping ref={pop}>
         <Icon
           name={liked ? 'heart' : 'heart-outline'}
           size={size}
           color={liked ? 'accent' : resting}
         />
-      </Animated.View>
+      </Popping>
     ),
   };
 }

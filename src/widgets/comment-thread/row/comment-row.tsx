@@ -1,11 +1,14 @@
+import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { wishAction, type ShownComment } from '@/entities/comment';
+import type { Reacting } from '@/entities/reaction';
 import { useMyId } from '@/entities/session';
 import { AppText, Icon, IconButton, Tappable } from '@/shared/components';
 import { sizes, space, useColors } from '@/shared/design';
 import { useText } from '@/shared/i18n';
 import { routes } from '@/shared/navigation';
+import { selfContained } from '@/shared/platform/self-contained';
 import type { Link } from '@/widgets/comment-text';
 import { Avatar } from '@/widgets/picture';
 import { InlineReactions } from '@/widgets/reaction';
@@ -22,8 +25,20 @@ type CommentRowProps = {
   selected: boolean | undefined;
 };
 
+type RowBodyProps = CommentRowProps & { reacting: Reacting };
+
 export const CommentRow = memo(function CommentRow(props: CommentRowProps): ReactElement {
-  const { comment, nested, marked, selected } = props;
+  return <UnlessUnchanged {...props} reacting={useCommentReacting(props.comment)} />;
+});
+
+/** A busy thread's news repeats recent comments every second, with only `fetchedAt` changed. */
+function lookOf({ comment, reacting, ...rest }: RowBodyProps): unknown {
+  return [rest, { ...comment, fetchedAt: 0 }, reacting.tally];
+}
+
+const UnlessUnchanged = memo(RowBody, (before, after) => isEqual(lookOf(before), lookOf(after)));
+
+function RowBody({ comment, nested, marked, selected, reacting }: RowBodyProps): ReactElement {
   const t = useText();
   const colors = useColors();
   const { post, open, follow, seek, toggleSelected } = useThreadActions();
@@ -100,20 +115,22 @@ export const CommentRow = memo(function CommentRow(props: CommentRowProps): Reac
             onPhoto={() => open('photo', comment)}
           />
         </Pressable>
-        <CommentButtons comment={comment} />
+        <CommentButtons comment={comment} reacting={reacting} />
       </View>
     </View>
   );
-});
+}
 
 function takesReactions({ pending, state }: ShownComment): boolean {
   return !pending && state === 'shown';
 }
 
-function CommentButtons({ comment }: { comment: ShownComment }): ReactElement {
+function CommentButtons({
+  comment,
+  reacting,
+}: Pick<RowBodyProps, 'comment' | 'reacting'>): ReactElement {
   const t = useText();
   const { post, open, reply } = useThreadActions();
-  const reacting = useCommentReacting(comment);
   const awaitsMe = useMyId() === post.authorId && comment.state !== 'shown';
   const toShow = comment.state === 'held' ? 'comment.approve' : 'comment.do-show';
   const label = t(awaitsMe ? toShow : 'comment.reply');
@@ -144,7 +161,13 @@ function CommentButtons({ comment }: { comment: ShownComment }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.xs, paddingStart: space.md, paddingEnd: space.sm },
+  row: {
+    ...selfContained,
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingStart: space.md,
+    paddingEnd: space.sm,
+  },
   nested: { paddingStart: space.sm + sizes.touch },
   side: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, paddingTop: space.xs },
