@@ -11,6 +11,9 @@ import { loadEngine } from './engine';
 
 const LONGEST_SIDE = 1600;
 
+/** These are no fault of the photo's, so the import pauses instead of going on without it. */
+const PAUSING_CODES = ['too-fast', 'upload-limit'];
+
 async function load(photo: ImportedPhoto, signal: AbortSignal): Promise<Photo> {
   if (photo.kind === 'file') return photo.load();
   const { IMPORT_LIMITS, photoOf } = await loadEngine();
@@ -47,7 +50,8 @@ export async function importPhoto(
   try {
     return await upload(uid, await load(photo, signal));
   } catch (error) {
-    if (isRefusal(error) && error.code !== 'too-fast' && onlineManager.isOnline()) return null;
+    const isAtFault = isRefusal(error) && !PAUSING_CODES.includes(error.code);
+    if (isAtFault && onlineManager.isOnline()) return null;
     throw error;
   }
 }

@@ -37,22 +37,31 @@ export function useReacting(target: Target, known: Tally, fetchedAt: number): Re
   };
 }
 
-/** `countsAt` is when a listener last heard the counters. */
-export type CountedPost = Counters & { id: string; countsAt?: number };
+export type CountedPost = Counters & {
+  id: string;
+  /** When a listener last heard the counters. */
+  countsAt?: number;
+  /** A feed may give it with the post, as it was at `fetchedAt`. */
+  tally?: Tally | null;
+  fetchedAt?: number;
+};
 
 export function usePostReacting({ countsAt = 0, ...post }: CountedPost): Reacting {
   const target = { postId: post.id, commentId: null };
-  const query = useQuery({
-    queryKey: reactionKeys.tally(target),
-    queryFn: () => fetched(call(getPostTally, { postId: post.id })),
-    staleTime: 0,
-  });
-  const { data } = query;
   const like = useWish<LikeWish>(LIKE_WISH + post.id, 0);
   const reacted = useWish<ReactionWish>(REACTION_WISH + post.id, 0);
   // Once I have tapped here, a post's counters do not say whether they include me: only the
   // server's tally does. Until then they can be shown as they come, at no cost.
   const hasTapped = Boolean(like ?? reacted);
+  const given = post.tally ? { ...post.tally, fetchedAt: post.fetchedAt ?? 0 } : undefined;
+  const query = useQuery({
+    queryKey: reactionKeys.tally(target),
+    queryFn: () => fetched(call(getPostTally, { postId: post.id })),
+    staleTime: 0,
+    initialData: given,
+    refetchOnMount: ({ state }) => hasTapped || state.data?.fetchedAt !== given?.fetchedAt,
+  });
+  const { data } = query;
   const isBehind = data !== undefined && countsAt > data.fetchedAt;
   useCatchUp(query, hasTapped && isBehind);
   // Without a tally, as offline, an old tap still says what I chose, but its count is out of date.
