@@ -29,10 +29,21 @@ export async function swipe(page: Page, direction: 1 | -1 = 1) {
   const session = await page.context().newCDPSession(page);
   const { width, height } = page.viewportSize()!;
   const at = (share: number) => [{ x: width / 2, y: height * (0.42 + direction * (0.3 - share)) }];
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
-  for (const share of [0.04, 0.15, 0.3, 0.45, 0.6]) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // The finger keeps its own time and rests before it lifts. On a busy machine, Chromium lets a
+  // fling pass the page that should stop it.
+  let timestamp = Date.now() / 1000 - 0.4;
+  const touch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    touchPoints: { x: number; y: number }[],
+    afterSec: number,
+  ) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: (timestamp += afterSec),
+    });
+  await touch('touchStart', at(0), 0);
+  for (const share of [0.04, 0.15, 0.3, 0.45, 0.6]) await touch('touchMove', at(share), 0.04);
+  await touch('touchEnd', [], 0.2);
   await session.detach();
 }
