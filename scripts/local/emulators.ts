@@ -10,7 +10,7 @@ import { connectTo, type Environment, PARALLEL_CALLS, PROJECT_ID } from './envir
 import { alsoOnInterrupt, type Cleanup, haltIfInterrupted } from './interruption';
 import { requireJava } from './java';
 import { inBuild } from './paths';
-import { LOOPBACK, PORTS, requireFreePorts, type Stack } from './ports';
+import { LOOPBACK, PORTS, requireFreePorts, type Stack, waitForRelease } from './ports';
 import { findOnPath, stopRunningCommands } from './processes';
 
 // A first start may have to download the CLI and the Firestore emulator.
@@ -99,6 +99,7 @@ export async function startEmulators(
     // After a crash, Metro or a test runner would otherwise carry on without a server.
     await stopRunningCommands();
     await emulators?.stop();
+    await waitForRelease(Object.values(PORTS[stack].emulators), host);
     await keepFirestoreLog(folder, stack);
     for (const used of [folder, cliHome]) await rm(used, { recursive: true, maxRetries: 3 });
   });

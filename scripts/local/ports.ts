@@ -1,9 +1,12 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { emulators } from '../../firebase.json';
 
 export const LOOPBACK = '127.0.0.1';
 export const ALL_INTERFACES = '0.0.0.0';
+
+const RELEASE_LIMIT_MS = 20_000;
 
 /** `npm start` runs the local stack. Tests and benchmarks run the test stack beside it. */
 export type Stack = 'local' | 'test';
@@ -45,5 +48,17 @@ export async function requireFreePorts(ports: number[], host = LOOPBACK): Promis
     const probe = createServer((socket) => socket.destroy());
     await listen(probe, port, host);
     await once(probe.close(), 'close');
+  }
+}
+
+/** A killed process keeps its ports until its memory has been given back, which takes a while. */
+export async function waitForRelease(ports: number[], host = LOOPBACK): Promise<void> {
+  const deadline = Date.now() + RELEASE_LIMIT_MS;
+  while (Date.now() < deadline) {
+    try {
+      return await requireFreePorts(ports, host);
+    } catch {
+      await setTimeout(100);
+    }
   }
 }

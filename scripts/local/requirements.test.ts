@@ -1,9 +1,10 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { deadEndPort, offlineEnvironment } from './environment';
 import { requireJava } from './java';
-import { requireFreePorts } from './ports';
+import { listen, requireFreePorts, waitForRelease } from './ports';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -30,6 +31,15 @@ it('accepts a later Java', () => {
 it('names a port that is taken', async () => {
   const port = await deadEndPort();
   await expect(requireFreePorts([port])).rejects.toThrow(`Port ${port} is in use`);
+});
+
+it('waits for a port that is given back late', async () => {
+  const server = createServer();
+  await listen(server, 0);
+  const { port } = server.address();
+  setTimeout(() => server.close(), 300);
+  await waitForRelease([port]);
+  expect(server.listening).toBe(false);
 });
 
 it('sends metadata requests to a loopback port that this process holds', async () => {
