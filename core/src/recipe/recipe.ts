@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timeSchema } from '../contract';
-import { cuisineIdSchema } from '../cuisine';
+import { cuisineIdSchema, type CuisineId } from '../cuisine';
 import { DIET_IDS, dietIdSchema } from '../diet';
 import { languageSchema } from '../language';
 import { mediaPathSchema } from '../media';
@@ -10,6 +10,7 @@ export const RECIPE_LIMITS = {
   title: 200,
   description: 5000,
   yieldText: 100,
+  cuisines: 8,
   servings: 12,
   ingredients: 200,
   ingredientText: 1000,
@@ -48,7 +49,12 @@ export const recipeContentSchema = z.object({
   description: limitedText(RECIPE_LIMITS.description),
   /** Null when it is unknown, or none of the app's four. */
   language: languageSchema.nullable(),
+  /** The main one, which its post shows. */
   cuisine: cuisineIdSchema.nullable(),
+  moreCuisines: z
+    .array(cuisineIdSchema)
+    .max(RECIPE_LIMITS.cuisines - 1)
+    .optional(),
   diets: z.array(dietIdSchema).max(DIET_IDS.length),
   /** Null when the yield is not 1 to 12 servings: such a recipe scales by a multiplier. */
   servings: z.int().min(1).max(RECIPE_LIMITS.servings).nullable(),
@@ -74,6 +80,19 @@ export const recipeContentSchema = z.object({
     .nullable(),
 });
 export type RecipeContent = z.infer<typeof recipeContentSchema>;
+
+type Cuisines = Pick<RecipeContent, 'cuisine' | 'moreCuisines'>;
+
+/** Each once, the main one first. */
+export function cuisinesOf({ cuisine, moreCuisines = [] }: Cuisines): CuisineId[] {
+  return [...new Set(cuisine === null ? moreCuisines : [cuisine, ...moreCuisines])];
+}
+
+/** How a recipe stores these cuisines. Any beyond the limit are left out. */
+export function cuisineFields(cuisines: readonly CuisineId[]): Cuisines {
+  const [cuisine = null, ...moreCuisines] = [...new Set(cuisines)].slice(0, RECIPE_LIMITS.cuisines);
+  return { cuisine, ...(moreCuisines.length > 0 && { moreCuisines }) };
+}
 
 export function photoPathsOf({ photoPath, morePhotoPaths = [] }: RecipeContent): string[] {
   return photoPath === null ? morePhotoPaths : [photoPath, ...morePhotoPaths];
