@@ -3,6 +3,7 @@ const UNCOMPILED = [
   '@react-native',
   '@?expo',
   '@?firebase',
+  '@exodus',
   '@formatjs',
   '@gorhom',
   '@noble',
@@ -11,6 +12,7 @@ const UNCOMPILED = [
   'standard-navigation',
   'bloomfilter',
   'htmlparser2',
+  'encoding-sniffer',
   'entities',
   'dom',
 ];

@@ -30,6 +30,8 @@ export type ImportFile = ByteSource & {
   name: string;
   /** Where it was fetched from, if it was. */
   address?: string;
+  /** The `Content-Type` that it came with, which may name its encoding. */
+  contentType?: string;
 };
 
 export type ImportOptions = {
@@ -91,7 +93,10 @@ function contentsOfFile(file: ImportFile, options: ImportOptions): Promise<Conte
     requireImportableSize(file);
     const contents = (await isZip(file))
       ? await contentsOfArchive(file, options)
-      : contentsOfDocument(documentOfBytes(await readWhole(file), file.address), file.name);
+      : contentsOfDocument(
+          documentOfBytes(await readWhole(file), file.address, file.contentType),
+          file.name,
+        );
     if (contents.pending.length > IMPORT_LIMITS.recipes) throw refusal('too-many-recipes');
     if (contents.shelves || contents.pending.some((one) => 'find' in one)) return contents;
     const [cause] = contents.pending;

@@ -27,7 +27,7 @@ async function readBody(
 export async function fetchBytes(
   url: string,
   { mostBytes, signal }: Limits,
-): Promise<Uint8Array<ArrayBuffer>> {
+): Promise<{ bytes: Uint8Array<ArrayBuffer>; contentType: string }> {
   const request = new AbortController();
   const abort = (): void => request.abort();
   let silence = setTimeout(abort, signal.aborted ? 0 : SILENCE_MS);
@@ -39,10 +39,11 @@ export async function fetchBytes(
       referrerPolicy: 'no-referrer',
     });
     if (!response.ok) throw new Refusal<string>('site-refused', { status: response.status });
-    return await readBody(response, mostBytes, () => {
+    const bytes = await readBody(response, mostBytes, () => {
       clearTimeout(silence);
       silence = setTimeout(abort, SILENCE_MS);
     });
+    return { bytes, contentType: response.headers.get('content-type') ?? '' };
   } catch (error) {
     abort();
     // A browser does not tell a site that is down from one that it may not read.

@@ -1,6 +1,7 @@
 import { Gunzip } from 'fflate';
 import { gzipSize, unpack } from '../archive/inflate';
 import type { ReadRecipe, Shelves } from '../cookbook-item';
+import { decodeText } from '../decode-text';
 import type { Draft } from '../draft';
 import type { ImportLabels } from '../labels';
 import { IMPORT_LIMITS, orRefuse, refusal } from '../problem';
@@ -83,12 +84,13 @@ function documentOfText(whole: string, address: string): RecipeDocument {
   return { recipes: draft ? [{ ...found(draft.title, () => draft), isPlainText: true }] : [] };
 }
 
-export function documentOfBytes(packed: Uint8Array, address = ''): RecipeDocument {
+export function documentOfBytes(
+  packed: Uint8Array,
+  address = '',
+  contentType = '',
+): RecipeDocument {
   const size = gzipSize(packed);
   if ((size ?? 0) > IMPORT_LIMITS.entryBytes) throw refusal('entry-too-large');
   const bytes = size === null ? packed : unpack(packed, Gunzip);
-  return documentOfText(
-    orRefuse('not-utf8-text', () => new TextDecoder('utf-8', { fatal: true }).decode(bytes)),
-    address,
-  );
+  return documentOfText(decodeText(bytes, contentType), address);
 }

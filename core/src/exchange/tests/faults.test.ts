@@ -55,7 +55,7 @@ describe('bad input', () => {
     ['damaged', JSON.stringify([SOUP, SOUP]).slice(0, -15)],
     ['nested-too-deep', `<html>${'<span>'.repeat(900)}${'<p>x</p>'.repeat(5000)}`],
     ['encrypted', withField(zip, 8, 1)],
-    ['not-utf8-text', Uint8Array.of(0xff, 0xfe, 0x7b, 0)],
+    ['not-utf8-text', Uint8Array.of(0x43, 0x72, 0xe8, 0x6d, 0x65)],
     ['mealie-backup', zipOf({ 'database.json': { alembic_version: [], recipes: [] } })],
     ['newer-version', zipOf({ 'cookbook.json': { cookingVideoSocial: { version: 2 } } })],
   ])('is refused as %s', async (code, file) => {

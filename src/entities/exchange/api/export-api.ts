@@ -16,7 +16,7 @@ export type ExportProgress = { done: number; total: number };
 async function photoAt(url: string, signal: AbortSignal): Promise<Photo> {
   const { IMPORT_LIMITS, photoOf } = await loadEngine();
   if (/^https?:/.test(url))
-    return photoOf(await fetchBytes(url, { mostBytes: IMPORT_LIMITS.entryBytes, signal }));
+    return photoOf((await fetchBytes(url, { mostBytes: IMPORT_LIMITS.entryBytes, signal })).bytes);
   const file = await files.open(url);
   return photoOf(await file.read(0, file.size));
 }

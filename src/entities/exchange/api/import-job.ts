@@ -4,7 +4,7 @@ import { deviceMediaStore } from '@/modules/media-store';
 
 /** What an import needs to go on after a restart. Its files are copies in the device's media store. */
 export type ImportJob = {
-  files: { name: string; path: string; address?: string }[];
+  files: { name: string; path: string; address?: string; contentType?: string }[];
   /** Null until it has been started. */
   total: number | null;
 };

@@ -17,7 +17,8 @@ const PAUSING_CODES = ['too-fast', 'upload-limit'];
 async function load(photo: ImportedPhoto, signal: AbortSignal): Promise<Photo> {
   if (photo.kind === 'file') return photo.load();
   const { IMPORT_LIMITS, photoOf } = await loadEngine();
-  return photoOf(await fetchBytes(photo.url, { mostBytes: IMPORT_LIMITS.entryBytes, signal }));
+  const { bytes } = await fetchBytes(photo.url, { mostBytes: IMPORT_LIMITS.entryBytes, signal });
+  return photoOf(bytes);
 }
 
 async function upload(uid: string, photo: Photo): Promise<string> {

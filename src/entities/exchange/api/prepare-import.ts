@@ -16,7 +16,7 @@ export type ImportInput = { files: PickedFile[] } | { address: string } | { text
 export type PreviewItem = ImportItem & { id: string; alreadyThere: boolean };
 export type ImportPreview = { job: ImportJob; total: number; items: PreviewItem[] };
 
-type Arrival = { name: string; address?: string; contents: MediaFile };
+type Arrival = { name: string; address?: string; contentType?: string; contents: MediaFile };
 
 async function arrivalsOf(input: ImportInput, signal: AbortSignal): Promise<Arrival[]> {
   const { IMPORT_LIMITS, requireImportableSize, webAddressIn } = await loadEngine();
@@ -29,12 +29,19 @@ async function arrivalsOf(input: ImportInput, signal: AbortSignal): Promise<Arri
     'address' in input || (typed.length < LONGEST_SHARED_LINK && !/[\n{<]/.test(typed));
   const address = mayBeLink ? webAddressIn(typed) : null;
   if (address) {
-    const bytes = await fetchBytes(address, { mostBytes: IMPORT_LIMITS.entryBytes, signal });
-    return [{ name: address, address, contents: { bytes } }];
+    const { bytes, contentType } = await fetchBytes(address, {
+      mostBytes: IMPORT_LIMITS.entryBytes,
+      signal,
+    });
+    return [{ name: address, address, contentType, contents: { bytes } }];
   }
   if ('address' in input) throw new Refusal<string>('not-an-address');
   return [
-    { name: translate('exchange.textLabel'), contents: { bytes: new TextEncoder().encode(typed) } },
+    {
+      name: translate('exchange.textLabel'),
+      contentType: 'text/plain; charset=utf-8',
+      contents: { bytes: new TextEncoder().encode(typed) },
+    },
   ];
 }
 
