@@ -1,4 +1,5 @@
 import { LANGUAGES, type Language } from '../language';
+import { EQUIPMENT } from './data/equipment';
 import { IN, type LanguageSet } from './language-set';
 import { lazy } from './lazy';
 import { addPhrase, type PhraseTree } from './phrase-tree';
@@ -58,6 +59,7 @@ function withLanguage(lists: Lexicon, code: Language): Lexicon {
     });
   allFoods().forEach((food) => food.names[code].forEach((name) => addName(food.id, name)));
   for (const idiom of IDIOMS[code].split(/,\s+/)) addName(NO_FOOD, idiom);
+  for (const tool of EQUIPMENT[code].split(/,\s+/)) addName(NO_FOOD, tool);
   addWords(harmless, HARMLESS_WORDS[code]);
   addWords(falseFriends, FALSE_FRIENDS[code]);
   for (const { phrases } of QUALIFIERS) addWords(known, phrases[code].replace(/, /g, ' '));
