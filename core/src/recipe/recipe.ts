@@ -68,6 +68,11 @@ export const recipeContentSchema = z.object({
   photoPath: mediaPathSchema.nullable(),
   /** An import's further photos. An edit can remove them, but add none. */
   morePhotoPaths: z.array(mediaPathSchema).max(RECIPE_LIMITS.morePhotos).optional(),
+  /** Which of an import's photos show a step. One whose step or photo is gone is ignored. */
+  stepPhotos: z
+    .array(z.object({ stepId: idSchema, path: mediaPathSchema }))
+    .max(1 + RECIPE_LIMITS.morePhotos)
+    .optional(),
   /** Whom an import or a copy credits. */
   source: z
     .object({
@@ -98,15 +103,33 @@ export function photoPathsOf({ photoPath, morePhotoPaths = [] }: RecipeContent):
   return photoPath === null ? morePhotoPaths : [photoPath, ...morePhotoPaths];
 }
 
-/** The same recipe with these photos, the main one first. */
+/** The id of the step that each of `photoPathsOf` shows, or null. */
+export function photoStepsOf(content: RecipeContent): (string | null)[] {
+  return photoPathsOf(content).map((path) => {
+    const stepId = content.stepPhotos?.find((photo) => photo.path === path)?.stepId;
+    return content.steps.find(({ id, heading }) => id === stepId && !heading)?.id ?? null;
+  });
+}
+
+/** The photos that show a step or, for null, those that show none. */
+export function photosOfStep(content: RecipeContent, stepId: string | null): string[] {
+  const steps = photoStepsOf(content);
+  return photoPathsOf(content).filter((_, at) => steps[at] === stepId);
+}
+
+/** The same recipe with these photos, the main one first, and the step that each shows. */
 export function withPhotos(
-  { morePhotoPaths, ...content }: RecipeContent,
-  [photoPath, ...more]: readonly string[],
+  { morePhotoPaths, stepPhotos, ...content }: RecipeContent,
+  paths: readonly string[],
+  stepIds: readonly (string | null | undefined)[] = [],
 ): RecipeContent {
+  const [photoPath, ...more] = paths;
+  const placed = paths.flatMap((path, at) => (stepIds[at] ? { stepId: stepIds[at], path } : []));
   return {
     ...content,
     photoPath: photoPath ?? null,
     ...(more.length > 0 && { morePhotoPaths: more }),
+    ...(placed.length > 0 && { stepPhotos: placed }),
   };
 }
 

@@ -11,7 +11,7 @@ export function AfterSteps({ cooking: { view } }: { cooking: Cooking }): ReactEl
   const t = useText();
   return (
     <>
-      <MorePhotos paths={view.recipe.morePhotoPaths} />
+      <MorePhotos recipe={view.recipe} />
       <Mine view={view} />
       {view.post && (
         <RecipeSection title={t('comment.comments')}>

@@ -1,3 +1,4 @@
+import { photoPathsOf, photosOfStep, type RecipeContent } from '@cooking/core/recipe';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Sheet, Tappable } from '@/shared/components';
@@ -7,24 +8,24 @@ import { Picture } from '@/widgets/picture';
 import { RecipeSection } from './recipe-section';
 
 const THUMBNAIL = { width: 88, height: 88, borderRadius: corners.field };
+const IN_STEP = { width: 240, height: 180, borderRadius: corners.field };
 
-export function MorePhotos({ paths = [] }: { paths?: string[] }): ReactElement | null {
+type PhotosProps = { recipe: RecipeContent; paths: string[]; size: typeof THUMBNAIL };
+
+function Photos({ recipe, paths, size }: PhotosProps): ReactElement {
   const t = useText();
   const [openPath, setOpenPath] = useState<string | null>(null);
-  if (paths.length === 0) return null;
   return (
-    <RecipeSection title={t('recipe.morePhotos')}>
-      <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: space.sm }}>
-        {paths.map((path, index) => (
-          <Tappable
-            key={path}
-            label={t('recipe.photoNumber', { number: index + 2 })}
-            onPress={() => setOpenPath(path)}
-          >
-            <Picture path={path} style={THUMBNAIL} />
-          </Tappable>
-        ))}
-      </View>
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: space.sm }}>
+      {paths.map((path) => (
+        <Tappable
+          key={path}
+          label={t('recipe.photoNumber', { number: photoPathsOf(recipe).indexOf(path) + 1 })}
+          onPress={() => setOpenPath(path)}
+        >
+          <Picture path={path} style={size} />
+        </Tappable>
+      ))}
       {openPath !== null && (
         <Sheet title={t('recipe.photo')} onClose={() => setOpenPath(null)}>
           <Picture
@@ -34,6 +35,30 @@ export function MorePhotos({ paths = [] }: { paths?: string[] }): ReactElement |
           />
         </Sheet>
       )}
+    </View>
+  );
+}
+
+type StepPhotosProps = { recipe: RecipeContent; stepId: string };
+
+export function StepPhotos({ recipe, stepId }: StepPhotosProps): ReactElement | null {
+  const paths = photosOfStep(recipe, stepId);
+  if (paths.length === 0) return null;
+  return (
+    <View style={{ paddingVertical: space.sm }}>
+      <Photos recipe={recipe} paths={paths} size={IN_STEP} />
+    </View>
+  );
+}
+
+/** Those that show neither at the top nor with a step. */
+export function MorePhotos({ recipe }: { recipe: RecipeContent }): ReactElement | null {
+  const t = useText();
+  const paths = photosOfStep(recipe, null).filter((path) => path !== recipe.photoPath);
+  if (paths.length === 0) return null;
+  return (
+    <RecipeSection title={t('recipe.morePhotos')}>
+      <Photos recipe={recipe} paths={paths} size={THUMBNAIL} />
     </RecipeSection>
   );
 }

@@ -7,6 +7,7 @@ import { corners, space, useColors } from '@/shared/design';
 import { formatClock, useText } from '@/shared/i18n';
 import { StepText, StepTimers, type Cooking } from '@/widgets/recipe';
 import { LineNotes } from '@/widgets/recipe-comments';
+import { StepPhotos } from './more-photos';
 
 const BADGE = 28;
 
@@ -45,6 +46,7 @@ export function StepRow({ cooking: { view, scale }, step, onWatch }: StepRowProp
             {text}
           </Pressable>
         )}
+        <StepPhotos recipe={view.recipe} stepId={step.id} />
         <ChipWrap>
           <StepTimers recipe={view.recipe} step={step} />
           {moment !== undefined && (
