@@ -23,21 +23,21 @@ const CASES: [DietSubject, string, string, string][] = [
     'vegetarian',
     `Worcestershire sauce; pesto; 2 sheets gelatine; parmesan; marshmallows; dashi; lard;
       vegetarian-fed chicken; caldo de pollo; fond de veau; مرقة دجاج; فطر أبيض أو محار`,
-    `stock; cheddar; kimchi; red curry paste; refried beans; rice and ribs; pot roast with carrots;
+    `stock; manchego; kimchi; red curry paste; refried beans; rice and ribs; pot roast with carrots;
       1 can chili; huesos y agua; vegetable rape; légume, rape`,
     'vegetable stock; vegetarian parmesan; paneer; oyster mushrooms; beef tomatoes; agar; جبن نباتي',
   ],
   [
     'vegan',
     'honey; ghee; mayonnaise; vegetarian cheese; vegan mayo and bacon; vegan cheese, or cheddar',
-    'dark chocolate; margarine; bread; spaghetti; butter, vegan if you like',
+    'dark chocolate; margarine; buns; fresh pasta; butter, vegan if you like',
     'vegan butter; coconut milk; butter beans; cocoa butter; tofu steak; queso vegano; flax egg',
   ],
   ['pescatarian', 'bacon; gelatin', 'stock cube', 'anchovies; oyster sauce; fish stock'],
   [
     'gluten-free',
     'soy sauce; couscous; seitan; beer; malt vinegar; flour (not gluten-free); برغل; chapelure',
-    `80 g oats; baking powder; tamari; soba; miso; vegetable cube; apple tart; onion rings;
+    `80 g oats; sausages; soba; miso; vegetable cube; apple tart; onion rings;
       gluten-free barley; vegan sausage; plain or gluten-free flour; tacos con cebolla;
       flour (GF optional); gluten-free pasta, or normal; regular/gluten-free pasta; popcorn chicken`,
     `80 g gluten-free oats; gluten-free soy sauce; buckwheat; rice noodles; almond flour;
@@ -53,13 +53,13 @@ const CASES: [DietSubject, string, string, string][] = [
   [
     'egg-free',
     '1 egg free range; meringue; brioche; 2 yemas',
-    'sugar and 2 whites; 3 jaunes et 50 g de sucre; noodles; 2 flax eggs (or real)',
+    'sugar and 2 whites; 3 jaunes et 50 g de sucre; fresh pasta; 2 flax eggs (or real)',
     'eggplant; egg-free mayonnaise; 1 oignon jaune',
   ],
   [
     'nut-free',
     'peanuts; marzipan; pesto; Nutella; mixed nuts; almond or soy milk; peanut-free almonds; فستق',
-    'granola; vegan cheese; gluten-free flour; chocolate; 🥜 and salt',
+    'granola; vegan cheese; gluten-free flour; korma paste; 🥜 and salt',
     'nutmeg; butternut squash; water chestnuts; coconut; nut-free chocolate; جوزة الطيب',
   ],
   ['sesame', 'tahini; hummus; za’atar', 'oats and seeds; burger buns', 'cumin seeds'],
@@ -77,7 +77,10 @@ describe.each(CASES)('%s', (subject, ...groups) => {
 
 describe('a recipe', () => {
   it('names the lines behind a verdict, and skips headings', () => {
-    const lines = [{ text: 'For the chicken', heading: true }, ...recipe('rice', 'stock', 'bacon')];
+    const lines = [
+      { text: 'For the chicken', heading: true },
+      ...recipe('rice', 'stock cube', 'bacon'),
+    ];
     expect(checkDiet(lines, 'vegetarian')).toEqual({ verdict: 'contains', lines: [3] });
     expect(checkDiet(lines, 'gluten')).toEqual({ verdict: 'check-label', lines: [2] });
   });

@@ -16,7 +16,7 @@ evaporated milk | leche evaporada | lait concentré | حليب مبخر | of:mil
 malted milk, Ovaltine, Horlicks | leche malteada | lait malté | حليب الشعير | of:milk,barley
 buttermilk | suero de mantequilla, suero de leche | babeurre, lait ribot, lait fermenté | لبن رائب, لبن رايب, مخيض, عيران | of:milk
 kefir | kéfir | kéfir | كفير | of:milk
-whey, whey protein, casein | lactosuero | lactosérum, petit-lait | مصل اللبن, شرش | of:milk may:rennet
+whey, whey protein, casein | lactosuero | lactosérum, petit-lait | مصل اللبن, شرش | of:milk
 butter, sweet cream butter, buttered | mantequilla | beurre | زبدة, زبد | of:milk
 unsalted butter, sweet butter | mantequilla sin sal | beurre doux | زبدة غير مملحة | is:butter
 salted butter | mantequilla salada, mantequilla con sal | beurre demi-sel, beurre salé | زبدة مملحة | is:butter
@@ -35,7 +35,7 @@ labneh, labne | labneh | labné | لبنة | of:yogurt
 jameed, kashk | jameed | jameed | جميد, إقط | of:yogurt
 kishk | kishk | kishk | كشك | of:yogurt,bulgur
 custard, pastry cream, crème anglaise, crème pâtissière | natillas, crema pastelera, crema inglesa | crème anglaise, crème pâtissière | كاسترد, كاستر | of:milk may:egg,wheat
-cheese | queso | fromage | جبن, أجبان | of:milk may:rennet
+cheese | queso | fromage | جبن, أجبان | of:milk
 parmesan, Parmigiano, Parmigiano-Reggiano, parm, Reggiano | parmesano | parmesan | بارميزان, بارمزان, بارميجان | is:cheese of:rennet
 Grana Padano, grana | grana padano | grana padano | غرانا بادانو | is:cheese of:rennet,egg
 pecorino, pecorino Romano, Romano cheese, Romano | pecorino | pecorino | بيكورينو | is:cheese of:rennet
@@ -43,8 +43,8 @@ cheddar, Red Leicester, Colby | cheddar | cheddar | شيدر, تشيدر | is:ch
 mozzarella, buffalo mozzarella, bocconcini, fior di latte | mozzarella, mozarela | mozzarella | موزاريلا, موتزاريلا, موزريلا | is:cheese
 burrata, stracciatella | burrata | burrata | بوراتا | is:cheese
 ricotta, ricotta salata | requesón, ricota | ricotta, brousse | ريكوتا | is:cheese
-mascarpone | mascarpone | mascarpone | ماسكاربوني, ماسكربون | is:cheese not:rennet
-paneer | paneer | paneer | بانير | is:cheese not:rennet
+mascarpone | mascarpone | mascarpone | ماسكاربوني, ماسكربون | is:cheese
+paneer | paneer | paneer | بانير | is:cheese
 cream cheese, Philadelphia, Boursin | queso crema, queso de untar, queso para untar | fromage à tartiner, fromage à la crème, Saint-Môret | جبن كريمي, جبن كريم, كيري | is:cheese
 cottage cheese, farmer cheese, curd cheese | queso cottage | cottage | جبن قريش, قريش | is:cheese
 quark, fromage blanc, fromage frais | quark, queso batido | fromage blanc, fromage frais, séré, faisselle, petit-suisse | كوارك | is:cheese
@@ -69,7 +69,7 @@ Brie | brie | brie | جبن بري | is:cheese
 Camembert | camembert | camembert | كاممبير | is:cheese
 Gouda | gouda | gouda | غودا, جبن جودة | is:cheese
 Edam | edam | édam, mimolette | إيدام | is:cheese
-Manchego | manchego | manchego | مانشيغو | is:cheese may:egg
+Manchego | manchego | manchego | مانشيغو | is:cheese may:egg,rennet
 provolone, scamorza, caciocavallo | provolone | provolone | بروفولون | is:cheese
 fontina | fontina | fontine | فونتينا | is:cheese of:rennet
 Taleggio | taleggio | taleggio | تاليجيو | is:cheese of:rennet
@@ -92,7 +92,7 @@ coconut cream, cream of coconut, creamed coconut | crema de coco, nata de coco |
 soy cream, soya cream | nata de soja | crème de soja, crème soja | كريمة الصويا | of:soybean
 plant cream | nata vegetal | crème végétale | كريمة نباتية | may:plant-milk,milk
 soy yogurt, soya yogurt, soya yoghurt | yogur de soja | yaourt de soja, yaourt au soja | زبادي الصويا | of:soybean
-coconut yogurt, coconut yoghurt | yogur de coco | yaourt de coco | زبادي جوز الهند | of:coconut may:milk
+coconut yogurt, coconut yoghurt | yogur de coco | yaourt de coco | زبادي جوز الهند | of:coconut
 coconut milk powder | leche de coco en polvo | lait de coco en poudre | مسحوق حليب جوز الهند | of:coconut may:milk
 hemp milk | leche de cáñamo | lait de chanvre | حليب القنب | is:plant-milk of:hemp-seed
 nut cheese, cashew cheese, almond cheese | queso de anacardo | fromage de cajou | جبن الكاجو | of:nut may:soybean

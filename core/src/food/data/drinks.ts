@@ -48,7 +48,7 @@ brandy, cognac, Armagnac, grappa, pisco | brandy, coñac, pisco, orujo | cognac,
 Calvados, apple brandy, applejack | calvados | calvados | كالفادوس | is:brandy of:apple
 kirsch, maraschino | kirsch | kirsch | كيرش | is:alcohol of:cherry
 rum, cachaça | ron | rhum | مشروب الرم | is:alcohol
-whisky, whiskey, bourbon, Scotch, rye whiskey | whisky | whisky | ويسكي | is:alcohol may:barley
+whisky, whiskey, bourbon, Scotch, rye whiskey | whisky | whisky | ويسكي | is:alcohol
 vodka | vodka | vodka | فودكا | is:alcohol
 gin | ginebra | gin | مشروب الجن | is:alcohol
 tequila, mezcal | tequila, mezcal | tequila | تيكيلا | is:alcohol

@@ -39,12 +39,13 @@ sticky rice, glutinous rice, sweet rice | arroz glutinoso | riz gluant | أرز 
 wild rice | arroz salvaje | riz sauvage | أرز بري | is:rice
 rice paper, rice paper wrapper | papel de arroz | galette de riz, feuille de riz | ورق أرز | of:rice
 rice cake, tteok, mochi | tortita de arroz | mochi | كعك الأرز | of:rice may:wheat
-pasta, pasta shape | pasta | pâtes | معكرونة, مكرونة, باستا, مقرونة | of:wheat may:egg
+pasta, pasta shape | pasta | pâtes | معكرونة, مكرونة, باستا, مقرونة | of:wheat
 spaghetti, spaghettini | espagueti | spaghetti | سباغيتي, سباجيتي, اسباجتي | is:pasta
 linguine, linguini | linguine | linguine | لينغويني | is:pasta
 bucatini | bucatini | bucatini | بوكاتيني | is:pasta
-tagliatelle, fettuccine, fettuccini, fettucine | tallarín, tagliatelle | tagliatelle | تالياتيلي, فيتوتشيني, فوتشيني | is:pasta
-pappardelle | pappardelle | pappardelle | بابارديل | is:pasta
+tagliatelle | tallarín, tagliatelle | tagliatelle | تالياتيلي | is:pasta may:egg
+fettuccine, fettuccini, fettucine | fettuccine | fettuccine | فيتوتشيني, فوتشيني | is:pasta
+pappardelle | pappardelle | pappardelle | بابارديل | is:pasta may:egg
 angel hair, capellini | capellini | cheveux d'ange | كابيليني | is:pasta
 vermicelli | fideo fino | vermicelle | شعيرية, شعرية | is:pasta
 penne, ziti, penne rigate, mostaccioli | penne | penne | بيني | is:pasta
@@ -55,15 +56,16 @@ farfalle, bow tie | farfalle | farfalle | فارفالي | is:pasta
 orecchiette, cavatelli | orecchiette | orecchiette | أوريكيتي | is:pasta
 conchiglie, pasta shell | conchiglie | conchiglie | معكرونة صدف | is:pasta
 orzo, risoni, pastina | orzo | orzo | لسان عصفور | is:pasta
-lasagne, lasagna, lasagne noodle, lasagna noodle | lasaña | lasagne | لازانيا | is:pasta
-cannelloni, manicotti | canelón | cannelloni | كانيلوني | is:pasta
+lasagne, lasagna, lasagne noodle, lasagna noodle | lasaña | lasagne | لازانيا | is:pasta may:egg
+cannelloni, manicotti | canelón | cannelloni | كانيلوني | is:pasta may:egg
 egg pasta | pasta al huevo | pâtes aux œufs | معكرونة البيض | is:pasta of:egg
-ravioli, tortellini, tortelloni | ravioli, tortellini | ravioli, raviole, tortellini | رافيولي | is:pasta may:cheese,meat,nut,seafood
-gnocchi | ñoqui | gnocchi | نيوكي | is:pasta of:potato may:milk
+ravioli, tortellini, tortelloni | ravioli, tortellini | ravioli, raviole, tortellini | رافيولي | is:pasta may:egg,cheese,meat any:nut,seafood
+gnocchi | ñoqui | gnocchi | نيوكي | is:pasta of:potato may:milk,egg
 legume pasta, lentil pasta, chickpea pasta | pasta de lentejas | pâtes de lentilles | معكرونة العدس | is:pasta may:lentil,chickpea not:gluten
-noodle | fideo | nouille | نودلز | any:wheat,egg
+fresh pasta, fresh lasagne, fresh lasagna, fresh spaghetti, fresh linguine | pasta fresca | pâtes fraîches | معكرونة طازجة | is:pasta may:egg
+noodle | fideo | nouille | نودلز | any:wheat
 egg noodle, lo mein noodle, chow mein noodle | fideo de huevo, fideo al huevo | nouille aux œufs | نودلز البيض | is:noodle of:wheat,egg
-ramen, instant noodle | ramen | ramen | رامن, إندومي | is:noodle of:wheat may:egg,stock
+ramen, instant noodle | ramen | ramen | رامن, إندومي | is:noodle of:wheat may:egg
 udon, somen | udon | udon | أودون | is:noodle of:wheat
 soba, buckwheat noodle | soba | soba | سوبا | is:noodle of:buckwheat may:wheat
 rice noodle, rice vermicelli, rice stick | fideo de arroz | nouille de riz, vermicelle de riz | نودلز الأرز, شعيرية الأرز | is:noodle of:rice

@@ -39,23 +39,23 @@ ham, gammon | jamón, jamón York, jamón de York | jambon | هام, جامبو�
 prosciutto, Parma ham, serrano ham, Iberico ham, prosciutto di Parma, speck | jamón serrano, jamón ibérico | jambon cru, jambon de Parme, jambon de Bayonne | بروشوتو | is:ham
 ham hock | codillo | jambonneau | كراع الخنزير | is:ham
 coppa, capicola | cabecero de lomo | coppa | كابيكولا | is:pork
-sausage, sausage meat, sausagemeat | salchicha, embutido | saucisse, chair à saucisse | نقانق, سجق, مقانق | is:meat may:wheat,sulphite,milk,soybean,mustard-seed any:pork
+sausage, sausage meat, sausagemeat | salchicha, embutido | saucisse, chair à saucisse | نقانق, سجق, مقانق | is:meat may:wheat,sulphite any:pork,milk,soybean,mustard-seed
 pork sausage, Italian sausage, chipolata, bratwurst | longaniza, butifarra | chipolata, saucisse de Toulouse, saucisse de Morteau | نقانق الخنزير | is:sausage of:pork
 beef sausage, sujuk | salchicha de res | saucisse de bœuf | سجق بقري, نقانق بقري | is:sausage of:beef
 chicken sausage | salchicha de pollo | saucisse de poulet, saucisse de volaille | نقانق دجاج | is:sausage of:chicken
-chorizo, chouriço, linguiça | chorizo, chistorra | chorizo | تشوريزو | is:sausage of:pork,paprika
+chorizo, chouriço, linguiça | chorizo, chistorra | chorizo | تشوريزو | is:sausage of:pork,paprika may:milk
 nduja | sobrasada | soubressade | ندويا | is:sausage of:pork,chilli
 kielbasa, andouille | kielbasa | andouille, andouillette | كيلباسا | is:sausage of:pork
 merguez | merguez | merguez | مرقاز | is:sausage may:lamb,beef
-hot dog, hotdog, frankfurter, wiener | perrito caliente, frankfurt | knack, saucisse de Strasbourg, saucisse de Francfort | هوت دوغ, هوت دوج | is:sausage may:pork
-salami, soppressata, Genoa salami | salami, salchichón, fuet | saucisson, salami | سلامي | is:sausage may:pork,nut
+hot dog, hotdog, frankfurter, wiener | perrito caliente, frankfurt | knack, saucisse de Strasbourg, saucisse de Francfort | هوت دوغ, هوت دوج | is:sausage may:pork,milk,soybean,mustard-seed
+salami, soppressata, Genoa salami | salami, salchichón, fuet | saucisson, salami | سلامي | is:sausage may:pork,milk
 pepperoni | pepperoni | pepperoni | بيبروني, ببروني | is:sausage may:pork
-mortadella, bologna, luncheon meat, Spam | mortadela | mortadelle | مرتديلا, لانشون | is:sausage may:pork,pistachio
+mortadella, bologna, luncheon meat, Spam | mortadela | mortadelle | مرتديلا, لانشون | is:sausage may:pork,pistachio,milk
 black pudding, blood sausage | morcilla | boudin, boudin noir | نقانق الدم | is:sausage of:pork
 turkey bacon, turkey ham | jamón de pavo, beicon de pavo | jambon de dinde, bacon de dinde, lardon de dinde | بيكون ديك رومي | is:meat of:turkey
 beef bacon | beicon de ternera | bacon de bœuf | بيكون بقري | is:meat of:beef
 cold cuts, charcuterie, deli meat | fiambre | charcuterie | لحوم باردة | is:meat may:sausage
-meatball, kofta | albóndiga | boulette de viande, kefta | كفتة, كرات اللحم | is:meat may:pork,beef,breadcrumbs,egg
+meatball, kofta | albóndiga | boulette de viande, kefta | كفتة, كرات اللحم | is:meat may:pork,beef,breadcrumbs,egg,milk
 burger, hamburger, patty, burger patty | hamburguesa | burger, hamburger | برغر, برجر, همبرغر | is:meat may:beef,breadcrumbs,egg
 pâté, terrine | paté | pâté, rillettes | باتيه | is:meat may:pork,liver,milk,egg,wheat,nut,alcohol
 poultry, fowl | ave | volaille | دواجن | is:meat

@@ -1,7 +1,7 @@
 export const OILS = `
 oil | aceite | huile | زيت | staple
 olive oil, extra-virgin olive oil, EVOO | aceite de oliva, AOVE | huile d'olive | زيت زيتون | is:oil of:olive staple
-vegetable oil, cooking oil, neutral oil, salad oil, frying oil | aceite vegetal | huile végétale, huile neutre | زيت نباتي | is:oil may:soybean staple
+vegetable oil, cooking oil, neutral oil, salad oil, frying oil | aceite vegetal | huile végétale, huile neutre | زيت نباتي | is:oil staple
 sunflower oil | aceite de girasol | huile de tournesol | زيت دوار الشمس, زيت عباد الشمس | is:oil staple
 canola oil, rapeseed oil, canola, rapeseed | aceite de colza, aceite de canola | huile de colza, huile de canola | زيت كانولا | is:oil staple
 corn oil | aceite de maíz | huile de maïs | زيت ذرة | is:oil of:corn
@@ -20,10 +20,11 @@ mustard oil | aceite de mostaza | huile de moutarde | زيت الخردل | is:o
 palm oil | aceite de palma | huile de palme | زيت النخيل | is:oil
 rice bran oil | aceite de arroz | huile de riz | زيت نخالة الأرز | is:oil of:rice
 truffle oil | aceite de trufa | huile de truffe | زيت الكمأة | is:oil may:truffle
-chilli oil, chilli crisp, chilli crunch | aceite de chile, aceite picante | huile pimentée | زيت الفلفل الحار | is:oil of:chilli may:sesame,soy-sauce,peanut,shrimp
-cooking spray, nonstick spray, non-stick spray, oil spray, vegetable spray, vegetable oil spray | aceite en aerosol | spray de cuisson | بخاخ زيت | is:oil may:soybean
+chilli oil | aceite de chile, aceite picante | huile pimentée | زيت الفلفل الحار | is:oil of:chilli may:sesame
+chilli crisp, chilli crunch, crispy chilli oil, Lao Gan Ma, salsa macha | aceite de chile crujiente, salsa macha | huile pimentée croustillante | زيت الفلفل المقرمش | is:chilli-oil may:soy-sauce,peanut,shrimp
+cooking spray, nonstick spray, non-stick spray, oil spray, vegetable spray, vegetable oil spray | aceite en aerosol | spray de cuisson | بخاخ زيت | is:oil
 baking spray | espray desmoldante | spray de démoulage | بخاخ القوالب | may:flour,soybean
-shortening | grasa para repostería | graisse à pâtisserie | دهن الخبز | may:soybean any:lard
+shortening | grasa para repostería | graisse à pâtisserie | دهن الخبز | may:soybean
 vegetable shortening, Crisco, vegetable fat, vegetable ghee | manteca vegetal, grasa vegetal | graisse végétale, Végétaline | سمن نباتي | is:shortening
 lard, pork fat, pork dripping, pork grease, bacon fat, bacon dripping, bacon grease | manteca de cerdo | saindoux | شحم خنزير, دهن خنزير | of:pork
 animal fat | manteca | graisse animale | دهن حيواني | may:lard,butter,beef

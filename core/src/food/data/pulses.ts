@@ -29,7 +29,7 @@ silken tofu | tofu sedoso | tofu soyeux | توفو حريري | is:tofu
 smoked tofu, marinated tofu, baked tofu | tofu ahumado | tofu fumé | توفو مدخن | is:tofu may:soy-sauce,sesame
 tempeh | tempeh | tempeh | تمبيه | of:soybean may:barley
 soy protein, TVP, textured vegetable protein, textured soy protein, soy mince, soy curl, soy chunk, soya mince, soya curl, soya chunk | soja texturizada, carne de soja | protéine de soja | بروتين الصويا | of:soybean may:wheat
-meat substitute, Quorn, Quorn mince, veggie burger, veggie sausage, veggie mince, vegetable burger, vegetable sausage, vegetable mince | carne vegetal | steak végétal, haché végétal | بديل اللحم | may:soybean,wheat,egg,milk,nut
+meat substitute, Quorn, Quorn mince, veggie burger, veggie sausage, veggie mince, vegetable burger, vegetable sausage, vegetable mince | carne vegetal | steak végétal, haché végétal | بديل اللحم | may:soybean,wheat any:egg,milk,nut
 aquafaba | aquafaba | aquafaba | ماء الحمص | of:chickpea
 hummus, houmous | hummus | houmous | حمص بطحينة, حمص بالطحينة | of:chickpea,tahini may:garlic
 falafel | falafel | falafel | فلافل, طعمية | may:chickpea,fava-bean,wheat,sesame

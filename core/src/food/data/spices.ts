@@ -7,8 +7,9 @@ celery salt | sal de apio | sel de céleri | ملح الكرفس | of:salt,celer
 garlic salt | sal de ajo | sel à l'ail | ملح الثوم | of:salt,garlic
 MSG, monosodium glutamate | glutamato, glutamato monosódico | glutamate | غلوتامات
 liquid smoke | humo líquido | fumée liquide | دخان سائل
-spice | especia | épice | بهارات, توابل, بهار, بزار | any:mustard-seed,celery,sesame
-seasoning, seasoning mix, seasoning blend, seasoning rub, spice mix, spice blend, spice rub, rub, seasoned salt, seasoning salt, season salt | sazonador, condimento, sazón, mezcla de especias | assaisonnement, mélange d'épices | خلطة بهارات, خلطة توابل | any:spice,wheat,milk,soybean,chicken,nut,onion,garlic
+spice | especia | épice | بهارات, توابل, بهار, بزار
+seasoning, seasoning blend, seasoning rub, spice mix, spice blend, spice rub, rub, seasoned salt, seasoning salt, season salt | sazonador, condimento, sazón, mezcla de especias | assaisonnement, mélange d'épices | خلطة بهارات, خلطة توابل | any:celery,mustard-seed,onion,garlic
+seasoning mix, seasoning packet, seasoning sachet, flavor packet, flavour sachet | sobre de sazonador | sachet d'assaisonnement | كيس توابل | is:seasoning any:seasoning,wheat,milk,soybean,chicken
 black pepper, pepper, peppercorn, black peppercorn | pimienta, pimienta negra | poivre, poivre noir | فلفل أسود, فلفل, إبزار | is:spice staple
 white pepper, white peppercorn | pimienta blanca | poivre blanc | فلفل أبيض | is:spice
 green peppercorn | pimienta verde | poivre vert | حب فلفل أخضر | is:spice
@@ -32,7 +33,7 @@ coriander seed, ground coriander, coriander powder | semilla de cilantro, cilant
 fennel seed, ground fennel, fennel pollen | semilla de hinojo | graine de fenouil | بذور الشمر | is:spice
 caraway | alcaravea | carvi | كراوية | is:spice
 mustard seed | semilla de mostaza, grano de mostaza | graine de moutarde | بذور الخردل, حب الخردل | is:spice has:mustard
-mustard powder, dry mustard, ground mustard, dried mustard, powdered mustard | mostaza en polvo | moutarde en poudre | مسحوق الخردل | is:spice of:mustard-seed may:wheat
+mustard powder, dry mustard, ground mustard, dried mustard, powdered mustard | mostaza en polvo | moutarde en poudre | مسحوق الخردل | is:spice of:mustard-seed
 celery seed | semilla de apio | graine de céleri | بذور الكرفس | is:spice of:celery
 nigella, kalonji, black onion seed, black cumin, onion seed | neguilla, comino negro | nigelle | حبة البركة, حبة سوداء, قزحة, سانوج | is:spice
 fenugreek, methi, kasuri methi, kasoori methi | fenogreco, alholva | fenugrec | حلبة | is:spice
@@ -61,20 +62,20 @@ mastic | almáciga | mastic | مستكة, مستكى, مسكة | is:spice
 grains of paradise | granos del paraíso | maniguette | حب الجنة | is:spice
 tonka bean, tonka | haba tonka | fève tonka, fève de tonka | تونكا | is:spice
 liquorice root, licorice root | raíz de regaliz | bâton de réglisse | عرق سوس, عرقسوس | is:spice
-curry powder, Madras curry powder | curry en polvo, curry | curry en poudre, curry, cari | كاري | is:spice of:turmeric,cumin,coriander-seed may:mustard-seed,wheat,chilli,celery
+curry powder, Madras curry powder | curry en polvo, curry | curry en poudre, curry, cari | كاري | is:spice of:turmeric,cumin,coriander-seed may:mustard-seed,chilli,celery
 garam masala | garam masala | garam masala | غارام ماسالا, جرام ماسالا, جارام ماسالا | is:spice of:cumin,cardamom,cinnamon,clove
-masala, chaat masala, tandoori masala, chana masala, tikka masala, sambar powder | masala | masala, tandoori | ماسالا | is:spice may:asafoetida,mustard-seed,chilli,milk
+masala, chaat masala, tandoori masala, chana masala, tikka masala, sambar powder | masala | masala, tandoori | ماسالا | is:spice may:mustard-seed,chilli
 five-spice powder, five spice | cinco especias | cinq-épices | بهارات صينية | is:spice of:star-anise,clove,cinnamon,fennel-seed
 mixed spice, pumpkin spice, pumpkin pie spice, apple pie spice, gingerbread spice | cuatro especias | quatre-épices, épices à pain d'épices | بهارات الحلويات | is:spice of:cinnamon,nutmeg,clove,ginger
 ras el hanout, ras al hanout | ras el hanout | ras el hanout, raz el hanout | رأس الحانوت | is:spice of:cumin,cinnamon,ginger,coriander-seed
 baharat, seven spice | baharat | baharat | سبع بهارات, بهارات مشكلة, بهارات سبعة | is:spice of:allspice,cinnamon,clove,cumin
 kabsa spice, biryani spice, biryani masala | especias para kabsa | épices kabsa | بهارات كبسة, بهارات برياني, بهارات مندي, بهارات شاورما | is:spice of:cardamom,cinnamon,cumin
-poultry seasoning, steak seasoning, fish seasoning | especias para pollo | épices pour poulet | بهارات دجاج, بهارات لحم, بهارات سمك | is:spice may:seasoning
+poultry seasoning, steak seasoning, fish seasoning | especias para pollo | épices pour poulet | بهارات دجاج, بهارات لحم, بهارات سمك | is:spice may:celery,mustard-seed,onion,garlic
 za'atar, zaatar, zatar | zaatar | zaatar | زعتر | is:spice of:thyme,sumac,sesame may:wheat
 dukkah, dukka | dukkah | dukkah | دقة | is:spice of:sesame may:nut,wheat
 berbere | berbere | berbéré | بربري | is:spice of:chilli,fenugreek
-Cajun seasoning, Cajun spice, Creole seasoning, jerk seasoning | especias cajún | épices cajun | بهارات كاجون | is:spice of:paprika,chilli,garlic may:celery,mustard-seed,wheat
-taco seasoning, fajita seasoning | sazonador para tacos | épices mexicaines | بهارات تاكو, بهارات فاهيتا | is:spice of:chilli,cumin may:wheat,milk,garlic
+Cajun seasoning, Cajun spice, Creole seasoning, jerk seasoning | especias cajún | épices cajun | بهارات كاجون | is:spice of:paprika,chilli,garlic may:celery,mustard-seed
+taco seasoning, fajita seasoning | sazonador para tacos | épices mexicaines | بهارات تاكو, بهارات فاهيتا | is:spice of:chilli,cumin may:wheat,garlic,onion
 Old Bay, Old Bay seasoning | Old Bay | Old Bay | أولد باي | is:spice of:celery,paprika may:mustard-seed
 pickling spice | especias para encurtir | épices à marinade | بهارات المخلل | is:spice of:mustard-seed,coriander-seed
 shichimi togarashi, togarashi, shichimi | shichimi | shichimi | توغاراشي | is:spice of:chilli,sesame,nori

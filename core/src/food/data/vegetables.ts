@@ -76,7 +76,7 @@ pea, green pea, garden pea, petits pois | guisante, arveja, chícharo | petit po
 snow pea, mangetout, mange tout | tirabeque | pois gourmand, mange-tout | بازلاء الثلج | is:pea
 sugar snap pea, snap pea, sugar snap, sugarsnap | guisante dulce | pois sucré | بازلاء سكرية | is:pea
 green bean, French bean, string bean, runner bean, wax bean, long bean, snap bean, haricot vert | judía verde, ejote, chaucha, vainita, poroto verde | haricot vert, haricot beurre | فاصوليا خضراء, لوبيا خضراء | is:vegetable
-bean sprout, beansprout, mung bean sprout | brote de soja | pousse de soja, germe de soja | براعم الفاصوليا | is:vegetable may:soybean
+bean sprout, beansprout, mung bean sprout | brote de soja | pousse de soja, germe de soja | براعم الفاصوليا | is:vegetable
 alfalfa, alfalfa sprout | alfalfa | luzerne | برسيم | is:vegetable
 sprout, microgreen, micro herb, micro green | germinado | graine germée | براعم | is:vegetable
 pea shoot, pea tendril, pea sprout | brote de guisante | pousse de pois | براعم البازلاء | is:vegetable of:pea
@@ -132,7 +132,7 @@ seaweed, dulse, hijiki | alga | algue | أعشاب بحرية, طحالب
 nori | nori | nori | نوري | is:seaweed
 kombu, kelp | kombu | kombu | كومبو | is:seaweed
 wakame | wakame | wakamé | واكامي | is:seaweed
-salad | ensalada | salade composée | سلطة | any:vegetable,dressing,meat,nut
+salad | ensalada | salade composée | سلطة | any:vegetable
 coleslaw, slaw | ensalada de col | coleslaw | كول سلو | of:cabbage may:mayonnaise,milk
 mashed potato, mash | puré de patata, puré de papa | purée de pomme de terre | بطاطس بوريه | of:potato may:butter
 French fries, fries, oven chips, hash brown, tater tot | patata frita, papa frita | frites | بطاطس مقلية, بطاطا مقلية | of:potato may:wheat

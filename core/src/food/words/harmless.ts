@@ -28,7 +28,7 @@ export const IDIOMS: Translated = {
   en: `walnut size, walnut sized, pea size, pea sized, egg sized, size of a walnut, size of a pea,
     size of an egg, the pan,
     for pan, ice bath, tea spoon, table spoon, soup spoon, coffee spoon, dessert spoon,
-    tea cup, for topping, as topping, for coating, for glazing, to glaze, to roll, to toast,
+    tea cup, pan juices, roasting juices, cooking juices, for topping, as topping, for coating, for glazing, to glaze, to roll, to toast,
     no salt added, no added salt, no sugar added, no added sugar, low salt, reduced salt, low sugar,
     seeds removed, seeds discarded, seeds scraped, fat removed, fat trimmed,
     excess fat, fat content, cocoa solids, cocoa content, whites and greens, white and green,
