@@ -63,7 +63,7 @@ export const EQUIPMENT: Translated = {
     peeler, vegetable peeler, potato peeler, apple corer, cherry pitter, grater, box grater,
     cheese grater, zester, Microplane, mandoline, mandolin, potato masher, potato ricer, melon baller,
     meat mallet, mallet, rolling pin, pastry brush, basting brush, pastry cutter, pastry blender,
-    pastry wheel, pizza cutter, cookie cutter, biscuit cutter, cookie scoop, ice cream scoop,
+    pastry wheel, pizza cutter, cookie cutter, biscuit cutter, ice cream scoop,
     bench scraper, dough scraper, pie weight, baking bean, ceramic bean, spatula, wooden spoon,
     slotted spoon, fish slice, tongs, balloon whisk, sieve, strainer, colander, sifter, flour sifter,
     funnel, salad spinner, mortar, pestle, molcajete, turkey baster, nutcracker, can opener, tin opener,
