@@ -1,4 +1,5 @@
 import { startingAccount } from '@cooking/core/account';
+import { recipeOnPost } from '@cooking/core/recipe-time';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import type { SeedCook, SeedPost } from '../../demo/types';
 import { createUser, handleClaim } from '../../functions/src/account/accounts';
@@ -61,7 +62,7 @@ export async function preparePost(seedPost: SeedPost, now: number): Promise<Writ
     hashtags,
     cuisine,
     diets,
-    recipe: recipe && { ...recipe, id: recipeId },
+    recipe: recipe && recipeOnPost(recipeId, recipe),
     visibility: 'everyone',
     createdAt,
   });

@@ -25,3 +25,21 @@ export const cuisineNamed: (text: string) => CuisineId | null = nameLookup(
   namesOf,
   FILLERS,
 );
+
+const BETWEEN_CUISINES = /[,;،/|&+]|\s(?:and|or|y|o|et|ou|و)\s|\s-\s/i;
+
+/** Each cuisine of a source's field: "Lebanese / Syrian", "Italian-American". */
+export function cuisinesNamed(text: string): CuisineId[] {
+  const whole = cuisineNamed(text);
+  if (whole) return [whole];
+  return text.split(BETWEEN_CUISINES).flatMap((name) => {
+    const one = cuisineNamed(name);
+    if (one) return [one];
+    // "South American" is not American, so every word must be a cuisine.
+    const each = name
+      .trim()
+      .split(/[\s–-]+/)
+      .map(cuisineNamed);
+    return each.every((id) => id !== null) ? each : [];
+  });
+}

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { CUISINE_IDS, cuisineName, cuisineNamed } from '.';
+import { CUISINE_IDS, cuisineName, cuisineNamed, cuisinesNamed } from '.';
 import { LANGUAGES } from '../language';
 
 it('reads back every cuisine’s id and names', () => {
@@ -23,3 +23,14 @@ it.each([
   ['cuisine', null],
   ['__proto__', null],
 ])('%s names %s', (text, id) => expect(cuisineNamed(text)).toBe(id));
+
+it.each([
+  ['Lebanese / Syrian', ['lebanese', 'syrian']],
+  ['Italian-American', ['italian', 'american']],
+  ['Thai and Vietnamese food', ['thai', 'vietnamese']],
+  ['Middle Eastern', ['middle-eastern']],
+  ['Native American', []],
+  ['Weeknight', []],
+])('a source that says "%s" names %j', (text, cuisines) => {
+  expect(cuisinesNamed(text)).toEqual(cuisines);
+});

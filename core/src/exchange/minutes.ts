@@ -10,6 +10,7 @@ const ISO_DURATION = /^P(?:0+Y)?(?:0+M(?=.))?((?:[\d.,]+W)?(?:[\d.,]+D)?)T?((?:[
 const OTHER_HOURS =
   /(\d ?)(?:std|stunden?|or[ae]|uur|uren|tim(?:e|er|me|mar)?|godz\p{L}*|hod\p{L}*|óra|saat|t|ч|час\p{L}*)(?!\p{L})(?: (?:e|en|und|og|och|i|и)(?= ))?/giu;
 const OTHER_MINUTES = /(\d ?)(?:min|мин|perc|dakika|dk)\p{L}*/giu;
+const NO_TIME = /^[^1-9]*0[^1-9]*$/;
 const LONGEST_TIME = 200;
 
 function isoMinutes(days: string, clock: string): number {
@@ -48,7 +49,10 @@ export function minutesOf(time = ''): number | null {
   return /^-|^PT-/.test(time) ? null : readMinutes(inKnownWords(time));
 }
 
+/** A preparation time alone is no total, unless the source says that nothing follows it. */
 export function totalMinutesOf({ totalTime, ...parts }: Draft['times']): number | null {
+  const isStated = (time = ''): boolean => minutesOf(time) !== null || NO_TIME.test(time);
+  if (!isStated(parts.cookTime) && !isStated(parts.waitTime)) return minutesOf(totalTime);
   const sum = Object.values(parts).reduce((minutes, part) => minutes + (minutesOf(part) ?? 0), 0);
   return minutesOf(totalTime) ?? plausible(sum);
 }

@@ -1,7 +1,14 @@
-import { cuisineNamed } from '../cuisine';
+import { cuisineNamed, cuisinesNamed, type CuisineId } from '../cuisine';
 import { dietNamed } from '../diet';
+import { foodNamed } from '../food';
 import { type Language, languageSchema } from '../language';
-import { RECIPE_LIMITS, type RecipeContent, recipeContentSchema } from '../recipe';
+import {
+  cuisineFields,
+  cuisinesOf,
+  RECIPE_LIMITS,
+  type RecipeContent,
+  recipeContentSchema,
+} from '../recipe';
 import { guessLanguage, looksLikeHeading, readYield } from '../recipe-text';
 import { fold } from '../text';
 import type { ReadRecipe } from './cookbook-item';
@@ -51,8 +58,18 @@ function sourceOf({ authorName, siteName, url: address }: Draft): RecipeContent[
   return names || url ? { name: splitAt(names || host, RECIPE_LIMITS.sourceName)[0], url } : null;
 }
 
+/** A keyword such as "turkey" or "chile" is more likely the food. */
+function cuisinesStated(names: string[], keywords: string[]): CuisineId[] {
+  const stated = names.flatMap(cuisinesNamed);
+  return [...stated, ...keywords.flatMap((word) => (!foodNamed(word) && cuisineNamed(word)) || [])];
+}
+
 function contentOf(draft: Draft, keywords: string[], labels: ImportLabels): RecipeContent {
-  const otherCuisines = draft.cuisines.filter((name) => !cuisineNamed(name));
+  const cuisines = cuisineFields(cuisinesStated(draft.cuisines, keywords));
+  const otherCuisines = draft.cuisines.filter((name) => {
+    const named = cuisinesNamed(name);
+    return named.length === 0 || named.some((id) => !cuisinesOf(cuisines).includes(id));
+  });
   const details = detailsOf(
     { ...draft, tags: distinctNames([...otherCuisines, ...draft.tags]) },
     labels,
@@ -61,7 +78,7 @@ function contentOf(draft: Draft, keywords: string[], labels: ImportLabels): Reci
     title: oneLine(draft.title) || labels.untitled,
     description: joinPresent([draft.description, details], '\n\n'),
     language: languageOf(draft),
-    cuisine: [...draft.cuisines, ...keywords].map(cuisineNamed).find(Boolean) ?? null,
+    ...cuisines,
     diets: [...new Set([...draft.diets, ...keywords].flatMap((name) => dietNamed(name) ?? []))],
     ...readYield(oneLine(draft.yield)),
     totalMinutes: totalMinutesOf(draft.times),

@@ -1,6 +1,6 @@
 import { cuisineName } from '../cuisine';
 import { type DietId, dietName } from '../diet';
-import type { RecipeContent, StepLine } from '../recipe';
+import { cuisinesOf, type RecipeContent, type StepLine } from '../recipe';
 import { sectionsOf, withColon } from '../recipe-sheet';
 import type { CookbookItem } from './cookbook-item';
 import type { JsonObject } from './formats/json';
@@ -29,6 +29,7 @@ export function schemaOrgOf(
   { personal, savedFrom }: CookbookItem,
 ): JsonObject {
   const author = savedFrom?.authorName ?? content.source?.name;
+  const cuisines = cuisinesOf(content).map((id) => cuisineName(id, 'en'));
   const fields = {
     '@context': 'https://schema.org',
     '@type': 'Recipe',
@@ -41,7 +42,7 @@ export function schemaOrgOf(
     totalTime:
       content.totalMinutes &&
       `PT${Math.floor(content.totalMinutes / 60)}H${content.totalMinutes % 60}M`,
-    recipeCuisine: content.cuisine && cuisineName(content.cuisine, 'en'),
+    recipeCuisine: cuisines.length > 1 ? cuisines : cuisines[0],
     recipeCategory: personal.collections,
     keywords: content.diets.map((diet) => dietName(diet, 'en')).join(', '),
     suitableForDiet: content.diets.flatMap((diet) => RESTRICTED_DIETS[diet] ?? []),

@@ -1,5 +1,6 @@
 import type { Post } from '../post';
 import type { Recipe, RecipeContent } from '../recipe';
+import { recipeOnPost } from '../recipe-time';
 import { uncontradictedDiets } from './check';
 
 /** Whether the post shows nothing but its recipe and that recipe's photo. */
@@ -12,11 +13,11 @@ export function isOnlyItsRecipe(post: Post, { photoPath }: RecipeContent): boole
  * alone stays, unless an ingredient now contradicts it.
  */
 export function postInStep(post: Post, before: Recipe, after: RecipeContent): Partial<Post> {
-  const { title, totalMinutes, photoPath } = after;
+  const { photoPath } = after;
   const ownDiets = post.diets.filter((diet) => !before.diets.includes(diet));
   const followsPhoto = photoPath !== before.photoPath && isOnlyItsRecipe(post, before);
   return {
-    recipe: { id: before.id, title, totalMinutes },
+    recipe: recipeOnPost(before.id, after),
     cuisine: after.cuisine === before.cuisine ? post.cuisine : after.cuisine,
     diets: [...new Set([...after.diets, ...uncontradictedDiets(after, ownDiets)])],
     ...(followsPhoto && {

@@ -7,7 +7,8 @@ import { DINERS, readYield, yieldAmount, type RecipeYield } from './yield';
 /** What a line such as "Serves 4" or "Prep: 10 min" says about the whole recipe. */
 export type Fact =
   | { kind: 'yield'; value: RecipeYield }
-  | { kind: 'total-time' | 'part-time'; minutes: number }
+  | { kind: 'total-time'; minutes: number }
+  | { kind: 'part-time'; minutes: number; isPreparation: boolean }
   | { kind: 'source'; value: RecipeContent['source'] };
 
 const YIELD_LABEL =
@@ -16,6 +17,7 @@ const TOTAL_LABEL =
   /^(?:total(?: time)?|time|ready in|tiempo(?: total)?|temps(?: total)?|duree(?: totale)?|الوقت(?: الكلي| الاجمالي)?|المده) ?:? ?$/;
 const PART_LABEL =
   /^(?:(?:prep|preparation|cook|cooking|bake|baking|rest|resting|chill|chilling)(?: time ?:?| ?:)|prep|(?:tiempo de |temps de )?(?:preparacion|coccion|reposo|preparation|cuisson|repos) ?:?|(?:وقت|مده) \S+ ?:?) ?$/;
+const PREPARATION_LABEL = /prep|تحضير|اعداد|تجهيز/;
 const SOURCE =
   /^(?:(?:source|from|fuente|المصدر) ?: ?)?(https?:\/\/(?:www\.)?([^\s/?#]+)(?:[/?#]\S*)?)$/i;
 const LONGEST_FACT = 100;
@@ -36,9 +38,11 @@ function readTimeFact(text: string): Fact | null {
   const [duration] = findDurations(text);
   if (!duration || /\p{L}/u.test(text.slice(duration.end))) return null;
   const label = fold(text.slice(0, duration.start)).replace(/(?:~|about|environ) ?$/, '');
-  const kind = TOTAL_LABEL.test(label) ? 'total-time' : PART_LABEL.test(label) ? 'part-time' : null;
   const minutes = readMinutes(text.slice(duration.start));
-  return kind && minutes !== null ? { kind, minutes } : null;
+  if (minutes === null) return null;
+  if (TOTAL_LABEL.test(label)) return { kind: 'total-time', minutes };
+  const isPreparation = PREPARATION_LABEL.test(label);
+  return PART_LABEL.test(label) ? { kind: 'part-time', minutes, isPreparation } : null;
 }
 
 /** The facts of a line that holds nothing else, as in "Serves 4 | Prep: 10 min". */

@@ -94,7 +94,10 @@ function totalMinutes(facts: readonly Fact[]): number | null {
     if (fact.kind === 'total-time') return fact.minutes;
     if (fact.kind === 'part-time') sum += fact.minutes;
   }
-  return sum > 0 && sum <= RECIPE_LIMITS.minutes ? sum : null;
+  const goesBeyondPreparation = facts.some(
+    (fact) => fact.kind === 'part-time' && !fact.isPreparation,
+  );
+  return goesBeyondPreparation && sum <= RECIPE_LIMITS.minutes ? sum : null;
 }
 
 function paragraphs(lines: readonly TextLine[]): string {

@@ -4,7 +4,8 @@ import { linesToCheck, readRecipeFoods, type CheckedLine } from '../diet-check';
 import { ingredientFoods } from '../food';
 import type { Post } from '../post';
 import type { Profile } from '../profile';
-import type { Recipe } from '../recipe';
+import { cuisinesOf, type Recipe } from '../recipe';
+import { believedMinutes } from '../recipe-time';
 import { checkedFacts, uncheckedFacts } from './diet-facts';
 import { SEARCH_DOCUMENT_VERSION, type SearchDocument } from './document';
 import { ingredientPlaces } from './ingredient-places';
@@ -13,7 +14,7 @@ import { hashtagKey, indexedWords, meaningfulWords, phraseKey } from './words';
 
 type Dish = Pick<
   Recipe,
-  'title' | 'description' | 'language' | 'cuisine' | 'diets' | 'totalMinutes'
+  'title' | 'description' | 'language' | 'cuisine' | 'moreCuisines' | 'diets' | 'totalMinutes'
 > & {
   ingredients: readonly CheckedLine[];
   steps?: readonly CheckedLine[];
@@ -46,9 +47,10 @@ export function recipeDocument(
   const tags = [...hashtags, ...labels];
   const tagText = tags.join('; ').replace(/_/g, ' ');
   const diets = [...recipe.diets, ...tags.flatMap((tag) => dietNamed(tag) ?? [])];
-  const cuisines = recipe.cuisine
-    ? [recipe.cuisine]
-    : tags.flatMap((tag) => (foodsIn(tag).length === 0 && cuisineNamed(tag)) || []);
+  const cuisines = [
+    ...cuisinesOf(recipe),
+    ...tags.flatMap((tag) => (foodsIn(tag).length === 0 && cuisineNamed(tag)) || []),
+  ];
   const read = readRecipeFoods(linesToCheck({ ingredients, steps }), language);
   const { places, ...needs } = ingredientPlaces(ingredients, read, language);
   const caption = [title, tagText, description].map((text) => ({ text }));
@@ -80,7 +82,7 @@ export function recipeDocument(
     createdAt: recipe.createdAt,
     popularity: saves,
     ...(rating ? { rating } : {}),
-    minutes: recipe.totalMinutes,
+    minutes: believedMinutes(recipe),
     terms: packTerms(fields, places),
     ...needs,
   };
@@ -108,7 +110,8 @@ export function postedDocument(post: SearchablePost, recipe: Dish | null): Searc
     title: recipe?.title ?? '',
     description: [post.caption, recipe?.description].join('\n'),
     language: recipe?.language ?? null,
-    cuisine: recipe?.cuisine ?? post.cuisine,
+    cuisine: post.cuisine,
+    moreCuisines: recipe ? cuisinesOf(recipe) : [],
     diets: [...post.diets, ...(recipe?.diets ?? [])],
     totalMinutes: recipe?.totalMinutes ?? null,
     ingredients: recipe?.ingredients ?? [],

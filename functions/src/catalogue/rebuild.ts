@@ -1,5 +1,5 @@
 import type { EntryKind, Revision } from '@cooking/core/catalogue';
-import { FieldPath } from 'firebase-admin/firestore';
+import { FieldPath, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { db } from '../shared/firebase';
 import { completeThrough } from './change-log';
@@ -9,13 +9,27 @@ import { ENTRY_KINDS, revisionsOf, SOURCES } from './sources';
 
 const DOCUMENTS_A_READ = 2000;
 
+/** A post keeps a copy of its recipe's time, which an older analysis may have believed. */
+async function mendCardTimes(documents: DocumentSnapshot[], revisions: Revision[]): Promise<void> {
+  const writes = documents.flatMap((post, at) => {
+    const analysed = revisions[at]?.entry?.document;
+    if (!analysed?.recipeId || post.get('recipe.totalMinutes') === analysed.minutes) return [];
+    const { updateTime: lastUpdateTime } = post;
+    return post.ref.update({ 'recipe.totalMinutes': analysed.minutes }, { lastUpdateTime });
+  });
+  // One that was written meanwhile is left for the next rebuild.
+  await Promise.allSettled(writes);
+}
+
 async function readAll(kind: EntryKind): Promise<Revision[]> {
   const revisions: Revision[] = [];
   const ordered = db.collection(SOURCES[kind].collection).orderBy(FieldPath.documentId());
   let rest = ordered;
   for (;;) {
     const { docs } = await rest.limit(DOCUMENTS_A_READ).get();
-    revisions.push(...(await revisionsOf(kind, docs)));
+    const read = await revisionsOf(kind, docs);
+    await mendCardTimes(docs, read);
+    revisions.push(...read);
     if (docs.length < DOCUMENTS_A_READ) return revisions;
     rest = ordered.startAfter(docs.at(-1));
   }

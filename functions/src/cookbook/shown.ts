@@ -10,6 +10,7 @@ import type {
   ShownCollection,
 } from '@cooking/core/cookbook';
 import { personSchema } from '@cooking/core/profile';
+import { believedMinutes } from '@cooking/core/recipe-time';
 import { maySee, VISIBILITIES } from '@cooking/core/visibility';
 import { FieldPath } from 'firebase-admin/firestore';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
@@ -43,7 +44,8 @@ async function facesOf(rows: QueryDocumentSnapshot[], viewer: Caller): Promise<(
   const contents = await visibleContents(entries, viewer);
   return rows.map(({ id }) => {
     const content = contents.get(id);
-    return content ? faceOf(content) : null;
+    const face = content ? faceOf(content) : null;
+    return face && content?.recipe ? { ...face, minutes: believedMinutes(content.recipe) } : face;
   });
 }
 

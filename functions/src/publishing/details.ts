@@ -3,6 +3,7 @@ import { postSchema, type Post } from '@cooking/core/post';
 import { hashtagsIn, type PostDetails, type PublishingRefusalCode } from '@cooking/core/publishing';
 import type { Recipe } from '@cooking/core/recipe';
 import { checkRecipe } from '@cooking/core/recipe-edit';
+import { recipeOnPost } from '@cooking/core/recipe-time';
 import type { Transaction } from 'firebase-admin/firestore';
 import { refreshEntries } from '../catalogue/refresh';
 import { settleCookbooks } from '../cookbook/announce';
@@ -44,7 +45,7 @@ export function fieldsOf(details: PostDetails, recipe: Recipe | null): DetailFie
     kind,
     cuisine: details.cuisine ?? recipe?.cuisine ?? null,
     diets: [...new Set([...(recipe?.diets ?? []), ...details.diets])],
-    recipe: recipe && { id: recipe.id, title: recipe.title, totalMinutes: recipe.totalMinutes },
+    recipe: recipe && recipeOnPost(recipe.id, recipe),
     visibility,
     commentsOn,
     allowRemix,

@@ -77,7 +77,11 @@ export function TagFields({
         value={kind.value}
         onChange={kind.onChange}
       />
-      <CuisinePicker value={cuisine.value} onChange={cuisine.onChange} />
+      <CuisinePicker
+        most={1}
+        value={cuisine.value ? [cuisine.value] : []}
+        onChange={([chosen = null]) => cuisine.onChange(chosen)}
+      />
       <FieldFrame label={t('recipe.diets')} error={objection}>
         <ChipWrap>
           {DIET_IDS.map((diet) => (

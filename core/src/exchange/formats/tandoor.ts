@@ -57,7 +57,8 @@ export function tandoorDraft(record: JsonObject): Draft {
     title: asText(record.name),
     description: asText(record.description),
     yield: /^\d/.test(unit) ? unit : joinPresent([figure(record.servings), unit], ' '),
-    times: { prepTime: figure(record.working_time), waitTime: figure(record.waiting_time) },
+    // Its working time includes the cooking, so the two make the total.
+    times: { prepTime: figure(record.working_time), waitTime: figure(record.waiting_time) || '0' },
     ingredients: steps.flatMap(ingredientLines),
     steps: steps.flatMap(stepLines),
     url: asText(record.source_url),

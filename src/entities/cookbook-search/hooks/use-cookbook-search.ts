@@ -1,4 +1,4 @@
-import { isOnShelf, SHELVES, type Item } from '@cooking/core/cookbook';
+import { isOnShelf, SHELVES, type Face, type Item } from '@cooking/core/cookbook';
 import type { ItemDocument } from '@cooking/core/cookbook-search';
 import { searchAll, searchQuerySchema } from '@cooking/core/search';
 import type { FullResult, SearchQuery } from '@cooking/core/search';
@@ -48,4 +48,9 @@ export function useCookbookSearch(
   }, [finder, query, items, shelfId, limit]);
 
   return { found, ready: finder.ready };
+}
+
+/** A card's time. Only the index has read the steps, which may contradict the stated total. */
+export function useBelievedMinutes(face: Face | null): number | null {
+  return useFinder(({ index }) => face && (index.get(face.kind, face.id) ?? face).minutes);
 }

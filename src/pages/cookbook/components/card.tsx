@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeptPicture } from '@/entities/cookbook';
+import { useBelievedMinutes } from '@/entities/cookbook-search';
 import { AppText, Icon, Skeleton } from '@/shared/components';
 import { corners, sizes, space, textVariants, useColors } from '@/shared/design';
 import { formatDuration, useText, type Translate } from '@/shared/i18n';
@@ -41,9 +42,9 @@ export function openFace({ id, kind }: Face): void {
   router.push(kind === 'video' ? routes.post(id) : routes.recipe(id));
 }
 
-function detailOf(t: Translate, { face, rating, own }: CardProps): string {
+function detailOf(t: Translate, { face, rating, own }: CardProps, minutes: number | null): string {
   if (!face) return t('cookbook.gone');
-  const { kind, minutes, credit, author } = face;
+  const { kind, credit, author } = face;
   const length =
     kind === 'video' ? t('cookbook.video') : minutes && formatDuration(t, minutes * 60);
   return [rating && `★ ${rating}`, length, credit ?? (!own && author.displayName)]
@@ -73,7 +74,7 @@ export const Card = memo(function Card(props: CardProps): ReactElement {
   const t = useText();
   const colors = useColors();
   const title = props.title || t('cookbook.video');
-  const detail = detailOf(t, props);
+  const detail = detailOf(t, props, useBelievedMinutes(face));
   const selecting = selected !== undefined;
   return (
     <View style={styles.card}>

@@ -1,15 +1,17 @@
 import type { Recipe, RecipeView } from '@cooking/core/recipe';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { AppText, Icon, showToast, Tappable, type IconName } from '@/shared/components';
 import { sizes, space, type ColorName } from '@/shared/design';
-import { formatDuration, useText } from '@/shared/i18n';
+import { useText } from '@/shared/i18n';
 import { routes } from '@/shared/navigation';
 import { Avatar } from '@/widgets/picture';
+import { totalTimeText } from '@/widgets/total-time';
 
 export function Byline({ view: { recipe, author, post } }: { view: RecipeView }): ReactElement {
   const t = useText();
+  const time = useMemo(() => totalTimeText(t, recipe), [t, recipe]);
   const displayName = author.displayName || t('recipe.you');
   return (
     <View style={[styles.row, { flexWrap: 'wrap', columnGap: space.lg }]}>
@@ -24,9 +26,7 @@ export function Byline({ view: { recipe, author, post } }: { view: RecipeView })
           {displayName}
         </AppText>
       </Tappable>
-      {recipe.totalMinutes !== null && (
-        <Fact icon="time-outline" text={formatDuration(t, recipe.totalMinutes * 60)} />
-      )}
+      {time !== null && <Fact icon="time-outline" text={time} />}
       {post === null && <Fact icon="lock-closed-outline" text={t('recipe.private')} />}
       {recipe.source && <Credit source={recipe.source} />}
     </View>

@@ -1,6 +1,6 @@
 import { cuisineName } from '@cooking/core/cuisine';
 import { CLAIMED_DIET_IDS, dietName, type DietId } from '@cooking/core/diet';
-import type { Recipe } from '@cooking/core/recipe';
+import { cuisinesOf, type Recipe } from '@cooking/core/recipe';
 import { uncontradictedDiets } from '@cooking/core/recipe-edit';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
@@ -11,9 +11,9 @@ import { routes } from '@/shared/navigation';
 export function RecipeTags({ recipe }: { recipe: Recipe }): ReactElement | null {
   const t = useText();
   const language = useLanguage();
-  const { cuisine } = recipe;
+  const cuisines = cuisinesOf(recipe);
   const diets = useMemo(() => uncontradictedDiets(recipe, recipe.diets), [recipe]);
-  if (cuisine === null && diets.length === 0) return null;
+  if (cuisines.length === 0 && diets.length === 0) return null;
 
   function labelOf(diet: DietId): string {
     const name = dietName(diet, language);
@@ -22,14 +22,15 @@ export function RecipeTags({ recipe }: { recipe: Recipe }): ReactElement | null 
 
   return (
     <ChipWrap>
-      {cuisine && (
+      {cuisines.map((cuisine) => (
         <Chip
+          key={cuisine}
           role="link"
           icon="earth-outline"
           label={cuisineName(cuisine, language)}
           onPress={() => router.push(routes.search({ cuisine }))}
         />
-      )}
+      ))}
       {diets.map((diet) => (
         <Chip
           key={diet}

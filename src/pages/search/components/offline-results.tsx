@@ -49,7 +49,13 @@ export function OfflineResults({ search }: SearchProps): ReactElement {
       renderItem={({ item }) => {
         const document = found?.documents[found.items.indexOf(item)];
         if (!found || !document || !item.face) return null;
-        return <SavedRow face={item.face} {...found.explain(document)} onOpen={search.open} />;
+        return (
+          <SavedRow
+            face={{ ...item.face, minutes: document.minutes }}
+            {...found.explain(document)}
+            onOpen={search.open}
+          />
+        );
       }}
     />
   );

@@ -463,6 +463,18 @@ export const recipe = {
     fr: 'Choisir une cuisine',
     ar: 'اختر مطبخًا',
   },
+  addCuisine: {
+    en: 'Add another cuisine',
+    es: 'Añadir otra cocina',
+    fr: 'Ajouter une autre cuisine',
+    ar: 'إضافة مطبخ آخر',
+  },
+  atLeast: {
+    en: 'At least {{time}}',
+    es: 'Al menos {{time}}',
+    fr: 'Au moins {{time}}',
+    ar: '{{time}} على الأقل',
+  },
   suggestedDiets: {
     en: 'Suggested: no ingredient was found against these',
     es: 'Sugeridas: ningún ingrediente parece contradecirlas',
