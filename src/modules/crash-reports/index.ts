@@ -1,4 +1,5 @@
 import { config } from '@/shared/config';
+import { isStorageFull } from '@/shared/storage-full';
 
 async function start(dsn: string): Promise<typeof import('@sentry/react-native')> {
   const sentry = await import('@sentry/react-native');
@@ -19,6 +20,8 @@ export function tagReportsWith(uid: string | null): void {
 }
 
 export function reportFault(error: unknown): void {
+  // That is no fault of the app's, and the screen says it.
+  if (isStorageFull(error)) return;
   if (started) void started.then((sentry) => sentry.captureException(error));
   else console.error(error);
 }

@@ -30,16 +30,28 @@ export function openDatabase(name: string): Database {
         const sql = 'SELECT value FROM records WHERE list = ? ORDER BY key';
         return (await sqlite.getAllAsync<Found>(sql, table)).map(({ value }) => value);
       }),
+    readKeys: (table) =>
+      inTurn(async () => {
+        const sql = 'SELECT key AS value FROM records WHERE list = ? ORDER BY key';
+        return (await sqlite.getAllAsync<Found>(sql, table)).map(({ value }) => value);
+      }),
     write: (table, rows) =>
-      inTurn(() =>
-        sqlite.withTransactionAsync(async () => {
+      inTurn(async () => {
+        // On a full disk SQLite rolls back by itself. `withTransactionAsync` would then throw the
+        // failure of its own rollback in place of the cause.
+        try {
+          await sqlite.execAsync('BEGIN');
           for (const [key, value] of rows) {
             await (value === null
               ? sqlite.runAsync('DELETE FROM records WHERE list = ? AND key = ?', table, key)
               : sqlite.runAsync('REPLACE INTO records VALUES (?, ?, ?)', table, key, value));
           }
-        }),
-      ),
+          await sqlite.execAsync('COMMIT');
+        } catch (error) {
+          await sqlite.execAsync('ROLLBACK').catch(() => undefined);
+          throw error;
+        }
+      }),
     erase: () => inTurn(() => sqlite.execAsync('DELETE FROM records; VACUUM;')),
   };
 }

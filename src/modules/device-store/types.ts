@@ -4,6 +4,8 @@ export type Row<Value> = readonly [key: string, value: Value];
 export type Database = {
   read: (table: string, key: string) => Promise<string | undefined>;
   readAll: (table: string) => Promise<string[]>;
+  /** In the order of `readAll`. */
+  readKeys: (table: string) => Promise<string[]>;
   /** All or nothing, in the order asked. A null value removes its row. */
   write: (table: string, rows: readonly Row<string | null>[]) => Promise<void>;
   erase: () => Promise<void>;

@@ -33,8 +33,15 @@ export const deviceFiles: DeviceFiles = {
     const content = 'uri' in source ? await blobAt(source.uri) : source.bytes;
     const { folder, name } = await locate(path);
     const writable = await (await folder.getFileHandle(name, { create: true })).createWritable();
-    await writable.write(content);
-    await writable.close();
+    try {
+      await writable.write(content);
+      await writable.close();
+    } catch (error) {
+      // The file was created empty, and would pass for the one that did not fit.
+      if ((await (await folder.getFileHandle(name)).getFile()).size === 0)
+        await folder.removeEntry(name);
+      throw error;
+    }
     if ('uri' in source && source.spare) URL.revokeObjectURL(source.uri);
     forgetUrl(path);
   },

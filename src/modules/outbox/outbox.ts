@@ -4,9 +4,7 @@ import { reportFault } from '@/modules/crash-reports';
 import { deviceTable } from '@/modules/device-store';
 import { auth } from '@/modules/firebase';
 import { deviceMediaStore } from '@/modules/media-store';
-import { translate } from '@/shared/i18n';
 import { queryClient } from '@/shared/query';
-import { showToast } from '@/shared/store/toast-store';
 import { useOutbox } from './outbox-store';
 import { performStep } from './perform-step';
 import { openQueue, type Queue } from './queue';
@@ -44,10 +42,7 @@ export async function openOutbox(uid: string): Promise<() => void> {
     onChange: (entries) =>
       useOutbox.setState({ entries, uploads: new Set([...entries.values()].flatMap(uploadsOf)) }),
     onFinished: finish,
-    onStorageFault: (error) => {
-      reportFault(error);
-      showToast(translate('common.storageFailed'));
-    },
+    onStorageFault: reportFault,
   });
   const stops = [
     onlineManager.subscribe(queue.wake),
@@ -62,7 +57,10 @@ export async function openOutbox(uid: string): Promise<() => void> {
   };
 }
 
-/** Shows at once and resolves when it is safely on the device. Does nothing once signed out. */
+/**
+ * Shows at once and resolves when the device has stored it or, if it is full, holds it to be stored.
+ * Does nothing once signed out.
+ */
 export async function wish<Value>(wished: Wish<Value>): Promise<void> {
   await current?.add(wished);
 }

@@ -1,5 +1,6 @@
 import { isRefusal } from '@cooking/core/contract';
 import { onlineManager } from '@tanstack/react-query';
+import { isStorageFull } from '../storage-full';
 import { allPhrases, type TextValues, type Translate } from './translator';
 
 const ERROR_KEYS = new Map(allPhrases.map(({ name, key }) => [name, key]));
@@ -12,5 +13,6 @@ export function describeCode(t: Translate, message: string, values: TextValues =
 
 export function describeError(t: Translate, error: unknown): string {
   if (isRefusal(error)) return describeCode(t, error.code, error.values);
+  if (isStorageFull(error)) return t('common.error-storage-full');
   return t(onlineManager.isOnline() ? 'common.failedHint' : 'common.offlineHint');
 }

@@ -1,7 +1,17 @@
 import { noteSchema, rewritingNote, wholeNote } from '@cooking/core/cookbook';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Button, MenuRow, Paragraphs, showToast, TextField } from '@/shared/components';
+import { useStorageFault } from '@/modules/device-store';
+import { useEntries } from '@/modules/outbox';
+import {
+  AppText,
+  Button,
+  ErrorText,
+  MenuRow,
+  Paragraphs,
+  showToast,
+  TextField,
+} from '@/shared/components';
 import { corners, space, useColors } from '@/shared/design';
 import { describeCode, useText } from '@/shared/i18n';
 import { TypingSheet } from '@/widgets/typing-sheet';
@@ -50,6 +60,10 @@ export function Note(props: MineProps): ReactElement {
   const colors = useColors();
   const [editing, setEditing] = useState(false);
   const { notes } = props.entry;
+  const { fault } = useStorageFault();
+  const unsent = useEntries(
+    ({ outcome, text = '' }) => outcome.state === 'waiting' && notes.includes(text),
+  );
   return (
     <View style={{ gap: space.sm }}>
       {notes.length > 1 && (
@@ -65,6 +79,7 @@ export function Note(props: MineProps): ReactElement {
           <Paragraphs selectable text={note} />
         </View>
       ))}
+      {fault && unsent.length > 0 && <ErrorText>{t('common.storageFailed')}</ErrorText>}
       <MenuRow
         icon="create-outline"
         label={t(notes.length > 0 ? 'cookbook.editNote' : 'cookbook.addNote')}

@@ -2,7 +2,7 @@ import type { RecipeValues } from '@cooking/core/recipe-edit';
 import isEqual from 'lodash/isEqual';
 import throttle from 'lodash/throttle';
 import { useEffect, useRef, useState } from 'react';
-import type { Draft } from '@/modules/device-store';
+import { useStorageFault, type Draft } from '@/modules/device-store';
 import type { Form } from './types';
 
 const EVERY_MS = 300;
@@ -19,6 +19,7 @@ export function useAutosave(form: Form, draft: Draft<RecipeValues>, saved: Recip
   const { subscribe, getValues } = form;
   const ended = useRef(false);
   const [failed, setFailed] = useState(false);
+  const { fault } = useStorageFault();
 
   useEffect(() => {
     const write = throttle(() => {
@@ -37,7 +38,7 @@ export function useAutosave(form: Form, draft: Draft<RecipeValues>, saved: Recip
   }, [subscribe, getValues, draft, saved]);
 
   return {
-    failed,
+    failed: failed && fault !== null,
     end: () => {
       ended.current = true;
       setFailed(false);

@@ -50,7 +50,8 @@ function openFinder(uid: string, closed: AbortSignal): () => Promise<void> {
       index.put(document);
       documents.push(document);
     });
-    if (!closed.aborted) await table.write(documents.map((document) => [document.id, document]));
+    if (!closed.aborted)
+      await table.write(documents.map((document) => [document.id, document])).catch(reportFault);
   }
 
   async function catchUp(): Promise<void> {
@@ -64,7 +65,7 @@ function openFinder(uid: string, closed: AbortSignal): () => Promise<void> {
     const documents = new Map(known.map((document) => [document.id, document]));
     const gone = known.filter(({ id }) => !items.get(id)?.saved);
     for (const { kind, id } of gone) index.remove(kind, id);
-    await table.write(gone.map(({ id }) => [id, null]));
+    await table.write(gone.map(({ id }) => [id, null])).catch(reportFault);
 
     const stale: Item[] = [];
     await inSlices(items.values(), (item) => {

@@ -7,6 +7,7 @@ import type {
   SyncCursor,
   SyncPage,
 } from '@cooking/core/cookbook';
+import { reportFault } from '@/modules/crash-reports';
 import { deviceTable, type DeviceTable, type Row } from '@/modules/device-store';
 
 /** What the server has said of the cookbook, without the changes that it has yet to get. */
@@ -65,9 +66,13 @@ export async function storePage(
     cursor,
     syncedAt: cursor.after ? replica.syncedAt : askedAt,
   };
-  await contentsOf(uid).write(entries.map(({ entry, content }) => [entry.id, content]));
-  await itemsOf(uid).write(items.map((item): Row<Item> => [item.id, item]));
   const head = { cursor, syncedAt: next.syncedAt, collections: [...next.collections.values()] };
-  await headOf(uid).write([[HEAD, head]]);
+  // A device that is full still shows the page, from memory.
+  await Promise.all([
+    contentsOf(uid).write(entries.map(({ entry, content }) => [entry.id, content])),
+    itemsOf(uid).write(items.map((item): Row<Item> => [item.id, item])),
+  ])
+    .then(() => headOf(uid).write([[HEAD, head]]))
+    .catch(reportFault);
   return next;
 }

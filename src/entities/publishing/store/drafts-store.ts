@@ -3,8 +3,6 @@ import { create } from 'zustand';
 import { reportFault } from '@/modules/crash-reports';
 import { deviceDraft, type Draft } from '@/modules/device-store';
 import { deviceMediaStore } from '@/modules/media-store';
-import { translate } from '@/shared/i18n';
-import { showToast } from '@/shared/store/toast-store';
 
 type DraftsState = {
   /** Undefined until they have been read. */
@@ -30,8 +28,7 @@ async function replaceDrafts(change: (drafts: PostDraft[]) => PostDraft[]): Prom
   try {
     await shelf.write(drafts.length > 0 ? drafts : null);
   } catch (error) {
-    reportFault(error);
-    return showToast(translate('common.storageFailed'));
+    return reportFault(error);
   }
   const needed = new Set(drafts.flatMap(filesOf));
   for (const path of before.flatMap(filesOf)) {

@@ -6,7 +6,6 @@ import { auth } from '@/modules/firebase';
 import { askToNotify, localNotifications, type Channel } from '@/modules/local-notifications';
 import { translate } from '@/shared/i18n';
 import { routes } from '@/shared/navigation';
-import { showToast } from '@/shared/store/toast-store';
 
 /** The most urgent first. */
 export const useTimers = create<{ timers: Timer[] }>(() => ({ timers: [] }));
@@ -39,10 +38,7 @@ function put(id: string, timer: Timer | null): void {
   const others = useTimers.getState().timers.filter((other) => other.id !== id);
   useTimers.setState({ timers: byUrgency(timer ? [...others, timer] : others) });
   setAlert(id, timer);
-  table?.write([[id, timer]]).catch((error: unknown) => {
-    reportFault(error);
-    showToast(translate('common.storageFailed'));
-  });
+  table?.write([[id, timer]]).catch(reportFault);
 }
 
 /** A reload loses a browser's alerts, and iOS keeps none that were set without permission. */
