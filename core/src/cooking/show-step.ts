@@ -14,6 +14,7 @@ import {
 } from '../ingredient';
 import type { Amount, ShowOptions, TextPart, Token } from '../ingredient';
 import { directionOf, fold } from '../text';
+import { HOME_PREPARATIONS, OF, PLAIN_SIZES } from '../words';
 
 export type ShownStep = {
   text: string;
@@ -23,11 +24,13 @@ export type ShownStep = {
 };
 
 const LONGEST_GAP = 12;
-const BEFORE_THE_FOOD = wordSet(`
-  . ' - of the your more remaining reserved extra additional cold cool warm lukewarm hot boiling
-  fresh large medium small sized whole ripe finely roughly thinly freshly crushed peeled
-  chopped minced diced sliced grated shredded melted softened beaten ground
-  de d du des l la le les del el los las من`);
+const OF_THE = wordSet('the your des la le les el los las من', OF);
+const BEFORE_THE_FOOD = wordSet(
+  `. ' - l more remaining reserved extra additional cool hot whole crushed minced shredded ground`,
+  OF_THE,
+  PLAIN_SIZES,
+  HOME_PREPARATIONS,
+);
 // "2 tbsp of oil for each batch" stays the same however many batches there are.
 const PER_PIECE = wordSet(`
   each every per apiece ratio batch batches repeat cada por tanda repetir repite chaque chacun
@@ -37,7 +40,6 @@ const NOT_A_COUNT_AFTER = wordSet('into in en using step mark paso etape thermos
 // Steps share these out, so "1 slice of ham" is mostly for one sandwich.
 const PORTIONS = wordSet('slice piece strip sheet ball scoop batter dough masa pate');
 
-const SHARES = wordSet('of the your de d del du des la le les el los las من');
 const FOOD_PARTS = wordSet('clove stick stalk sprig leaf wedge slice strip cube');
 const EQUIPMENT =
   /^(?:tin|pan|cup|case|liner|mou?ld|tray|dish|scoop|tub|jar|cutter|bowl|glass)(?:e?s)?$/;
@@ -69,7 +71,7 @@ function isCount(tokens: readonly Token[], { first, numberNext, qty, unit }: Amo
   // "Beat an egg" counts nothing.
   if (tokens[first]?.kind !== 'number') return qty >= 2;
   return (
-    unit !== null || (Number.isInteger(qty) ? qty < 50 : !SHARES.has(keyAt(tokens, numberNext)))
+    unit !== null || (Number.isInteger(qty) ? qty < 50 : !OF_THE.has(keyAt(tokens, numberNext)))
   );
 }
 

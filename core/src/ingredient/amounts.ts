@@ -1,4 +1,5 @@
 import type { Language } from '../language';
+import { RANGE_LINKS } from '../words';
 import { isCountAndSize, isEitherCount, isInsideName, isLabel } from './false-numbers';
 import { addedFractionAt, asDecimal, mayStartNumber, numberAt, type NumberMatch } from './numbers';
 import { isJoined, keyAt, wordSet, type Token } from './tokens';
@@ -24,7 +25,6 @@ export type Amount = {
   withOunces: boolean;
 };
 
-const RANGE_WORDS = wordSet('- ~ to or a o u ou hasta الي او');
 const THOUSANDS_UNITS = wordSet('g mg ml');
 const AFTER_INCH = wordSet(
   'piece pieces cube cubes thick long wide chunk chunks knob slices strips dice x by of stick',
@@ -132,11 +132,11 @@ function readRangeEnd(tokens: readonly Token[], amount: Amount): void {
   // The Spanish "o" is also how some type a degree sign.
   const link = keyAt(tokens, amount.numberNext);
   const linked =
-    RANGE_WORDS.has(link) || (AND.has(link) && BETWEEN.has(keyAt(tokens, amount.first - 1)));
+    RANGE_LINKS.has(link) || (AND.has(link) && BETWEEN.has(keyAt(tokens, amount.first - 1)));
   const firstUnit = linked ? null : unitAt(tokens, amount.numberNext);
   let at = firstUnit?.next ?? amount.numberNext;
   if (keyAt(tokens, at) === '-' && keyAt(tokens, at + 1) === 'to') at += 1;
-  if (!linked && !RANGE_WORDS.has(keyAt(tokens, at))) return;
+  if (!linked && !RANGE_LINKS.has(keyAt(tokens, at))) return;
   at += keyAt(tokens, at + 1) === '-' ? 2 : 1;
   const end = ARTICLES.has(keyAt(tokens, at)) ? null : numberAt(tokens, at);
   if (!end || end.value <= amount.qty) return;

@@ -1,3 +1,4 @@
+import { DINERS } from '../words';
 import { sizedUnitAt, type Amount } from './amounts';
 import { isJoined, keyAt, wordSet, type Token } from './tokens';
 import { unitAt } from './unit-spelling';
@@ -7,7 +8,6 @@ import { AND, EACH, OR, PLUS, PORTIONS, TOTAL } from './words';
 const PER = wordSet('per لكل للشخص للفرد');
 /** The others make a rate only before a diner. */
 const RATE_WORDS = wordSet('por par / each every', PER);
-const DINERS = wordSet('person serving portion guest persona racion comensal personne convive');
 const SIZE_CUES = wordSet('de d weighing weighs weigh pesant x into a an وزن بوزن وزنها سعه بحجم');
 const LIGHTEST_PORTION_GRAMS = 80;
 const LOOK_AHEAD = 12;

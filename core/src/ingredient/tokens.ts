@@ -141,7 +141,4 @@ export function spanOf(tokens: readonly Token[], first: number, next: number): S
   return { start, end: next > first ? (tokens[next - 1]?.end ?? start) : start };
 }
 
-/** A set of token keys, so the words are written folded. */
-export function wordSet(words: string, ...more: ReadonlySet<string>[]): ReadonlySet<string> {
-  return new Set([...words.trim().split(/\s+/), ...more.flatMap((set) => [...set])]);
-}
+export { wordSet } from '../words';

@@ -1,18 +1,14 @@
-import { wordSet } from './tokens';
+import { AND, OF as PLAIN_OF, OR, PLAIN_SIZES, wordSet } from '../words';
+
+export { AND, isArabic, OR } from '../words';
 
 // The small words of an ingredient line in the four languages, folded. They are pooled, since a
 // French line may stand in an English recipe.
 
-export function isArabic(key: string): boolean {
-  return key !== '' && key.charCodeAt(0) >> 8 === 0x06;
-}
-
-export const AND = wordSet('and & y et و');
-export const OR = wordSet('or o u ou او');
 export const PLUS = wordSet('plus + mas');
 export const MINUS = wordSet('minus less menos moins الا');
 export const BETWEEN = wordSet('between entre بين');
-export const OF = wordSet('of from de del d du من');
+export const OF = wordSet('from من', PLAIN_OF);
 export const LINKS: ReadonlySet<string> = new Set([...AND, ...OR, ...PLUS, ...OF]);
 export const ARTICLES = wordSet('a an un una une');
 export const EACH = wordSet(
@@ -26,13 +22,14 @@ export const ROUGHLY = wordSet(`
   between entre unos unas aprox aproximadamente hasta environ env soit حوالي تقريبا نحو`);
 
 /** Words that may stand between a number and its unit. */
-export const SIZES = wordSet(`
-  small medium large big little tiny huge lg sm med size sized extra very thin thick fat long
-  short heaped heaping level rounded scant generous good full packed lightly loosely firmly
-  tightly whole fresh metric us thumb healthy hefty plump nice standard regular more additional further
-  gran grande grandes pequeno pequena pequenos pequenas buen buena
-  petit petite petits petites gros grosse grosses grand grands bon bonne bons bonnes beau belle
-  beaux belles fine fines`);
+export const SIZES = wordSet(
+  `
+  little tiny huge lg sm med size extra very thin thick fat long short heaping rounded scant generous
+  good full lightly loosely firmly tightly whole fresh metric us thumb healthy hefty plump nice
+  standard regular more additional further gran buen buena
+  grand grands bon bonne bons bonnes beau belle beaux belles fine fines`,
+  PLAIN_SIZES,
+);
 
 /** What is taken from a counted fruit: "juice of 1 lemon". */
 export const PARTS = wordSet(`

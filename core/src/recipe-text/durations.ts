@@ -11,6 +11,7 @@ import {
   type Token,
 } from '../ingredient';
 import { RECIPE_LIMITS } from '../recipe';
+import { AND, RANGE_LINKS } from '../words';
 
 export type Duration = {
   /** The shorter end of a range: the moment to go and look. */
@@ -28,8 +29,6 @@ const SECONDS: Record<TimeUnitId, number> = {
   day: 86_400,
   week: 604_800,
 };
-const SUM_LINKS = wordSet('and y et و');
-const RANGE_LINKS = wordSet('- ~ to or a o ou الي او');
 const SHORTHANDS = new Map(Object.entries({ s: 'sec', "'": 'min' }));
 const AFTER_METRES = wordSet('long wide de d');
 const ARABIC_FOR = wordSet('لمده مده ل حوالي');
@@ -63,7 +62,7 @@ function extend(tokens: readonly Token[], draft: Draft, amount: Amount): boolean
     /^\d\d$|^1\/2$|^½$/.test(keyAt(tokens, amount.first)) &&
     top < 60;
   const size = isTime(amount.unit) ? SECONDS[amount.unit] : null;
-  if (bareMinutes || (size !== null && size < draft.size && (gap === 0 || SUM_LINKS.has(link)))) {
+  if (bareMinutes || (size !== null && size < draft.size && (gap === 0 || AND.has(link)))) {
     const part = size ?? (top < 1 ? SECONDS.hour : SECONDS.minute);
     if (draft.high !== null) draft.high += top * part;
     else {

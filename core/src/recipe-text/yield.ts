@@ -12,13 +12,12 @@ import {
 import type { Language } from '../language';
 import { RECIPE_LIMITS, type RecipeContent } from '../recipe';
 import { fitsLength } from '../text';
+import { DINERS } from '../words';
+
+export { DINERS };
 
 export type RecipeYield = Pick<RecipeContent, 'servings' | 'yieldText'>;
 
-export const DINERS = wordSet(`
-  serving servings serve serves portion portions people person persons adults
-  persona personas racion raciones porcion porciones comensales personne personnes pers part parts
-  couverts شخص اشخاص شخصا افراد حصه حصص وجبات`);
 const LEAD_INS = wordSet(
   'yield yields makes feeds for para rinde pour donne يكفي تكفي ل عدد الحصص الاشخاص',
 );

@@ -1,5 +1,7 @@
 import { fold } from '../text';
 
+export { isArabic } from '../words';
+
 /** Offsets into the text as it was given. */
 export type Span = { start: number; end: number };
 export type Word = Span & { text: string };
@@ -23,10 +25,6 @@ const ARABIC_ARTICLE = /^(?:(?:و?[بكف]ال|وال|و?لل)(?=..))?(?:ال(?=
 
 export function isUnspaced(word: string): boolean {
   return word.charCodeAt(0) > LOWER_Z && STARTS_UNSPACED.test(word);
-}
-
-export function isArabic(word: string): boolean {
-  return /^[\u0620-\u06ff]/.test(word);
 }
 
 /** Unspaced text is found by overlapping pairs of characters, which needs no dictionary. */

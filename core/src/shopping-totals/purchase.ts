@@ -11,6 +11,7 @@ import {
 import type { Language } from '../language';
 import type { ShoppingEntry } from '../shopping';
 import { fold } from '../text';
+import { HOME_PREPARATIONS, OF, PLAIN_SIZES } from '../words';
 
 export type Portion = Quantity & { packSize: Quantity | null };
 
@@ -18,14 +19,7 @@ export type Portion = Quantity & { packSize: Quantity | null };
 export type Purchase = { key: string; name: string; group: FoodGroup | null; portions: Portion[] };
 
 // Sizes, and what the cook does at home. Any other word ("dried", "unsalted") makes another product.
-const SAME_PRODUCT = wordSet(`
-  large medium small big sized fresh freshly ripe finely roughly coarsely thinly chopped diced sliced
-  grated peeled melted softened beaten sifted cold warm lukewarm boiling packed heaped level of the
-  grande grandes mediano mediana medianos medianas pequeno pequena pequenos pequenas fresco fresca
-  frescos frescas picado picada picados picadas rallado rallada derretida fria tibia de
-  gros grosse grosses moyen moyenne moyens moyennes petit petite petits petites frais emince eminces
-  cisele ciselee rape rapee rapees fondu mou froide tiede d
-  كبير كبيره متوسط متوسطه صغير صغيره طازج طازجه مقطع مقطعه مبشور مبشوره`);
+const SAME_PRODUCT = wordSet('the', OF, PLAIN_SIZES, HOME_PREPARATIONS);
 
 const MORE_OF_IT = /(?:^[^(]*|\()(?:\bplus|\+|\bmás)\s*(?:\p{L}+ )?\p{N}/iu;
 const RANGE_OF_TWO_UNITS = /^[\d.,]+ ?\p{L}+ ?(?:[-–]|to) ?\d/u;

@@ -1,11 +1,9 @@
-// Words are written here as `fold` leaves them, and Arabic ones without the article.
-const words = (list: string): ReadonlySet<string> => new Set(list.split(/\s+/));
+import { wordSet as words } from '../../words';
 
-export const AND = words('and y e et و');
-export const OR = words('or o u ou او');
-export const OF = words('of de del du');
+// Words are written here as `fold` leaves them, and Arabic ones without the article.
+
+export { AND, OF, OR, WITHOUT } from '../../words';
 export const NOT = words('not non no pas ni غير ليس');
-export const WITHOUT = words('without sin sans بدون دون بلا');
 export const ARTICLES = words('de du le un au el del');
 
 /** Words that start another item, which a qualifier does not reach across. */

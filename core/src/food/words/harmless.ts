@@ -1,18 +1,24 @@
-import type { Translated } from '../../language';
+import { unitWords } from '../../ingredient/unit-words';
+import type { Language, Translated } from '../../language';
+import { PREPARATION_WORDS, SIZE_WORDS } from '../../words';
 import { HARMLESS_ARABIC } from './harmless-arabic';
 import { HARMLESS_ENGLISH } from './harmless-english';
 import { HARMLESS_FRENCH } from './harmless-french';
 import { HARMLESS_SPANISH } from './harmless-spanish';
+
+function sharedWords(language: Language): string {
+  return [...unitWords(language), SIZE_WORDS[language], PREPARATION_WORDS[language]].join(' ');
+}
 
 /**
  * Units, sizes, preparations and other words that add no food to a line. A word that can hide one
  * ("stuffed", "marinated", "mix", "paste") must stay out, so that its line is never cleared.
  */
 export const HARMLESS_WORDS: Translated = {
-  en: HARMLESS_ENGLISH,
-  es: HARMLESS_SPANISH,
-  fr: HARMLESS_FRENCH,
-  ar: HARMLESS_ARABIC,
+  en: `${sharedWords('en')} ${HARMLESS_ENGLISH}`,
+  es: `${sharedWords('es')} ${HARMLESS_SPANISH}`,
+  fr: `${sharedWords('fr')} ${HARMLESS_FRENCH}`,
+  ar: `${sharedWords('ar')} ${HARMLESS_ARABIC}`,
 };
 
 /** Everyday words that are spelt like a food, mostly of another language. They clear no line. */
