@@ -63,9 +63,7 @@ const linesOf = ({ foods }) => foods.map((food) => `100 g ${foodName(food, 'en')
 const documentOf = (recipe) => dish(recipe.words.join(' '), linesOf(recipe), recipe);
 const needsOf = ({ foods }) => foods.filter((food) => !foodById(food).staple);
 const missingOf = (recipe, pantry) =>
-  needsOf(recipe).filter(
-    (need) => !pantry.some((item) => isKindOf(item, need) || isKindOf(need, item)),
-  );
+  needsOf(recipe).filter((need) => !pantry.some((item) => isKindOf(item, need)));
 const idsFound = (index, query) =>
   searchAll(index, query, everything).documents.map(({ id }) => id);
 

@@ -9,7 +9,7 @@ export * from './filter';
 export * from './filter-to-drop';
 export * from './hashtags';
 export * from './link';
-export type { MissingIngredient } from './pantry';
+export { missingLines, type MissingIngredient } from './pantry';
 export type { Allowed } from './pattern';
 export * from './query';
 export { readChips } from './read-query';

@@ -1,34 +1,55 @@
 import { z } from 'zod';
-import { findFoods, foodLineage, foodName, type FoodId } from '../food';
+import { readRecipeFoods } from '../diet-check';
+import { foodName, readLineFoods, type FoodId } from '../food';
 import { remembered } from '../food/lazy';
 import type { Language } from '../language';
+import type { IngredientLine, RecipeContent } from '../recipe';
 import { byTerms } from './by-terms';
 import type { SearchDocument } from './document';
-import { kindTerms } from './food-terms';
-import { foodMeant, ingredientPattern } from './ingredient-pattern';
+import { inflectionsOf } from './inflection';
+import { foodMeant } from './ingredient-pattern';
+import { needsByLine, needsOfLine, type Need } from './needs';
+import { foodsServedBy } from './owning';
 import { fits, postingsOf, type Pattern } from './pattern';
 import { scratch } from './scratch';
 import type { SearchIndex } from './search-index';
 import { LAST_PLACE, PLACE, PLACE_BITS, SIGN, signed, unpackTerms, unsigned } from './terms';
+import { meaningfulWords } from './words';
 
 /** `food` is null for an ingredient outside the vocabulary, whose name is then the author's. */
 export const missingIngredientSchema = z.object({ food: z.string().nullable(), name: z.string() });
 export type MissingIngredient = z.infer<typeof missingIngredientSchema>;
 
-/** Cheddar serves where a recipe asks for cheese, and "cheese" where it asks for cheddar. */
-const servesFor = byTerms((index) =>
-  remembered((id: FoodId) =>
-    index.held([...new Set([...kindTerms(id), ...signed(SIGN.food, foodLineage(id))])]),
-  ),
+/** The recipe's own lines that ask for what is missing, as the recipe stands now. */
+export function missingLines(
+  { ingredients, language }: Pick<RecipeContent, 'ingredients' | 'language'>,
+  missing: readonly MissingIngredient[],
+): IngredientLine[] {
+  const isMissing = ({ foods, name, required }: Need): boolean =>
+    required && missing.some((one) => (name === null ? one.food === foods[0] : one.name === name));
+  return needsByLine(ingredients, readRecipeFoods(ingredients, language), language).flatMap(
+    ({ line, needs }) => (needs.some(isMissing) && ingredients[line]) || [],
+  );
+}
+
+const servedTerms = byTerms((index) =>
+  remembered((id: FoodId) => index.held(signed(SIGN.food, foodsServedBy(id)))),
 );
 
-function pantryPattern(index: SearchIndex, item: string, language: Language): Pattern {
-  const food = foodMeant(item, language);
-  if (food) return [servesFor(index)(food)];
-  // "Ripe tomatoes" are tomatoes.
-  const [only, ...others] = findFoods(item, language);
-  const name = only && others.length === 0 ? only.id : item;
-  return ingredientPattern(index, name, language, servesFor(index));
+/** A pantry's item: the food that it is, if any, and the places of a recipe that it covers. */
+type Item = { name: string; food: FoodId | null; patterns: Pattern[] };
+
+function readItem(index: SearchIndex, name: string, language: Language): Item {
+  const named = foodMeant(name, language);
+  if (named) return { name, food: named, patterns: [[servedTerms(index)(named)]] };
+  // "Ripe tomatoes" are tomatoes, and vegan butter will do for butter. "Chicken feet" are no chicken.
+  const found = readLineFoods(name, language).foods.map((food) => ({ ...food, freeOf: 0 }));
+  const food = needsOfLine(name, found, language)[0]?.foods[0] ?? null;
+  const words = meaningfulWords(name).map((word) => [
+    word,
+    ...inflectionsOf(index, word, language),
+  ]);
+  return { name, food, patterns: food ? [words, [servedTerms(index)(food)]] : [words] };
 }
 
 export const NOTHING_AT_HAND = LAST_PLACE;
@@ -65,7 +86,7 @@ export class PantryCover {
     pantry: readonly string[],
     private readonly language: Language,
   ) {
-    this.patterns = pantry.map((item) => pantryPattern(index, item, language));
+    this.patterns = pantry.flatMap((name) => readItem(index, name, language).patterns);
   }
 
   /** For each of the slots. `NOTHING_AT_HAND` for a dish that the pantry does nothing for. */
@@ -100,11 +121,12 @@ export class PantryCover {
 
   missing(document: SearchDocument): MissingIngredient[] {
     const needs = unpackTerms(document.terms).slice(PLACE.ingredient);
-    return needs.slice(0, document.needs ?? 0).flatMap((terms, need) => {
+    return needs.slice(0, document.needs ?? 0).flatMap((terms, need): MissingIngredient | [] => {
       if (this.patterns.some((pattern) => fits(pattern, terms))) return [];
-      const [food = null] = unsigned(SIGN.food, terms);
-      const name = food ? foodName(food, this.language) : (document.otherNeeds?.[need] ?? '');
-      return [{ food, name }];
+      const authorsName = document.otherNeeds?.[need];
+      const [food] = unsigned(SIGN.food, terms);
+      if (authorsName !== undefined || !food) return { food: null, name: authorsName ?? '' };
+      return { food, name: foodName(food, this.language) };
     });
   }
 }
