@@ -2,15 +2,14 @@ import { readLineFoods, type LineFood, type LineFoods } from '../food';
 import type { Language } from '../language';
 import { fold } from '../text';
 import { foodsOfHeading, foodsOfStep } from './asides';
-
-export type Verdict = 'contains' | 'check-label' | 'none-found';
+import type { Verdict } from './judge';
 
 /** `lines` are the indexes, in the list as given, of the lines that led to the verdict. */
 export type DietFinding = { verdict: Verdict; lines: number[] };
 
 export type CheckedLine = { text: string; heading?: boolean; step?: boolean };
 
-type ReadLine = LineFoods & { line: number };
+type ReadLine = Pick<LineFoods, 'foods' | 'understood'> & { line: number };
 
 /**
  * A recipe's ingredients, read once for any number of questions. `asides` are the headings and

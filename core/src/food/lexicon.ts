@@ -5,12 +5,26 @@ import { lazy } from './lazy';
 import { addPhrase, type PhraseTree } from './phrase-tree';
 import { allFoods, type FoodId } from './vocabulary';
 import { ARABIC, phraseKeys, wordForms, wordKey, type WordForm } from './word-forms';
-import { FALSE_FRIENDS, HARMLESS_WORDS, IDIOMS, PARTS, QUALIFIERS } from './words';
+import {
+  FALSE_FRIENDS,
+  HARMLESS_WORDS,
+  HIDING,
+  IDIOMS,
+  PARTS,
+  PLANT_FORMS,
+  QUALIFIERS,
+} from './words';
 
 export type FoodName = { id: FoodId; language: LanguageSet; spelling: string };
 
 /** The id of an idiom. Idioms compete with names, so that "cuillère à café" holds no coffee. */
 export const NO_FOOD: FoodId = '-';
+/** The id of a piece of equipment, which competes with names in the same way. */
+export const TOOL: FoodId = '-tool';
+
+export function isFood(id: FoodId): boolean {
+  return id !== NO_FOOD && id !== TOOL;
+}
 
 export type Word = {
   /** In lower case, with its accents. */
@@ -20,6 +34,8 @@ export type Word = {
   forms: WordForm[];
   /** Languages that have this word, in a food's name or otherwise. */
   knownIn: LanguageSet;
+  /** Some list has it, if only as a part of a food, which belongs to no language. */
+  isListed: boolean;
   /** Languages in which it is a unit, size, preparation or other word that adds no food. */
   harmlessIn: LanguageSet;
   /** Languages in which it has an everyday meaning that is not a food's name. */
@@ -59,7 +75,7 @@ function withLanguage(lists: Lexicon, code: Language): Lexicon {
     });
   allFoods().forEach((food) => food.names[code].forEach((name) => addName(food.id, name)));
   for (const idiom of IDIOMS[code].split(/,\s+/)) addName(NO_FOOD, idiom);
-  for (const tool of EQUIPMENT[code].split(/,\s+/)) addName(NO_FOOD, tool);
+  for (const tool of EQUIPMENT[code].split(/,\s+/)) addName(TOOL, tool);
   addWords(harmless, HARMLESS_WORDS[code]);
   addWords(falseFriends, FALSE_FRIENDS[code]);
   for (const { phrases } of QUALIFIERS) addWords(known, phrases[code].replace(/, /g, ' '));
@@ -75,6 +91,7 @@ const lexicon = lazy(() => {
   };
   // Listed in no language, so that their plurals are found and they cast no vote.
   for (const { words } of PARTS) for (const key of phraseKeys(words)) note(lists.known, key, 0);
+  for (const key of [...HIDING, ...PLANT_FORMS]) note(lists.known, key, 0);
   return LANGUAGES.filter((code) => code !== 'ar').reduce(withLanguage, lists);
 });
 /** Arabic shares no word with the others and is the slowest to fold, so it waits for its first word. */
@@ -82,6 +99,11 @@ const lexiconWithArabic = lazy(() => withLanguage(lexicon(), 'ar'));
 
 export function foodNameTree(): PhraseTree<FoodName> {
   return lexicon().names;
+}
+
+/** Every listed word of the Latin alphabet. */
+export function latinWords(): string[] {
+  return [...lexicon().known.keys()].filter((key) => !ARABIC.test(key));
 }
 
 function describe(typed: string): Word {
@@ -98,6 +120,7 @@ function describe(typed: string): Word {
     key,
     forms,
     knownIn: listedIn(known),
+    isListed: forms.some((form) => known.has(form.key)),
     harmlessIn: listedIn(harmless),
     ordinaryIn: listedIn(harmless) | listedIn(falseFriends),
     isName: forms.some((form) => names.next?.get(form.key)?.entries),

@@ -1,12 +1,12 @@
 import type { Language } from '../language';
 import { chooseName, languageJudge, type LanguageJudge } from './choose-name';
 import { IN } from './language-set';
-import { foodNameTree, NO_FOOD } from './lexicon';
+import { foodNameTree, isFood } from './lexicon';
 import { settleNeighbours, type Mention } from './neighbours';
 import { longestPhrase } from './phrase-tree';
 import { foodTraits } from './relations';
 import { completeAlternatives } from './shared-words';
-import type { Span, Token } from './tokens';
+import type { Token } from './tokens';
 
 function nameAt(tokens: readonly Token[], first: number, judge: LanguageJudge): Mention | null {
   const match = longestPhrase(foodNameTree(), tokens, first);
@@ -19,24 +19,24 @@ function withoutAdjective(tokens: readonly Token[], name: Mention, judge: Langua
   const startsHarmlessly = (tokens[name.first]?.word.harmlessIn ?? 0) & IN.en;
   if (name.first === name.last || !startsHarmlessly) return name;
   const later = nameAt(tokens, name.first + 1, judge);
-  if (!later || later.last <= name.last || later.id === NO_FOOD) return name;
+  if (!later || later.last <= name.last || !isFood(later.id)) return name;
   return foodTraits(name.id).certain & ~foodTraits(later.id).certain ? name : later;
 }
 
-/** The foods that a text names, and the idioms that only seem to name one. */
+/** The foods that a text names, and the idioms and tools that only seem to name one. */
 export function findMentions(
   text: string,
   tokens: readonly Token[],
   language?: Language | null,
-): { foods: Mention[]; idioms: Span[] } {
+): { foods: Mention[]; idioms: Mention[] } {
   const judge = languageJudge(tokens, language);
   const names: Mention[] = [];
-  const idioms: Span[] = [];
+  const idioms: Mention[] = [];
   for (let first = 0; first < tokens.length; first++) {
     const longest = nameAt(tokens, first, judge);
     if (!longest) continue;
     const name = withoutAdjective(tokens, longest, judge);
-    (name.id === NO_FOOD ? idioms : names).push(name);
+    (isFood(name.id) ? names : idioms).push(name);
     first = name.last;
   }
   const foods = completeAlternatives(text, tokens, settleNeighbours(text, tokens, names));

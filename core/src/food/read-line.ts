@@ -1,21 +1,31 @@
 import type { Language } from '../language';
-import { isExplained } from './explained';
+import { choicesAmong, type Choice } from './choices';
+import { withInvertedName } from './inverted-name';
+import { TOOL } from './lexicon';
 import { findMentions } from './mentions';
 import type { Mention } from './neighbours';
-import { claimsByFood, findQualifiers, isFreeSuffix, type Claims } from './qualifiers';
+import { claimsByFood, findQualifiers, type Claims } from './qualifiers';
 import { foodTraits, isKindOf, type FoodTraits } from './relations';
-import { keyAt, tokenise, type Span, type Token } from './tokens';
+import { withLongWordsMended, withWordsMended } from './respell';
+import { foodsDenied } from './sense';
+import { singulars, tokenise, type Span, type Token } from './tokens';
 import { NOT_VEGAN, NOT_VEGETARIAN, traitSet, type TraitSet } from './traits';
+import { unknownFoods } from './unknown-foods';
 import { imitatedFoods, offersUsualForm } from './usual-form';
 import type { FoodId } from './vocabulary';
-import { OR, WITHOUT } from './words';
+import { AND, LINKS, OR } from './words';
 
 /** A food as a line asks for it: "vegan butter" is butter that is `freeOf` dairy. */
 export type LineFood = FoodTraits & Claims & { id: FoodId };
 
 export type LineFoods = {
   foods: LineFood[];
-  /** The line names a food, and none of its other words could be one. */
+  /** Foods among which the cook may choose, as indexes: "honey or maple syrup". */
+  choices: Choice[];
+  /** The words of the foods' names, folded and in the singular. */
+  words: string[];
+  equipment: boolean;
+  /** No unknown word stands where a food should. */
   understood: boolean;
 };
 
@@ -37,7 +47,7 @@ function believed(id: FoodId, { freeOf, perhapsFreeOf }: Claims): Claims {
   return { freeOf: freeOf & ~doubted, perhapsFreeOf: perhapsFreeOf | doubted };
 }
 
-function qualified(id: FoodId, claimed?: Claims): LineFood {
+export function qualified(id: FoodId, claimed?: Claims): LineFood {
   const { certain, possible } = foodTraits(id);
   if (!claimed) return { id, certain, possible, freeOf: 0, perhapsFreeOf: 0 };
   const claims = believed(id, claimed);
@@ -57,31 +67,30 @@ function orItsUsualForm(tokens: readonly Token[], mention: Mention, claims?: Cla
   return food;
 }
 
-/** "Sugar-free" and "sin sal", but not "with or without nuts". */
-function isLeftOut(tokens: readonly Token[], { first, last }: Mention): boolean {
-  if (isFreeSuffix(tokens, last + 1)) return true;
-  return (
-    WITHOUT.has(keyAt(tokens, first - 1)) &&
-    !!tokens[first]?.joined &&
-    !OR.has(keyAt(tokens, first - 2))
-  );
-}
-
 function cover(covered: boolean[], spans: readonly Span[]): void {
   for (const { first, last } of spans)
     for (let index = first; index <= last; index++) covered[index] = true;
 }
 
-/** Reads what an ingredient line puts in the dish, and whether that is all it could mean. */
-export function readLineFoods(line: string, language?: Language | null): LineFoods {
-  const tokens = tokenise(line);
-  const { foods: mentions, idioms } = findMentions(line, tokens, language);
+/** "Skewers, soaked in water" asks for no water, but "a ramekin of rice" asks for rice. */
+function asksForTool(tokens: readonly Token[], tool: Span | undefined, food?: Span): boolean {
+  if (!tool || !food) return !!tool;
+  const between = tokens.slice(tool.last + 1, food.first).map(({ word }) => word.key);
+  return between.some((key) => LINKS.has(key) && !AND.has(key) && !OR.has(key));
+}
+
+type Reading = LineFoods & { unknown: number[] };
+
+function readTokens(line: string, tokens: readonly Token[], language?: Language | null): Reading {
+  const { foods: found, idioms } = findMentions(line, tokens, language);
+  const { foods: mentions, misread } = withInvertedName(line, tokens, found);
   const qualifiers = findQualifiers(tokens);
 
   const covered = tokens.map(() => false);
   cover(covered, qualifiers);
+  const denied = foodsDenied(line, tokens, mentions);
   const used = mentions.filter(
-    (food) => !(covered[food.first] && covered[food.last]) && !isLeftOut(tokens, food),
+    (food) => !(covered[food.first] && covered[food.last]) && !denied.includes(food),
   );
   cover(covered, mentions);
   cover(covered, idioms);
@@ -90,10 +99,36 @@ export function readLineFoods(line: string, language?: Language | null): LineFoo
   const read = offersUsualForm(tokens, mentions)
     ? (food: Mention) => orItsUsualForm(tokens, food, claims?.get(food))
     : (food: Mention) => qualified(food.id, claims?.get(food));
+  const foods = used.map(read);
+  for (const id of misread) if (foods[0]) foods[0].possible |= foodTraits(id).certain;
+
+  const tool = idioms.find(({ id }) => id === TOOL);
+  const equipment = asksForTool(tokens, tool, used[0]);
+  const named = equipment && tool ? [tool, ...used] : used;
+  const unknown = unknownFoods(line, tokens, covered, named, language);
+  // Known words with no amount and no food are a remark: "to serve".
+  const isRemark = tokens.length > 0 && !/\p{N}/u.test(line) && mentions.length === 0;
   return {
-    foods: used.map(read),
-    understood: used.length > 0 && isExplained(tokens, covered, used, language),
+    foods,
+    choices: choicesAmong(line, tokens, used),
+    words: used.flatMap(({ first, last }) => singulars(tokens.slice(first, last + 1))),
+    equipment,
+    understood: unknown.length === 0 && (named.length > 0 || isRemark),
+    unknown,
   };
+}
+
+/** Reads what an ingredient line puts in the dish, and whether that is all it could mean. */
+export function readLineFoods(line: string, language?: Language | null): LineFoods {
+  const tokens = withLongWordsMended(tokenise(line));
+  const reading = readTokens(line, tokens, language);
+  if (reading.unknown.length === 0) return reading;
+  return readTokens(line, withWordsMended(tokens, reading.unknown), language);
+}
+
+/** Whether a line asks for a tool, such as foil or a slow cooker, and not for food. */
+export function isEquipment(line: string, language?: Language | null): boolean {
+  return readLineFoods(line, language).equipment;
 }
 
 /** The foods that a line puts in the dish, once each: "egg-free mayonnaise" gives no egg. */

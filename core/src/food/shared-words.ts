@@ -1,5 +1,5 @@
 import { IN, type LanguageSet } from './language-set';
-import { foodNameTree, NO_FOOD } from './lexicon';
+import { foodNameTree, isFood } from './lexicon';
 import type { Mention } from './neighbours';
 import { longestPhrase } from './phrase-tree';
 import { foodTraits, isKindOf } from './relations';
@@ -16,7 +16,7 @@ function nameOf(words: Token[], languages: LanguageSet): FoodId | undefined {
     0,
   );
   if (match?.last !== words.length - 1) return undefined;
-  return match.entries.find((name) => name.language & languages && name.id !== NO_FOOD)?.id;
+  return match.entries.find((name) => name.language & languages && isFood(name.id))?.id;
 }
 
 const isUnbroken = (words: Token[]): boolean => words.every((word, at) => at === 0 || word.joined);

@@ -73,3 +73,13 @@ export function keyAt(tokens: readonly Token[], index: number): string {
 export function gapBefore(text: string, tokens: readonly Token[], index: number): string {
   return text.slice(tokens[index - 1]?.end ?? 0, tokens[index]?.start).trim();
 }
+
+export function singulars(tokens: readonly Token[]): string[] {
+  return tokens.map(({ word }) => word.forms.at(-1)?.key ?? word.key);
+}
+
+/** How many of a text's words some list here has, for telling whether its language can be read. */
+export function wordsKnown(text: string): { known: number; all: number } {
+  const words = tokenise(text).filter(({ word }) => /^\p{L}{2}/u.test(word.key));
+  return { known: words.filter(({ word }) => word.isListed).length, all: words.length };
+}

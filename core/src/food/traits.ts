@@ -38,10 +38,12 @@ export type Trait = AllergenId | AnimalOrigin | 'alcohol';
 /** Traits as bits, so that a recipe is checked against every diet in one pass. */
 export type TraitSet = number;
 
-const TRAITS: readonly string[] = [...ALLERGEN_IDS, ...ANIMAL_ORIGINS, 'alcohol'];
+export const TRAITS: readonly Trait[] = [
+  ...new Set<Trait>([...ALLERGEN_IDS, ...ANIMAL_ORIGINS, 'alcohol']),
+];
 
 export function isTrait(name: string): name is Trait {
-  return TRAITS.includes(name);
+  return (TRAITS as readonly string[]).includes(name);
 }
 
 export function traitSet(traits: readonly Trait[]): TraitSet {

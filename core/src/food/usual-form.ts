@@ -6,7 +6,7 @@ import type { FoodId } from './vocabulary';
 import { OR, USUAL_FORMS } from './words';
 
 /** Foods whose word other foods borrow: almond milk, flax egg, harina de arroz. */
-const IMITATED: ReadonlySet<FoodId> = new Set(
+export const IMITATED: ReadonlySet<FoodId> = new Set(
   'milk cream butter yogurt cheese egg flour pasta noodle ground-meat sausage burger'.split(' '),
 );
 

@@ -1,6 +1,7 @@
 import { cuisineLineage, cuisineNamed } from '../cuisine';
 import { dietNamed } from '../diet';
-import { linesToCheck, readRecipeFoods, type CheckedLine } from '../diet-check';
+import { linesToCheck, readDish, readRecipeFoods } from '../diet-check';
+import type { CheckedLine, Dish as CheckedDish } from '../diet-check';
 import { ingredientFoods } from '../food';
 import type { Post } from '../post';
 import type { Profile } from '../profile';
@@ -8,6 +9,7 @@ import { cuisinesOf, type Recipe } from '../recipe';
 import { believedMinutes } from '../recipe-time';
 import { checkedFacts, uncheckedFacts } from './diet-facts';
 import { SEARCH_DOCUMENT_VERSION, type SearchDocument } from './document';
+import { exclusionTerms } from './exclusion-terms';
 import { ingredientPlaces } from './ingredient-places';
 import { packTerms, SIGN, signed } from './terms';
 import { hashtagKey, indexedWords, meaningfulWords, phraseKey } from './words';
@@ -52,7 +54,8 @@ export function recipeDocument(
     ...tags.flatMap((tag) => (foodsIn(tag).length === 0 && cuisineNamed(tag)) || []),
   ];
   const read = readRecipeFoods(linesToCheck({ ingredients, steps }), language);
-  const { places, ...needs } = ingredientPlaces(ingredients, read, language);
+  const reading = readDish({ ...recipe, tags });
+  const { places, ...needs } = ingredientPlaces(ingredients, reading.lines, language);
   const caption = [title, tagText, description].map((text) => ({ text }));
   const titleKey = phraseKey(title);
 
@@ -62,6 +65,7 @@ export function recipeDocument(
       ...(author ? [SIGN.handle + hashtagKey(author.handle)] : []),
       ...signed(SIGN.hashtag, hashtags.map(hashtagKey).filter(Boolean)),
       ...signed(SIGN.cuisine, cuisines.flatMap(cuisineLineage)),
+      ...exclusionTerms(reading),
       ...(read.length > 0
         ? checkedFacts(read, diets)
         : uncheckedFacts(readRecipeFoods(caption, language), diets)),
@@ -101,21 +105,35 @@ export type SearchablePost = Pick<
   | 'saveCount'
 >;
 
+/** What is judged of a post, a recipe or both, in the index and on every screen. */
+export function postedDish(
+  post: Pick<Post, 'caption' | 'hashtags' | 'diets'> | null,
+  recipe: Pick<
+    Dish,
+    'title' | 'description' | 'language' | 'diets' | 'ingredients' | 'steps'
+  > | null,
+): Required<CheckedDish> & Pick<Dish, 'diets'> {
+  return {
+    title: recipe?.title ?? '',
+    description: [post?.caption, recipe?.description].filter(Boolean).join('\n'),
+    tags: post?.hashtags ?? [],
+    diets: [...(post?.diets ?? []), ...(recipe?.diets ?? [])],
+    language: recipe?.language ?? null,
+    ingredients: recipe?.ingredients ?? [],
+    steps: recipe?.steps ?? [],
+  };
+}
+
 /** A post and its recipe are one document, under the post's id. Any other post is a "video". */
 export function postedDocument(post: SearchablePost, recipe: Dish | null): SearchDocument {
   const dish: SearchableRecipe = {
     id: post.id,
     authorId: post.authorId,
     createdAt: post.createdAt,
-    title: recipe?.title ?? '',
-    description: [post.caption, recipe?.description].join('\n'),
-    language: recipe?.language ?? null,
+    ...postedDish(post, recipe),
     cuisine: post.cuisine,
     moreCuisines: recipe ? cuisinesOf(recipe) : [],
-    diets: [...post.diets, ...(recipe?.diets ?? [])],
     totalMinutes: recipe?.totalMinutes ?? null,
-    ingredients: recipe?.ingredients ?? [],
-    steps: recipe?.steps,
   };
   const document = recipeDocument(dish, { saves: post.saveCount, hashtags: post.hashtags });
   return recipe

@@ -7,7 +7,7 @@ import { checkDiet } from '../diet-check';
 import { foodById, foodName, foodNamed, foodSources, isKindOf } from '../food';
 import { dish, everything, searchFor } from './kitchen.test-kit';
 import { SortedTerms } from './sorted';
-import { Spellings } from './spellings';
+import { Spellings } from '../text/spellings';
 
 const FOODS =
   'egg eggplant butter mushroom shiitake cheese cheddar peanut peanut-butter leek chicken oats salt'.split(

@@ -1,5 +1,5 @@
 /** Raise it when analysis changes, the food vocabulary included: stored documents are then remade. */
-export const SEARCH_DOCUMENT_VERSION = 2;
+export const SEARCH_DOCUMENT_VERSION = 3;
 
 export type DocumentKind = 'video' | 'recipe' | 'creator';
 

@@ -4,7 +4,7 @@ import type { Language } from '../language';
 import { mayBeReal } from './dictionary';
 import { foodMeant } from './ingredient-pattern';
 import { knownWords } from './lexicon';
-import { Spellings } from './spellings';
+import { Spellings } from '../text/spellings';
 import { indexedWords, isMinorWord, isUnspaced } from './words';
 
 export const SHORTEST_TYPO = 4;

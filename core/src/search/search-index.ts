@@ -1,7 +1,7 @@
 import { Columns } from './columns';
 import { isCurrentDocument, type DocumentKind, type SearchDocument } from './document';
 import { SortedTerms } from './sorted';
-import { Spellings } from './spellings';
+import { Spellings } from '../text/spellings';
 import { TermTable } from './term-table';
 import { PLACE_BITS, SIGN, wordOf } from './terms';
 

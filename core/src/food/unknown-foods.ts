@@ -1,0 +1,180 @@
+import type { Language } from '../language';
+import { languageJudge, type LanguageJudge } from './choose-name';
+import { IN } from './language-set';
+import type { Mention } from './neighbours';
+import { isPartOf } from './parts';
+import { foodLineage, foodTraits } from './relations';
+import { gapBefore, keyAt, type Span, type Token } from './tokens';
+import type { FoodId } from './vocabulary';
+import {
+  AND,
+  ARTICLES,
+  CARRIERS,
+  DEFINITE,
+  FOOD_UNLESS_AFTER,
+  FOOD_UNLESS_BEFORE,
+  HIDING,
+  INTO,
+  LINKS,
+  OF,
+  OR,
+  PLANT_FORMS,
+  WITH,
+} from './words';
+
+/** How many words may lie between an adjective and its food, or "into" and its shape. */
+const REACH = 5;
+/** A longer stretch without a food is a remark, not a name. */
+const LONGEST_NAME = 4;
+const DESCRIBES = /..(?:ed|ly|ing|ish|less|ful|able|est|ad[oa]s?|id[oa]s?|ment|mente)$|[éÉ]e?s?$/;
+const NUT_EMOJI = /^(?:🥜|🌰)/u;
+
+/** The words between two commas or links. `link` is the word or mark that brings it. */
+type Item = Span & { link: string; inBrackets: boolean; foods: Mention[] };
+
+type Line = {
+  text: string;
+  tokens: readonly Token[];
+  foods: readonly Mention[];
+  judge: LanguageJudge;
+};
+
+function itemsOf({ text, tokens, foods }: Line): Item[] {
+  const items: Item[] = [];
+  let depth = 0;
+  tokens.forEach(({ word }, at) => {
+    const gap = gapBefore(text, tokens, at);
+    for (const mark of gap)
+      depth = Math.max(0, depth + +'(['.includes(mark) - +')]'.includes(mark));
+    const isInName = foods.some(({ first, last }) => first < at && at <= last);
+    const linkWord = LINKS.has(word.key) ? word.key : word.linked ? 'و' : '';
+    const mark = /[,،;:()[\]+*–—]|(?<!\d)[/.](?!\d)|^-$/.exec(gap)?.[0] ?? '';
+    const isMark = mark !== '' && !(mark === '-' && tokens[at]?.joined);
+    const last = items.at(-1);
+    if (last && (isInName || !(linkWord || isMark))) last.last = at;
+    else
+      items.push({ first: at, last: at, link: linkWord || mark, inBrackets: depth > 0, foods: [] });
+  });
+  for (const food of foods) items.find(({ last }) => last >= food.first)?.foods.push(food);
+  return items;
+}
+
+function leadsToFood({ tokens, foods }: Line, index: number): boolean {
+  for (let next = index + 1; next <= index + REACH && tokens[next]?.joined; next++) {
+    if (foods.some(({ first }) => first === next)) return true;
+    if (LINKS.has(keyAt(tokens, next))) return false;
+  }
+  return false;
+}
+
+function isShape(tokens: readonly Token[], index: number): boolean {
+  for (let before = index - 1; before >= index - REACH; before--) {
+    const key = keyAt(tokens, before);
+    if (INTO.has(key)) return true;
+    if (key !== 'to' && LINKS.has(key)) return false;
+  }
+  return false;
+}
+
+function followsNoun(tokens: readonly Token[], index: number): boolean {
+  const before = keyAt(tokens, index - 1);
+  return !!tokens[index]?.joined && !LINKS.has(before) && !ARTICLES.has(before);
+}
+
+function isHarmless(line: Line, token: Token, index: number): boolean {
+  const { word } = token;
+  // Only a French line may take "rape" for grated and not for monkfish.
+  if (word.isName && !(word.harmlessIn & line.judge(token))) return false;
+  if (FOOD_UNLESS_AFTER.has(word.key)) return followsNoun(line.tokens, index);
+  if (!FOOD_UNLESS_BEFORE.has(word.key)) return word.harmlessIn !== 0;
+  return isShape(line.tokens, index) || leadsToFood(line, index);
+}
+
+function isCapitalised({ text, tokens }: Line, index: number): boolean {
+  return /^\p{Lu}/u.test(text.slice(tokens[index]?.start, tokens[index]?.end));
+}
+
+/** Beside a food, only the noun of the phrase and the maker of a flour or oil can be another. */
+function standsForFoodBeside(line: Line, item: Item, token: Token, index: number): boolean {
+  const { tokens, text } = line;
+  const { word } = token;
+  if (HIDING.has(word.key) || NUT_EMOJI.test(text.slice(token.start))) return true;
+  if (DESCRIBES.test(word.spelling) || !/^\p{L}/u.test(word.key)) return false;
+  const isCarrier = ({ first, last }: Mention): boolean =>
+    first === last && !!tokens[first]?.word.forms.some(({ key }) => CARRIERS.has(key));
+  const before = item.foods.filter(({ last }) => last < index).at(-1);
+  const after = item.foods.find(({ first }) => first > index);
+  const isBrand = isCapitalised(line, index) && !(before && isCapitalised(line, before.first));
+  if (isBrand || /['’]s$/.test(word.spelling)) return false;
+
+  const languages = line.judge(token);
+  const follows = before?.last === index - 1 && token.joined;
+  if (languages & IN.en) {
+    if (PLANT_FORMS.has(word.key)) return !before || foodTraits(before.id).possible !== 0;
+    if (after ? after.first === index + 1 && isCarrier(after) : follows) return true;
+  }
+  if (languages === IN.en) return false;
+  const joiner = languages === IN.ar ? 0 : 1;
+  const isJoinedBy = (at: number): boolean => joiner === 0 || OF.has(keyAt(tokens, at));
+  if (!before) return after?.first === index + 1 + joiner && isJoinedBy(index + 1);
+  return before.last === index - 1 - joiner && isJoinedBy(index - 1) && isCarrier(before);
+}
+
+/** "Besan (chickpea flour)" explains itself. */
+function isGlossed(next?: Item): boolean {
+  const [food] = next?.foods ?? [];
+  return !!next?.inBrackets && !LINKS.has(next.link) && food?.last === next.last;
+}
+
+/** An item with no food in it: the line's subject, a further food, or a remark. */
+function standsForFoodAlone(line: Line, items: Item[], item: Item, index: number): boolean {
+  const { tokens } = line;
+  const place = items.indexOf(item);
+  const describes = DESCRIBES.test(tokens[index]?.word.spelling ?? '');
+  const earlier = items.slice(0, place).filter(({ inBrackets }) => !inBrackets);
+  if (!earlier.some(({ foods }) => foods.length > 0)) {
+    const next = items[place + 1];
+    const leadsOn = next?.link === ':' || (describes && !HIDING.has(keyAt(tokens, index)));
+    return line.foods.length === 0 || !(leadsOn || isGlossed(next));
+  }
+  const words = tokens.slice(item.first, item.last + 1).map(({ word }) => word.key);
+  const isName =
+    index === item.last &&
+    words.length <= LONGEST_NAME &&
+    !words.some((key) => DEFINITE.has(key) || /^(?:a|an|i|we|you|it|is)$/.test(key));
+  if (!isName || (describes && !HIDING.has(keyAt(tokens, index)))) return false;
+  const followsFood = (earlier.at(-1)?.foods.length ?? 0) > 0;
+  if (WITH.has(item.link)) return followsFood || !INTO.has(item.link);
+  if (AND.has(item.link) || item.link === '+') return followsFood;
+  const isListed = OR.has(item.link) || /^[,،/]$/.test(item.link);
+  return followsFood && isListed && !isCapitalised(line, index);
+}
+
+/**
+ * The indexes of the unknown words that stand where a food should. A brand, an aside or an
+ * adjective beside a known food is not one. `covered` marks the words of names and qualifiers.
+ */
+export function unknownFoods(
+  text: string,
+  tokens: readonly Token[],
+  covered: readonly boolean[],
+  foods: readonly Mention[],
+  language?: Language | null,
+): number[] {
+  const line = { text, tokens, foods, judge: languageJudge(tokens, language) };
+  let kinds: Set<FoodId> | undefined;
+  let items: Item[] | undefined;
+  return tokens.flatMap((token, index) => {
+    if (covered[index] || isHarmless(line, token, index)) return [];
+    kinds ??= new Set(foods.flatMap(({ id }) => foodLineage(id)));
+    if (isPartOf(token.word, kinds)) return [];
+    items ??= itemsOf(line);
+    const item = items.find(({ last }) => last >= index);
+    if (!item || (item.inBrackets && foods.length > 0)) return [];
+    const isFood =
+      item.foods.length > 0
+        ? standsForFoodBeside(line, item, token, index)
+        : standsForFoodAlone(line, items, item, index);
+    return isFood ? index : [];
+  });
+}

@@ -1,0 +1,41 @@
+// Words that tell where in a text a food stands. They are written as `fold` leaves them.
+const words = (list: string): ReadonlySet<string> => new Set(list.split(/\s+/));
+
+export const DEFINITE = words(`the this these that those each your my our its
+  el la los las este esta estos estas cada le les l ce cet cette ces chaque votre`);
+
+export const DETERMINERS = words(`a an the any added more real actual even all of
+  el la los las un una de del ningun ninguna le les l du des une اي`);
+
+/** Verbs after which "with" or "over" brings another dish. */
+export const SERVING_WORDS = words(`serve served enjoy pair paired
+  servir sirve sirva servido servida servez servi servie deguster degustez يقدم تقدم`);
+
+/** Links that bring a further food into a line. */
+export const WITH = words('with plus in con en avec au aux مع');
+
+/** Words that bring another choice of food: "tamari (use soy sauce if you have it)". */
+export const SWAPS = words(`sub substitute swap use used using replace alternatively otherwise
+  usar usa sustituir remplacer بدل`);
+
+/** After a food, these leave its kind to the cook: "milk of choice". */
+export const CHOICE = words('choice choose prefer preferred any favourite favorite eleccion choix');
+
+/** Names whose first word says what they are made of, so an unknown one matters: "baobab flour". */
+export const CARRIERS =
+  words(`flour meal oil fat milk butter cream yogurt paste sauce powder extract
+  stock broth syrup liqueur spread nut seed sausage steak mince roe egg
+  harina aceite leche mantequilla crema pasta salsa polvo extracto caldo licor
+  farine huile lait beurre creme pate puree poudre extrait bouillon fond
+  دقيق طحين زيت حليب زبده معجون صلصه مرق`);
+
+/** Words that bring foods of their own, even beside a known one: "stuffed olives". */
+export const HIDING =
+  words(`stuffed marinated breaded battered crumbed coated covered filled frosted
+  glazed creamed creamy cheesy nutty stuffing filling frosting topping coating
+  relleno rellena rellenos rellenas empanado empanada rebozado rebozada marinado adobado
+  farci farcie farcis farcies pane panee panes panees marine marinee fourre fourres
+  محشي محشو محشيه متبل بانيه`);
+
+/** What a plant may be turned into with nothing added: "ginger paste", "herb blend". */
+export const PLANT_FORMS = words('paste blend mix medley mixture');
