@@ -1,3 +1,4 @@
+export { isFoldedCaption, unfoldCaption } from './caption';
 export { findDurations, readMinutes } from './durations';
 export { guessLanguage } from './guess-language';
 export { withoutOwnNumber } from './lines';
@@ -8,7 +9,8 @@ export {
   readIngredientList,
   readStepList,
 } from './lists';
-export { readRecipeText } from './read-recipe-text';
+export { findRecipeTexts, readRecipeText } from './read-recipe-text';
 export { readSectionTitle, type Section } from './sections';
+export { laterRecipeStarts } from './several-recipes';
 export { timeAsTyped, typedMinutesSchema, typedTimerSchema } from './typed-times';
 export { readYield, scaleYieldText, yieldAmount } from './yield';

@@ -5,6 +5,8 @@ export type TextLine = {
   text: string;
   marker: 'bullet' | 'number' | 'title' | null;
   afterBlank: boolean;
+  /** A Markdown heading's level, or 0 under a dividing line. */
+  rank: number | null;
   indented: boolean;
   /** Its length as pasted, which tells whether it was wrapped. */
   width: number;
@@ -17,6 +19,9 @@ const NUMBERING =
 const DASHED_NUMBER = /^(\p{Nd}{1,3})\s?[-–]\s*/u;
 // Captions keep their blank lines with a full stop.
 const RULE = /^[-=_*~|:.\u2800\s]+$/;
+const DIVIDER = /^\s*(?:[-=_*~] ?){3,}\s*$|\f/;
+const EMOJI_BULLET =
+  /^(?:\p{Extended_Pictographic}[\p{Emoji_Modifier}\u200d\ufe0f]*\s?){1,3}(?=\p{N})/u;
 const TABLE_HEAD = /^\|[^\d\n]{1,200}\n\|[-|: ]{1,200}$/gm;
 const CHAT_PREFIX = /^\[[\d/., :]{8,24}(?:\s?[AP]M)?\] [^:\n]{1,40}: /gm;
 /** The buttons of a recipe card, which are copied along with it. */
@@ -50,21 +55,23 @@ function withPlainNumbering(raw: string, index: number, all: readonly string[]):
   return counts && /^\S+[-–]\s/.test(raw) ? raw.replace(DASHED_NUMBER, '$1) ') : raw;
 }
 
-function readLine(raw: string, afterBlank: boolean): TextLine {
+function readLine(raw: string, afterBlank: boolean, afterDivider: boolean): TextLine {
   const trimmed = withoutCells(raw.trim().replace(/^>\s*/, ''));
   const isTitle = /^#{1,6}\s|^(?:\*\*[^*]{1,60}\*\*|__[^_]{1,60}__):?$/.test(trimmed);
   const plain = withoutEmphasis(trimmed.replace(/^#{1,6}\s/, ''));
-  const unbulleted = plain.replace(BULLET, '');
+  const unbulleted = plain.replace(BULLET, '').replace(EMOJI_BULLET, '');
   // "2-inch piece" is not step 2.
   const text = /^\d+-[a-z]/.test(unbulleted) ? unbulleted : unbulleted.replace(NUMBERING, '');
   const marker =
     text !== unbulleted ? 'number' : isTitle ? 'title' : text !== plain ? 'bullet' : null;
-  return { text, marker, afterBlank, indented: /^\s/.test(raw), width: raw.trimEnd().length };
+  const rank = afterDivider ? 0 : (/^#{1,6}(?=\s)/.exec(trimmed)?.[0].length ?? null);
+  return { text, marker, afterBlank, rank, indented: /^\s/.test(raw), width: raw.trimEnd().length };
 }
 
 export function splitLines(text: string): TextLine[] {
   const lines: TextLine[] = [];
   let afterBlank = true;
+  let afterDivider = false;
   let loneMarker: TextLine['marker'] = null;
   const raws = text
     .replace(/[\0\x1a\ufeff\u200b]/g, '')
@@ -75,10 +82,13 @@ export function splitLines(text: string): TextLine[] {
   for (const raw of raws.map(withPlainNumbering)) {
     if (raw.length < LONGEST_BUTTON && BUTTONS.test(raw.trim())) continue;
     if (raw === '' || RULE.test(raw)) {
+      // Right under a few words, the same line only underlines them.
+      afterDivider ||= DIVIDER.test(raw) && (afterBlank || endsSentence(lines.at(-1)?.text ?? ''));
       afterBlank = true;
       continue;
     }
-    const line = readLine(raw, afterBlank);
+    const line = readLine(raw, afterBlank, afterDivider);
+    afterDivider = false;
     // "Step 1" on a line of its own marks the line after it.
     if (line.text) lines.push({ ...line, marker: line.marker ?? loneMarker });
     loneMarker = line.text ? null : line.marker;

@@ -13,6 +13,7 @@ import {
   type Section,
   type SectionTitle,
 } from './sections';
+import { linesOfEachRecipe } from './several-recipes';
 
 type Sorted = Record<Section, TextLine[]> & { facts: Fact[] };
 
@@ -112,14 +113,30 @@ function paragraphs(lines: readonly TextLine[]): string {
  * the recipe's limits and the title may be empty: `recipeContentSchema` tells what to correct.
  */
 export function readRecipeText(text: string, language: Language | null = null): RecipeContent {
-  const sorted = sortLines(withWholeFacts(splitLines(text)));
+  return recipeOfLines(splitLines(text), language);
+}
+
+/** A recipe that is found in a text, and read only when asked. */
+export type RecipeInText = { firstLine: string; characters: number; read: () => RecipeContent };
+
+/** Each recipe of a text that may hold several. There is always at least one. */
+export function findRecipeTexts(text: string): RecipeInText[] {
+  return linesOfEachRecipe(splitLines(text)).map((lines) => ({
+    firstLine: lines[0]?.text ?? '',
+    characters: lines.reduce((sum, line) => sum + line.text.length + 1, 0),
+    read: () => recipeOfLines(lines, null),
+  }));
+}
+
+function recipeOfLines(lines: readonly TextLine[], language: Language | null): RecipeContent {
+  const sorted = sortLines(withWholeFacts(lines));
   const title = takeTitle(sorted.about, sorted.ingredients.length > 0);
   findUntitledLists(sorted);
   const { facts } = sorted;
   return {
     title,
     description: [sorted.about, sorted.notes].map(paragraphs).filter(Boolean).join('\n\n'),
-    language: guessLanguage(text) ?? language,
+    language: guessLanguage(lines.map(({ text }) => text).join('\n')) ?? language,
     cuisine: null,
     diets: [],
     ...(facts.find((fact) => fact.kind === 'yield')?.value ?? { servings: null, yieldText: null }),

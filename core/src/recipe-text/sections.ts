@@ -57,6 +57,10 @@ export function readSectionTitle(text: string, isUnderWay = false): SectionTitle
   return section ? { section, rest } : null;
 }
 
+export function startsWithVerb(text: string): boolean {
+  return VERBS.has(fold(/^[\p{L}\p{M}]+/u.exec(text)?.[0] ?? ''));
+}
+
 type Look = 'amount' | 'food' | 'short' | 'prose' | 'instruction' | 'heading';
 
 function lookOf({ text, marker }: TextLine): Look {

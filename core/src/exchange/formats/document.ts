@@ -4,14 +4,15 @@ import type { ReadRecipe, Shelves } from '../cookbook-item';
 import { decodeText } from '../decode-text';
 import type { Draft } from '../draft';
 import type { ImportLabels } from '../labels';
-import { IMPORT_LIMITS, orRefuse, refusal } from '../problem';
+import { IMPORT_LIMITS, refusal } from '../problem';
 import { recipeOfDraft } from '../recipe-of-draft';
 import { asList, asObject, isObject, type JsonObject, nameOf, parseJson } from './json';
 import { graphOf } from './linked-data';
 import { isMealie, isMealieBackup, mealieDraft } from './mealie';
+import { isMhtml, mhtmlDrafts } from './mhtml';
 import { isNewerArchive, ownPart, ownRecipe, ownShelves } from './own-archive';
 import { isPaprika, paprikaDraft } from './paprika';
-import { pastedDraft } from './pasted-text';
+import { pastedRecipes } from './pasted-text';
 import { schemaOrgDraft } from './schema-org';
 import { isTandoor, tandoorDraft } from './tandoor';
 import { webPageDrafts } from './web-page';
@@ -59,29 +60,22 @@ function documentOfJson(data: unknown): RecipeDocument {
   return { recipes: [...fromApps.flat(), ...linked] };
 }
 
-/** Chrome on a phone saves a page as MHTML, in quoted-printable. */
-function unquoted(text: string): string {
-  if (!/^(?:From: <Saved by|MIME-Version:)/.test(text)) return text;
-  const joined = text.replace(/=\r?\n/g, '');
-  const page = joined.slice(joined.indexOf('<html'), joined.indexOf('</html>'));
-  const escaped = page.replace(/%/g, '%25').replace(/=(?=[0-9A-F]{2})/g, '%');
-  return orRefuse('not-utf8-text', () => decodeURIComponent(escaped));
-}
-
 /** Data copied from a chat comes in a code fence, and from an editor under a comment. */
 function unwrapped(text: string): string {
   return text.replace(/^```.*|```$|^(?:\/\/.*[\r\n]+)+|^\/\*[^]*?\*\//g, '').trim();
 }
 
 function documentOfText(whole: string, address: string): RecipeDocument {
-  const text = unwrapped(unquoted(whole.trim()));
+  const text = unwrapped(whole.trim());
   if (/^(?:\{|\[\s*[{[\]])/.test(text)) return documentOfJson(parseJson(text));
   if (/^<[!?a-z]|<html[\s>]|<script\s/i.test(text)) {
     const drafts = webPageDrafts(text, address);
     return { recipes: drafts.map((draft) => found(draft.title, () => draft)) };
   }
-  const draft = pastedDraft(text, address);
-  return { recipes: draft ? [{ ...found(draft.title, () => draft), isPlainText: true }] : [] };
+  const pasted = pastedRecipes(text, address);
+  return {
+    recipes: pasted.map(({ title, draft }) => ({ ...found(title, draft), isPlainText: true })),
+  };
 }
 
 export function documentOfBytes(
@@ -92,5 +86,7 @@ export function documentOfBytes(
   const size = gzipSize(packed);
   if ((size ?? 0) > IMPORT_LIMITS.entryBytes) throw refusal('entry-too-large');
   const bytes = size === null ? packed : unpack(packed, Gunzip);
+  if (isMhtml(bytes))
+    return { recipes: mhtmlDrafts(bytes).map((draft) => found(draft.title, () => draft)) };
   return documentOfText(decodeText(bytes, contentType), address);
 }

@@ -1,7 +1,6 @@
 import { decodeHTMLAttribute } from 'entities';
 import { Parser } from 'htmlparser2';
 import { linesOf } from '../plain-text';
-import { refusal } from '../problem';
 
 export type HtmlElement = {
   tag: string;
@@ -9,10 +8,16 @@ export type HtmlElement = {
   children: (HtmlElement | string)[];
 };
 
-// The parser slows with the square of the depth.
-const DEEPEST = 1000;
-// Reading an element costs its depth. A heavy real page has 20,000 elements, 30 deep.
-const MOST_DEPTH_IN_ALL = 3_000_000;
+/**
+ * Parsing and reading an element cost its depth, so past these depths an element is kept empty and
+ * its contents follow it, as in a browser. Tags that old pages leave open give way first.
+ */
+const DEEPEST: [tags: RegExp, depth: number][] = [
+  [/^(?:script|style|title)$/, Infinity],
+  [/^(?:font|b|i|u|em|strong|small|big|center)$/, 60],
+  [/^(?:p|li|ul|ol|h[1-6])$/, 150],
+  [/^/, 120],
+];
 const BLOCKS = 'p|div|br|hr|li|ul|ol|dl|dt|dd|h[1-6]|table|tr|section|article|blockquote|figure';
 const BLOCK_TAG = new RegExp(
   `^(?:${BLOCKS}|head|body|header|footer|main|nav|aside|form|pre|details|summary|label|center)$`,
@@ -47,23 +52,44 @@ export function isUnseen({ tag, attributes }: HtmlElement): boolean {
   );
 }
 
+class ShallowParser extends Parser {
+  depth = (): number => 0;
+  /** The depth of the tag that is being opened. A closing tag always counts. */
+  private openingAt = 0;
+
+  override onopentagname(start: number, end: number): void {
+    this.openingAt = this.depth();
+    super.onopentagname(start, end);
+  }
+
+  override onclosetag(start: number, end: number): void {
+    this.openingAt = 0;
+    super.onclosetag(start, end);
+  }
+
+  protected override isVoidElement(name: string): boolean {
+    const deepest = DEEPEST.find(([tags]) => tags.test(name))?.[1] ?? Infinity;
+    return this.openingAt > deepest || super.isVoidElement(name);
+  }
+}
+
 /** The document's root, and all its elements in order. */
 export function parseHtml(html: string): { root: HtmlElement; elements: HtmlElement[] } {
   const root: HtmlElement = { tag: '', attributes: {}, children: [] };
   const elements: HtmlElement[] = [];
   const open = [root];
-  let depthInAll = 0;
-  new Parser({
+  const parser = new ShallowParser({
     onopentag(tag, attributes) {
       const element = { tag, attributes, children: [] };
       open.at(-1)?.children.push(element);
       elements.push(element);
-      depthInAll += open.push(element);
-      if (open.length > DEEPEST || depthInAll > MOST_DEPTH_IN_ALL) throw refusal('nested-too-deep');
+      open.push(element);
     },
     ontext: (text) => open.at(-1)?.children.push(text),
     onclosetag: () => open.pop(),
-  }).end(html);
+  });
+  parser.depth = () => open.length;
+  parser.end(html);
   return { root, elements };
 }
 

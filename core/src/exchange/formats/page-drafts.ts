@@ -66,3 +66,37 @@ export function fullest(drafts: Draft[]): Draft[] {
   const most = Math.max(1, ...drafts.map(listsFilled));
   return drafts.filter((draft) => listsFilled(draft) === most);
 }
+
+/** Lines that are longer than this on average are prose. */
+const TALK_CHARACTERS = 60;
+
+function wordsOf({ ingredients }: Draft): Set<string> {
+  return new Set(
+    itemsOf(ingredients)
+      .join(' ')
+      .match(/[\p{L}\p{N}]+/gu),
+  );
+}
+
+/** A blog's card says again, under much the same title or in the same words, what its post said. */
+function restates(card: Draft, post: Draft): boolean {
+  const [listed, told] = [wordsOf(card), wordsOf(post)];
+  const shared =
+    [...listed].filter((word) => told.has(word)).length / Math.min(listed.size, told.size);
+  // It talks about its ingredients and its method before it lists them.
+  const items = itemsOf(post.ingredients);
+  const isTalk =
+    shareWithAmounts(items) < 0.5 && shareWithAmounts(itemsOf(card.ingredients)) >= 0.5;
+  if (isTalk && (shared >= 0.6 || items.join('').length > TALK_CHARACTERS * items.length))
+    return true;
+  const [title, other] = [fold(card.title), fold(post.title)];
+  const isAlike = title.includes(other) || other.includes(title) || /^(?:the )?recipe/.test(title);
+  return isAlike ? shared >= 0.9 : shared === 1 && listed.size === told.size;
+}
+
+/** The whole recipes among the stretches of a page, each once. */
+export function distinctRecipes(parts: Draft[]): Draft[] {
+  const whole = parts.filter((part) => listsFilled(part) === 2);
+  const [post, card, ...more] = whole;
+  return post && card && more.length === 0 && restates(card, post) ? [card] : whole;
+}

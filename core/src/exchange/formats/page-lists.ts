@@ -1,7 +1,13 @@
 import { findFoods } from '../../food';
 import { RECIPE_LIMITS, type RecipeContent } from '../../recipe';
-import { readIngredientList, readRecipeText, readStepList } from '../../recipe-text';
+import {
+  laterRecipeStarts,
+  readIngredientList,
+  readRecipeText,
+  readStepList,
+} from '../../recipe-text';
 import type { Draft, DraftLine } from '../draft';
+import { IMPORT_LIMITS, refusal } from '../problem';
 import type { HtmlElement } from './html';
 import { type Block, type List, pageBlocks } from './page-blocks';
 import { blocksUnder, type Page, pageOf, startsWithAmount, titled } from './page-sections';
@@ -104,10 +110,8 @@ function factsAround(blocks: Block[], start: number, end: number): Pick<Draft, '
   });
 }
 
-/** The recipe as a reader would find it, for a page whose data lacks it. */
-export function visibleRecipe(root: HtmlElement): Partial<Draft> {
-  const blocks = pageBlocks(root);
-  const page = pageOf(blocks);
+function recipeIn(page: Page): Partial<Draft> {
+  const { blocks } = page;
   const zoned = (kind: List): Block[] =>
     blocks.filter(({ zone }, index) => zone === kind && !page.sections[index]);
 
@@ -128,4 +132,59 @@ export function visibleRecipe(root: HtmlElement): Partial<Draft> {
     steps: linesIn(withinZone(steps, 'steps'), 'steps'),
     ...(steps.length === 0 && amountsIn(ingredients) > 1 && untitledSteps(page, ingredients)),
   };
+}
+
+/** Where each recipe begins, on a page that gives several under titles of their own. */
+function recipeStarts({ blocks, sections }: Page): number[] {
+  const outline = blocks.map(({ text, list, rank }, at) => ({
+    text,
+    rank,
+    marker: list
+      ? list.tag === 'ol'
+        ? ('number' as const)
+        : ('bullet' as const)
+      : rank
+        ? ('title' as const)
+        : null,
+    afterBlank: true,
+    section: sections[at],
+  }));
+  const later = laterRecipeStarts(outline).flatMap(({ at, hasTitle }) => (hasTitle ? at : []));
+  const [second] = later;
+  if (second === undefined) return [];
+  // The first title is like the second, and the last such above the first list.
+  const list = blocks.findIndex(
+    (block, at) => sections[at] === 'ingredients' || (block.list && startsWithAmount(block)),
+  );
+  const titles = [...blocks.slice(0, Math.max(0, Math.min(list, second))).entries()].filter(
+    ([at, { rank }]) => rank && !sections[at],
+  );
+  const alike = titles.filter(([, { rank }]) => rank === blocks[second]?.rank);
+  const headline = titles.filter(([, { rank }]) => rank === 1);
+  const above = blocks[second]?.rank ? undefined : list - 1;
+  return [
+    alike.at(-1)?.[0] ?? above ?? headline.at(-1)?.[0] ?? titles.at(-1)?.[0] ?? 0,
+    ...later,
+  ].map((at) => Math.max(0, at));
+}
+
+type Visible = {
+  /** The page read as one recipe. */
+  whole: Partial<Draft>;
+  /** Each stretch under a title of its own, if there are several. */
+  parts: Partial<Draft>[];
+};
+
+/** What a reader would find, for a page whose data lacks it. */
+export function visibleRecipes(root: HtmlElement): Visible {
+  const page = pageOf(pageBlocks(root));
+  const starts = recipeStarts(page);
+  if (starts.length > IMPORT_LIMITS.recipes) throw refusal('too-many-recipes');
+  const parts = starts.map((start, index) => {
+    const blocks = page.blocks.slice(start, starts[index + 1]);
+    const sections = page.sections.slice(start, starts[index + 1]);
+    const title = sections[0] ? '' : (blocks[0]?.text.replace(/^\d+[.)] /, '') ?? '');
+    return { ...recipeIn({ blocks, sections }), title };
+  });
+  return { whole: recipeIn(page), parts };
 }

@@ -1,8 +1,9 @@
 import { findFoods } from '../../food';
 import { parseIngredient } from '../../ingredient';
-import type { RecipeContent } from '../../recipe';
-import { readRecipeText } from '../../recipe-text';
+import { RECIPE_LIMITS, type RecipeContent } from '../../recipe';
+import { findRecipeTexts, isFoldedCaption, readRecipeText, unfoldCaption } from '../../recipe-text';
 import { type Draft, type DraftLine, draftWith } from '../draft';
+import { splitAt } from '../fit-limits';
 import { IMPORT_LIMITS, refusal } from '../problem';
 
 function isEvidentIngredient({ text }: DraftLine): boolean {
@@ -18,13 +19,11 @@ export function statedFacts(
   };
 }
 
-/** Null for text that is no recipe: any prose can be split into a title and steps. */
-export function pastedDraft(text: string, address: string): Draft | null {
-  if (text.length > IMPORT_LIMITS.plainTextCharacters) throw refusal('recipe-too-long');
-  const { title, description, ingredients, steps, source, ...facts } = readRecipeText(text);
-  const hasTitledList =
-    ingredients.length > 0 && /^\P{L}{0,9}(?:ingr[eé]dient|(?:ال)?(?:مكونات|مقادير))/imu.test(text);
-  if (!hasTitledList && !ingredients.some(isEvidentIngredient)) return null;
+const LIST_TITLE = /^\P{L}{0,9}(?:ingr[eé]dient|(?:ال)?(?:مكونات|مقادير))/imu;
+const LONGEST_CAPTION_TITLE = 80;
+
+function draftOf(content: RecipeContent, address: string): Draft {
+  const { title, description, ingredients, steps, source, ...facts } = content;
   return draftWith({
     title,
     description,
@@ -34,4 +33,44 @@ export function pastedDraft(text: string, address: string): Draft | null {
     siteName: source?.name ?? '',
     url: source?.url ?? address,
   });
+}
+
+/** Any prose can be split into a title and steps, so it takes a list to make a recipe. */
+function isRecipe({ ingredients }: RecipeContent, text: string): boolean {
+  return ingredients.length > 0 && (LIST_TITLE.test(text) || ingredients.some(isEvidentIngredient));
+}
+
+/** A caption that holds no recipe is kept whole, as the description. `title` is its video's, if any. */
+export function captionDraft(caption: string, title: string): Draft {
+  const { text, hashtags } = unfoldCaption(caption);
+  const recipe = readRecipeText(title && !text.startsWith(title) ? `${title}\n\n${text}` : text);
+  // A caption's links lead to its author's shop and other videos, so none is its source.
+  if (isRecipe(recipe, text))
+    return { ...draftOf({ ...recipe, source: null }, ''), tags: hashtags };
+  const [firstLine = ''] = text.trim().split('\n');
+  return draftWith({
+    title: title || splitAt(firstLine, LONGEST_CAPTION_TITLE)[0],
+    description: caption.trim(),
+  });
+}
+
+export type PastedRecipe = { title: string; draft: () => Draft };
+
+/** The recipes of a text, of which each is read only when asked. Text that is no recipe has none. */
+export function pastedRecipes(text: string, address: string): PastedRecipe[] {
+  const caption = isFoldedCaption(text) ? unfoldCaption(text) : { text, hashtags: [] };
+  const found = findRecipeTexts(caption.text).map(({ firstLine, characters, read }) => ({
+    title: firstLine.slice(0, RECIPE_LIMITS.title),
+    read: (): RecipeContent => {
+      if (characters > IMPORT_LIMITS.plainTextCharacters) throw refusal('recipe-too-long');
+      return read();
+    },
+  }));
+  if (found.length > 1)
+    return found.map(({ title, read }) => ({ title, draft: () => draftOf(read(), address) }));
+  const only = found[0]?.read();
+  if (!only || !isRecipe(only, caption.text)) return [];
+  return [
+    { title: only.title, draft: () => ({ ...draftOf(only, address), tags: caption.hashtags }) },
+  ];
 }

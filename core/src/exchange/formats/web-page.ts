@@ -6,16 +6,23 @@ import { type HtmlElement, parseHtml, visibleText } from './html';
 import { parseJson } from './json';
 import { graphOf } from './linked-data';
 import { microdataRecipes } from './microdata';
-import { completed, fullest, isComplete, listsFilled, merged } from './page-drafts';
-import { visibleRecipe } from './page-lists';
+import {
+  completed,
+  distinctRecipes,
+  fullest,
+  isComplete,
+  listsFilled,
+  merged,
+} from './page-drafts';
+import { visibleRecipes } from './page-lists';
 import { asPaprikaPage } from './paprika-page';
 import { schemaOrgDraft } from './schema-org';
 import { recipesInScript } from './script-data';
+import { captionedDraft } from './video-page';
 
 const CARD_NOTES =
   /(?:^|\s)(?:wprm-recipe|tasty-recipes|mv-create|wpzoom-recipe|recipe)-notes(?:-container)?(?:\s|$)/;
 const MOST_HEADLINES = 50;
-const MOST_ELEMENTS_READ = 100_000;
 
 function readBlock(script: HtmlElement): unknown {
   // A misused template leaves the data in an attribute.
@@ -107,8 +114,14 @@ function draftsOfPage(root: HtmlElement, elements: HtmlElement[]): Draft[] {
   // Several names with no lists are only teasers.
   const [main, ...others] = listed.length === 0 && drafts.length === 1 ? drafts : listed;
   const needsNoMore = main && (others.length > 0 ? listsFilled(main) === 2 : isComplete(main));
-  if (needsNoMore || elements.length > MOST_ELEMENTS_READ) return listed;
-  const visible = draftWith(visibleRecipe(root));
+  if (needsNoMore) return listed;
+  const { whole, parts } = visibleRecipes(root);
+  const several = distinctRecipes(parts.map(draftWith));
+  if (several.length > 1 && (!main || listsFilled(main) < 2)) return several;
+  // On a page of several, the data speaks of the one whose title it has.
+  const named = several.length > 1 ? several.find(({ title }) => title === main?.title) : undefined;
+  if (main && named) return merged([main, ...others, ...several]);
+  const visible = draftWith(whole);
   if (main) return fullest([completed(main, visible), ...others]);
   // A shop's page has ingredients too, and a manual has instructions.
   return listsFilled(visible) === 2 ? [visible] : [];
@@ -118,7 +131,8 @@ export function webPageDrafts(html: string, address: string): Draft[] {
   const { root, elements } = parseHtml(html);
   const page = factsOfPage(elements);
 
-  const drafts = draftsOfPage(root, elements);
+  const stated = draftsOfPage(root, elements);
+  const drafts = stated.length > 0 ? stated : [captionedDraft(elements) ?? []].flat();
   const exported =
     !address && drafts.length === 1 && drafts[0] && asPaprikaPage(drafts[0], elements);
   if (exported) return [exported];

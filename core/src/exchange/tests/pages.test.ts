@@ -95,10 +95,6 @@ describe('finding the recipe in a page', () => {
         `<h1>${SOUP.name}</h1><ul class="card-ingredients"><li><span class="sr-only">▢</span>2 leeks<li>½ l stock</ul><div class="directions"><p>Chop.<p>Simmer.</div><p>Bye`,
       ),
     ],
-    [
-      'saved as MHTML',
-      `From: <Saved by Blink>\r\n\r\n<html lang=3D"en"><h1>Pur=C3=\r\n=A9e of leeks</h1>${LISTS}</html>`,
-    ],
   ])('%s', async (_, html) => {
     expect(await outlines(html)).toMatchObject([READ_SOUP]);
   });
