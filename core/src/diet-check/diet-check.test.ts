@@ -23,7 +23,7 @@ const CASES: [DietSubject, string, string, string][] = [
     'vegetarian',
     `Worcestershire sauce; pesto; 2 sheets gelatine; parmesan; marshmallows; dashi; lard;
       vegetarian-fed chicken; caldo de pollo; fond de veau; مرقة دجاج; فطر أبيض أو محار`,
-    `stock; manchego; kimchi; red curry paste; refried beans; rice and ribs; pot roast with carrots;
+    `stock; manchego; kimchi; red curry paste; refried beans; rice and ribs; a roast with carrots;
       1 can chili; huesos y agua; vegetable rape; légume, rape`,
     'vegetable stock; vegetarian parmesan; paneer; oyster mushrooms; beef tomatoes; agar; جبن نباتي',
   ],
