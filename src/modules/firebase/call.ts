@@ -7,9 +7,10 @@ import { functions } from './services';
 const TIMEOUT_MS = 30_000;
 
 export async function callByName(name: string, input: unknown): Promise<unknown> {
+  // The SDK would send a field that is undefined as null, which an optional field refuses.
+  const data: unknown = JSON.parse(JSON.stringify(input ?? null));
   try {
-    return (await httpsCallable(functions, callablePath(name), { timeout: TIMEOUT_MS })(input))
-      .data;
+    return (await httpsCallable(functions, callablePath(name), { timeout: TIMEOUT_MS })(data)).data;
   } catch (error) {
     throw asRefusal(error);
   }
