@@ -1,5 +1,6 @@
 import {
   filterToDrop,
+  findingsOf,
   loadDictionary,
   recipeDocument,
   reworded,
@@ -8,13 +9,20 @@ import {
   SearchIndex,
   searchQuerySchema,
   type Correction,
+  type ExclusionFinding,
+  type SearchDocument,
   type SearchQueryInput,
 } from '@cooking/core/search';
 import { readRecipeFile } from './recipe-file';
 
+/** A recipe that is not among the sure results, and the way to learn why. */
+export type Judged = { title: string; findings: () => ExclusionFinding[] };
+
 /** With no titles, the app would show the `closest` and offer the `rewording`. */
 type FileSearch = (query: SearchQueryInput) => {
   titles: string[];
+  doubtful: Judged[];
+  heldBack?: Judged;
   correction: Correction | null;
   closest: { title: string; leftOut: string[] }[];
   rewording?: string;
@@ -36,9 +44,28 @@ export async function searchFile(
   );
   const find: FileSearch = (query) => {
     const allowed = (): boolean => true;
-    const { documents, correction } = searchAll(index, query, allowed);
-    const found = { titles: documents.map(({ title }) => title), correction, closest: [] };
-    if (documents.length > 0 || filterToDrop(index, query, allowed)) return found;
+    const { documents, doubtful, heldBack, exclusions, correction } = searchAll(
+      index,
+      query,
+      allowed,
+    );
+    const judged = ({ id, title }: SearchDocument): Judged => {
+      const recipe = recipes[Number(id)];
+      return {
+        title,
+        findings: () =>
+          recipe ? findingsOf({ ...recipe.content, tags: recipe.keywords }, exclusions) : [],
+      };
+    };
+    const found = {
+      titles: documents.map(({ title }) => title),
+      doubtful: doubtful.map(judged),
+      heldBack: heldBack && judged(heldBack),
+      correction,
+      closest: [],
+    };
+    if (documents.length + doubtful.length > 0 || heldBack || filterToDrop(index, query, allowed))
+      return found;
     const asked = searchQuerySchema.parse(query);
     const closest = searchClosest(index, asked, allowed)
       .hits('recipes')

@@ -41,7 +41,7 @@ export { StoriesScreen } from '@/pages/stories/ui/stories-screen';
 export { WalletScreen } from '@/pages/wallet/ui/wallet-screen';
 
 export { DraggableSheet } from '@/shared/components/draggable-sheet';
-export { CaptionFindings, Findings } from '@/widgets/avoid-warning/findings';
+export { Findings } from '@/widgets/avoid-warning/findings';
 export { OrganiseSheet } from '@/widgets/collections';
 export { ThreadSheet } from '@/widgets/comment-thread';
 export { GiftSheet } from '@/widgets/gift-tray/gift-sheet';

@@ -62,8 +62,17 @@ const SHOWING = {
   listLiveChat: ofBoth(({ live }) => ({ liveId: live.id, since: 0 })),
 };
 
+const withoutFlour = ({ me }) => [
+  { query: { text: me.dish, without: ['flour'] }, group: 'recipes' },
+];
+
 /** These need not show the other even before the block. */
-const SUMMING_UP = { getTrends: () => [{}], getAnalytics: () => [{ span: 7 }] };
+const SUMMING_UP = {
+  getTrends: () => [{}],
+  getSetAside: withoutFlour,
+  searchDoubtful: withoutFlour,
+  getAnalytics: () => [{ span: 7 }],
+};
 
 /** These are aimed at the other, and must be refused. */
 const REACHING = {

@@ -1,3 +1,4 @@
+import { SEARCH_DOCUMENT_VERSION } from '@cooking/core/search';
 import { FieldValue } from 'firebase-admin/firestore';
 import { randomBytes } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
@@ -7,6 +8,7 @@ import { catalogueRoot, pack, unpack } from '../src/catalogue/packing';
 import { rebuildCatalogue } from '../src/catalogue/rebuild';
 import { noteWrite, refreshEntries } from '../src/catalogue/refresh';
 import { Replica } from '../src/catalogue/replica';
+import { OVERLAP_OF_FORMATS_MS, retireOlderCatalogues } from '../src/catalogue/retire';
 import { readHead } from '../src/catalogue/snapshot';
 import { revisionsOf } from '../src/catalogue/sources';
 import { compactCatalogue, tendCatalogue } from '../src/catalogue/tend';
@@ -100,6 +102,29 @@ it('rebuilds itself when a chunk is lost', async () => {
   const { id } = await makePost(author);
   await (await documentsOf('chunks'))[0].ref.delete();
   expect(await postIn(new Replica(), id)).not.toBeNull();
+});
+
+it('builds itself afresh beside a catalogue of an earlier format, and then deletes that', async () => {
+  const [known, late] = [uniqueId(), uniqueId()];
+  await db.recursiveDelete(catalogueRoot);
+  await db.doc(`posts/${known}`).set(postDocument(newPost(author)));
+  const older = db.doc('catalogues/1-2');
+  await older.set({ v: 1, snapshotId: 'old', chunkCount: 0 });
+  const upgraded = new Replica();
+  expect((await postIn(upgraded, known)).document.v).toBe(SEARCH_DOCUMENT_VERSION);
+
+  // A trigger of the earlier deployment is still running.
+  await db.doc(`posts/${late}`).set(postDocument(newPost(author)));
+  const [bytes] = pack([
+    { kind: 'post', id: late, readAt: Date.now(), entry: { document: { v: 2 } } },
+  ]);
+  await older.collection('changes').add({ pack: bytes, at: FieldValue.serverTimestamp() });
+  await retireOlderCatalogues(Date.now());
+  expect([(await older.get()).exists, await postIn(upgraded, late)]).toEqual([true, null]);
+
+  await retireOlderCatalogues(Date.now() + OVERLAP_OF_FORMATS_MS + 1000);
+  expect([(await older.get()).exists, await older.listCollections()]).toEqual([false, []]);
+  expect((await postIn(upgraded, late)).document.v).toBe(SEARCH_DOCUMENT_VERSION);
 });
 
 it('packs text that does not compress into pieces that fit a document', () => {

@@ -9,6 +9,8 @@ export const EQUALITY_ONLY_QUERIES: readonly string[] = [
   'entries: collectionIds, saved',
   'posts: authorId, mediaPaths',
   'posts: authorId, thumbPath',
+  'posts: expiresAt, recipe.id, status, visibility',
+  'posts: expiresAt, status, visibility',
   'recipes: authorId, morePhotoPaths',
   'recipes: authorId, photoPath',
   'reports: status, targetId, targetType',

@@ -9,10 +9,10 @@ import {
   type SearchQuery,
 } from '@cooking/core/search';
 import { LIST_LIMITS } from '@cooking/core/search-lists';
-import { searchFile } from '../search-file';
+import { searchFile, type Judged } from '../search-file';
 
 const USAGE =
-  'Usage: npm run recipes -- search FILE [--text T] [--with FOOD]... [--without FOOD]... [--diet ID]... [--cuisine ID]... [--have FOOD]... [--language L]';
+  'Usage: npm run recipes -- search FILE [--text T] [--with FOOD]... [--without FOOD]... [--diet ID]... [--cuisine ID]... [--have FOOD]... [--language L] [--doubtful]';
 
 const EACH_FOOD = `foods, each of 1 to ${SEARCH_LIMITS.name} characters.`;
 const INGREDIENTS_RULE = `--with and --without together take at most ${SEARCH_LIMITS.ingredients} ${EACH_FOOD}`;
@@ -26,7 +26,7 @@ const RULES: Record<string, string> = {
   language: `--language must be one of ${LANGUAGES.join(', ')}.`,
 };
 
-function readOptions(args: string[]): { file: string; query: SearchQuery } {
+function readOptions(args: string[]): { file: string; query: SearchQuery; withDoubtful: boolean } {
   const one = { type: 'string' } as const;
   const many = { ...one, multiple: true } as const;
   const { values, positionals } = parseArgs({
@@ -40,6 +40,7 @@ function readOptions(args: string[]): { file: string; query: SearchQuery } {
       diet: many,
       cuisine: many,
       have: many,
+      doubtful: { type: 'boolean' },
     },
   });
   const [file, ...extra] = positionals;
@@ -54,18 +55,32 @@ function readOptions(args: string[]): { file: string; query: SearchQuery } {
     cuisines: values.cuisine,
   });
   if (error) throw new Error(RULES[String(error.issues[0]?.path[0])] ?? USAGE);
-  return { file, query };
+  return { file, query, withDoubtful: values.doubtful === true };
+}
+
+function explained({ title, findings }: Judged): string {
+  const lines = findings().flatMap(({ evidence }) => evidence.map(({ text }) => text));
+  return [title, ...new Set(lines.filter(Boolean))].map((text) => JSON.stringify(text)).join(', ');
 }
 
 export async function run(args: string[]): Promise<void> {
-  const { file, query } = readOptions(args);
+  const { file, query, withDoubtful } = readOptions(args);
   const { find, error } = await searchFile(file);
-  const { titles, correction, closest, rewording } = find(query);
+  const { titles, doubtful, heldBack, correction, closest, rewording } = find(query);
   for (const { from, to } of correction?.changes ?? [])
     console.error(`Corrected "${from}" to "${to}".`);
   if (rewording) console.error(`Nothing found. There are results for "${rewording}".`);
   for (const { title, leftOut } of closest)
     console.error(`Close, but for "${leftOut.join('", "')}": ${title}`);
+  if (heldBack) console.error(`Left out: ${explained(heldBack)}`);
   for (const title of titles) console.log(JSON.stringify(title));
+  if (withDoubtful) {
+    for (const dish of doubtful) {
+      console.error(`Check the label: ${explained(dish)}`);
+      console.log(JSON.stringify(dish.title));
+    }
+  } else if (doubtful.length > 0) {
+    console.error(`Check the label: ${doubtful.length} more, which --doubtful adds.`);
+  }
   if (error) throw new Error(error);
 }

@@ -20,8 +20,13 @@ import type { CatalogueDocument } from './entry';
 import type { Sight } from './sight';
 
 type Hit = SearchHit<CatalogueDocument>;
-type Proposal = Pick<SearchAnswer, 'group' | 'correction' | 'elsewhere' | 'rewording'> & {
+type Proposal = Pick<
+  SearchAnswer,
+  'group' | 'correction' | 'elsewhere' | 'rewording' | 'refuses'
+> & {
   hits: Hit[];
+  /** Why a group with no sure result is not simply empty. */
+  setAside: 'doubtful' | 'held-back' | null;
   witnesses: CatalogueDocument[];
 };
 
@@ -47,23 +52,34 @@ function propose(
   const first = group ?? likeliestGroup(query.text);
   const result = engine(index, query, allowed);
   const { correction, witnesses } = result;
-  const proposal = {
+  const proposal: Proposal = {
     group: first,
     correction,
     witnesses,
     hits: result.hits(first, limit, cursor),
     elsewhere: null,
     rewording: null,
+    refuses: result.exclusions.length > 0,
+    setAside: null,
   };
   if (proposal.hits.length > 0) return proposal;
   // A correction is shown only beside a result that was read.
   if (cursor !== null) return { ...proposal, correction: null };
 
-  for (const other of SEARCH_GROUPS) {
-    const hits = other === first ? [] : result.hits(other, group === null ? limit : 1);
-    if (hits.length === 0) continue;
-    if (group === null) return { ...proposal, group: other, hits };
-    return { ...proposal, elsewhere: other, witnesses: [...witnesses, ...documentsOf(hits)] };
+  const [doubtful] = documentsOf(result.doubtful(first, 1));
+  if (doubtful) return { ...proposal, setAside: 'doubtful', witnesses: [...witnesses, doubtful] };
+  const heldBack = result.heldBack(first);
+  if (heldBack)
+    Object.assign(proposal, { setAside: 'held-back', witnesses: [...witnesses, heldBack] });
+
+  const mayMove = group === null && !heldBack;
+  for (const other of SEARCH_GROUPS.filter((one) => one !== first)) {
+    const hits = result.hits(other, mayMove ? limit : 1);
+    const shown = documentsOf(hits.length > 0 ? hits : result.doubtful(other, 1));
+    if (shown.length === 0) continue;
+    const moved = { ...proposal, witnesses: [...proposal.witnesses, ...shown] };
+    if (!mayMove) return { ...moved, elsewhere: other };
+    return { ...moved, group: other, hits, setAside: hits.length > 0 ? null : 'doubtful' };
   }
   return proposal;
 }
@@ -87,17 +103,19 @@ async function settledDrop(sight: Sight, query: SearchQuery): Promise<SearchAnsw
   return best ? { filter: best.filter, text: best.query.text } : null;
 }
 
-async function settledPage(sight: Sight, proposal: () => Proposal): Promise<SearchAnswer> {
-  const { group, correction, elsewhere, rewording, hits } = await sight.settle(
-    proposal,
-    (proposed) => [...proposed.witnesses, ...documentsOf(proposed.hits)],
-  );
+function settled(sight: Sight, proposal: () => Proposal): Promise<Proposal> {
+  return sight.settle(proposal, ({ witnesses, hits }) => [...witnesses, ...documentsOf(hits)]);
+}
+
+function answerOf(sight: Sight, proposal: Proposal): SearchAnswer {
+  const { group, correction, elsewhere, rewording, refuses, hits } = proposal;
   const page = hits.slice(0, SEARCH_PAGE_SIZE);
   return {
     group,
     correction,
     elsewhere,
     rewording,
+    refuses,
     items: page.map((hit) => sight.found(hit.document, hit.explain())),
     next: hits.length > page.length ? (page.at(-1)?.cursor() ?? null) : null,
     drop: null,
@@ -105,25 +123,28 @@ async function settledPage(sight: Sight, proposal: () => Proposal): Promise<Sear
   };
 }
 
-async function closestPage(sight: Sight, request: SearchRequest): Promise<SearchAnswer> {
-  const page = await settledPage(sight, () => proposeClosest(sight, request));
+function closestAnswerOf(sight: Sight, proposal: Proposal): SearchAnswer {
+  const page = answerOf(sight, proposal);
   return { ...page, closest: true, next: page.next && CLOSEST_MARK + page.next };
 }
 
 export async function answerSearch(sight: Sight, request: SearchRequest): Promise<SearchAnswer> {
   const { query, cursor } = request;
   if (cursor?.startsWith(CLOSEST_MARK)) {
-    return closestPage(sight, { ...request, cursor: cursor.slice(CLOSEST_MARK.length) });
+    const rest = { ...request, cursor: cursor.slice(CLOSEST_MARK.length) };
+    return closestAnswerOf(sight, await settled(sight, () => proposeClosest(sight, rest)));
   }
-  const exact = await settledPage(sight, () => propose(sight, request));
+  const proposal = await settled(sight, () => propose(sight, request));
+  const exact = answerOf(sight, proposal);
   const hasDish = exact.items.length > 0 || (exact.elsewhere ?? 'creators') !== 'creators';
-  if (hasDish || cursor !== null) return exact;
+  if (hasDish || proposal.setAside === 'doubtful' || cursor !== null) return exact;
 
   const drop = await settledDrop(sight, query);
-  if (drop || exact.elsewhere) return { ...exact, drop };
+  if (drop || exact.elsewhere || proposal.setAside) return { ...exact, drop };
 
-  const closest = await closestPage(sight, request);
-  if (closest.items.length > 0 || closest.elsewhere) return closest;
+  const closest = await settled(sight, () => proposeClosest(sight, request));
+  if (closest.hits.length > 0 || closest.setAside || closest.elsewhere)
+    return closestAnswerOf(sight, closest);
   return { ...exact, rewording: closest.rewording };
 }
 

@@ -1,5 +1,6 @@
 import { isListed, type Post } from '../post';
 import type { Person } from '../profile';
+import type { Recipe } from '../recipe';
 import type { Explanation, Found, SearchIndex } from '../search';
 import { maySee, type Standing } from '../visibility';
 import type { Catalogue } from './catalogue';
@@ -21,10 +22,14 @@ export type SightSources = {
   likelyStandingTo: StandingTo;
   readFresh: (postIds: string[], personIds: string[]) => Promise<Fresh>;
   readFollows: (personIds: string[]) => Promise<(userId: string) => Follows>;
+  readRecipes: (recipeIds: string[]) => Promise<ReadonlyMap<string, Recipe>>;
+  readBlocks: (personIds: string[]) => Promise<(userId: string) => boolean>;
+  /** Whether all of them are still public, each with its author and recipe. It reads no document. */
+  areStillPublic: (documents: CatalogueDocument[]) => Promise<boolean>;
   now: number;
 };
 
-function hasAudience({ visibility }: Pick<Post, 'visibility'>): boolean {
+export function hasAudience({ visibility }: Pick<Post, 'visibility'>): boolean {
   return visibility !== 'everyone';
 }
 
@@ -38,6 +43,7 @@ export class Sight {
   private readonly people = new Map<string, Person | null>();
   private readonly followsRead = new Set<string>();
   private readonly refusedPostIds = new Set<string>();
+  private readonly confirmedPostIds = new Set<string>();
 
   constructor(private readonly sources: SightSources) {
     this.catalogue = sources.catalogue;
@@ -51,17 +57,26 @@ export class Sight {
     return !(mayBeRefused && this.refusedPostIds.has(document.id));
   };
 
-  /** Proposes again until every document on which the answer rests has been read and allowed. */
+  /**
+   * Proposes again until every document on which the answer rests has been read and allowed. Posts
+   * that it only `counts` are confirmed in bulk where they are public, which costs far fewer reads.
+   */
   async settle<Answer>(
     propose: () => Answer,
     restsOn: (answer: Answer) => CatalogueDocument[],
+    counts: (answer: Answer) => CatalogueDocument[] = () => [],
   ): Promise<Answer> {
     for (;;) {
       const answer = propose();
-      const documents = restsOn(answer);
-      await this.read(documents);
-      if (documents.every(this.allowed)) return answer;
+      const [documents, counted] = [restsOn(answer), counts(answer)];
+      await this.read([...documents, ...(await this.unconfirmed(counted))]);
+      if (documents.every(this.allowed) && counted.every(this.allowed)) return answer;
     }
+  }
+
+  /** The recipes of a settled answer's posts, by their own ids. */
+  recipesOf(documents: CatalogueDocument[]): Promise<ReadonlyMap<string, Recipe>> {
+    return this.sources.readRecipes(documents.flatMap(({ recipeId }) => recipeId ?? []));
   }
 
   /** A document of a settled answer, as it was just read. */
@@ -91,6 +106,31 @@ export class Sight {
   private learn(personId: string, facts: Partial<Standing>): void {
     const standing = this.standingTo(personId);
     this.standings.set(personId, standing && { ...standing, ...facts });
+  }
+
+  /** Those of the posts that have to be read one by one. */
+  private async unconfirmed(documents: CatalogueDocument[]): Promise<CatalogueDocument[]> {
+    const open = documents.filter(
+      (one) => !hasAudience(one) && !this.posts.has(one.id) && !this.confirmedPostIds.has(one.id),
+    );
+    if (open.length === 0) return documents.filter(hasAudience);
+    const authorIds = open.map(({ authorId }) => authorId);
+    const [isBlocked, changed] = await Promise.all([
+      this.sources.readBlocks(authorIds),
+      this.changedAmong(open),
+    ]);
+    for (const id of authorIds) this.learn(id, { blocked: isBlocked(id) });
+    for (const { id } of open) this.confirmedPostIds.add(id);
+    return [...changed, ...documents.filter(hasAudience)];
+  }
+
+  /** Halves the list until it has found each post that is no longer as the index knows it. */
+  private async changedAmong(documents: CatalogueDocument[]): Promise<CatalogueDocument[]> {
+    if (await this.sources.areStillPublic(documents)) return [];
+    if (documents.length === 1) return documents;
+    const middle = documents.length >> 1;
+    const halves = [documents.slice(0, middle), documents.slice(middle)];
+    return (await Promise.all(halves.map((half) => this.changedAmong(half)))).flat();
   }
 
   private async readFollows(subjects: { authorId: string }[]): Promise<void> {

@@ -1,5 +1,6 @@
 import { titleOf, wholeNote, type Collection, type Content, type Item } from '../cookbook';
-import { recipeDocument, SEARCH_DOCUMENT_VERSION } from '../search';
+import type { Dish } from '../diet-check';
+import { postedDish, recipeDocument, SEARCH_DOCUMENT_VERSION } from '../search';
 import type { SearchableRecipe, SearchDocument, SearchExtras } from '../search';
 
 /** `madeFrom` tells whether a stored document still fits its item, without reading the recipe. */
@@ -24,19 +25,26 @@ export function madeFrom(item: Item, collections: Collections): string {
   return JSON.stringify([SEARCH_DOCUMENT_VERSION, item.face && version, titleOf(item), ...extras]);
 }
 
-function withoutRecipe(item: Item, post?: Content['post']): SearchableRecipe {
-  return {
+function dishOf(item: Item, content: Content | undefined): SearchableRecipe {
+  const { post = null, recipe = null } = content ?? {};
+  const withoutRecipe = {
     id: item.id,
     authorId: item.face?.author.id ?? '',
     createdAt: item.savedAt,
-    title: titleOf(item),
-    description: post?.caption ?? '',
-    language: null,
     cuisine: post?.cuisine ?? null,
-    diets: post?.diets ?? [],
     totalMinutes: item.face?.minutes ?? null,
-    ingredients: [],
   };
+  return {
+    ...(recipe ?? withoutRecipe),
+    ...postedDish(post, recipe),
+    title: recipe?.title ?? titleOf(item),
+  };
+}
+
+/** What its document's outcomes were judged from. */
+export function itemDish(item: Item, content: Content | undefined, collections: Collections): Dish {
+  const { labels = [] } = extrasOf(item, collections);
+  return { ...dishOf(item, content), tags: [...(content?.post?.hashtags ?? []), ...labels] };
 }
 
 /** Without content, as for a placeholder, it is found by its title and by what is mine on it. */
@@ -46,6 +54,6 @@ export function itemDocument(
   collections: Collections,
 ): ItemDocument {
   const extras = { ...extrasOf(item, collections), hashtags: content?.post?.hashtags };
-  const document = recipeDocument(content?.recipe ?? withoutRecipe(item, content?.post), extras);
+  const document = recipeDocument(dishOf(item, content), extras);
   return { ...document, kind: item.kind, madeFrom: madeFrom(item, collections) };
 }

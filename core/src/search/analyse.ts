@@ -1,13 +1,11 @@
 import { cuisineLineage, cuisineNamed } from '../cuisine';
-import { dietNamed } from '../diet';
-import { linesToCheck, readDish, readRecipeFoods } from '../diet-check';
+import { readDish } from '../diet-check';
 import type { CheckedLine, Dish as CheckedDish } from '../diet-check';
 import { ingredientFoods } from '../food';
 import type { Post } from '../post';
 import type { Profile } from '../profile';
 import { cuisinesOf, type Recipe } from '../recipe';
 import { believedMinutes } from '../recipe-time';
-import { checkedFacts, uncheckedFacts } from './diet-facts';
 import { SEARCH_DOCUMENT_VERSION, type SearchDocument } from './document';
 import { exclusionTerms } from './exclusion-terms';
 import { ingredientPlaces } from './ingredient-places';
@@ -42,21 +40,18 @@ export function recipeDocument(
   recipe: SearchableRecipe,
   extras: SearchExtras = {},
 ): SearchDocument {
-  const { title, description, language, ingredients, steps = [] } = recipe;
+  const { title, description, language, ingredients } = recipe;
   const { saves = 0, hashtags = [], labels = [], author, notes = '', rating } = extras;
   const foodsIn = (text: string): string[] => signed(SIGN.food, ingredientFoods(text, language));
 
   const tags = [...hashtags, ...labels];
   const tagText = tags.join('; ').replace(/_/g, ' ');
-  const diets = [...recipe.diets, ...tags.flatMap((tag) => dietNamed(tag) ?? [])];
   const cuisines = [
     ...cuisinesOf(recipe),
     ...tags.flatMap((tag) => (foodsIn(tag).length === 0 && cuisineNamed(tag)) || []),
   ];
-  const read = readRecipeFoods(linesToCheck({ ingredients, steps }), language);
   const reading = readDish({ ...recipe, tags });
   const { places, ...needs } = ingredientPlaces(ingredients, reading.lines, language);
-  const caption = [title, tagText, description].map((text) => ({ text }));
   const titleKey = phraseKey(title);
 
   const fields = {
@@ -66,9 +61,6 @@ export function recipeDocument(
       ...signed(SIGN.hashtag, hashtags.map(hashtagKey).filter(Boolean)),
       ...signed(SIGN.cuisine, cuisines.flatMap(cuisineLineage)),
       ...exclusionTerms(reading),
-      ...(read.length > 0
-        ? checkedFacts(read, diets)
-        : uncheckedFacts(readRecipeFoods(caption, language), diets)),
     ],
     title: [...indexedWords(title), ...foodsIn(title)],
     tags: [...indexedWords(tagText), ...foodsIn(tagText)],

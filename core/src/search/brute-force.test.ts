@@ -2,9 +2,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { SEARCH_SORTS, searchAll, SearchIndex, suggest } from '.';
 import { cuisineLineage } from '../cuisine';
-import { withImpliedDiets } from '../diet';
-import { checkDiet } from '../diet-check';
-import { foodById, foodName, foodNamed, foodSources, isKindOf } from '../food';
+import { judge, readDish } from '../diet-check';
+import { foodById, foodName, foodNamed, isKindOf } from '../food';
 import { dish, everything, searchFor } from './kitchen.test-kit';
 import { SortedTerms } from './sorted';
 import { Spellings } from '../text/spellings';
@@ -74,28 +73,23 @@ function matches(recipe, query) {
       ? has(foodNamed(typed))
       : recipe.words.some((word) => word.startsWith(typed));
   const anyOrNone = (values, test) => values.length === 0 || values.some(test);
-  const keeps = (diet) => {
-    const { verdict } = checkDiet(
-      linesOf(recipe).map((text) => ({ text })),
-      diet,
-    );
-    return (
-      verdict === 'none-found' ||
-      (verdict === 'check-label' && withImpliedDiets(recipe.diets).includes(diet))
-    );
-  };
+  const reading = readDish({
+    diets: recipe.diets,
+    ingredients: linesOf(recipe).map((text) => ({ text })),
+  });
+  const isFreeOf = (kind) => (value) => judge(reading, { kind, value }).verdict === 'none-found';
   const needs = needsOf(recipe).length;
   return (
     query.text.split(' ').every(says) &&
     (query.ingredientMatch === 'all'
       ? query.ingredients.every(has)
       : anyOrNone(query.ingredients, has)) &&
-    !query.without.some((unwanted) => recipe.foods.flatMap(foodSources).includes(unwanted)) &&
+    query.without.every(isFreeOf('food')) &&
     anyOrNone(
       query.cuisines,
       (id) => recipe.cuisine && cuisineLineage(recipe.cuisine).includes(id),
     ) &&
-    query.diets.every(keeps) &&
+    query.diets.every(isFreeOf('diet')) &&
     anyOrNone(query.creators, (id) => id === recipe.authorId) &&
     (query.maxMinutes === null || (recipe.totalMinutes ?? Infinity) <= query.maxMinutes) &&
     (query.pantry.length === 0 || needs === 0 || missingOf(recipe, query.pantry).length < needs)
@@ -186,8 +180,9 @@ it('finds any title by itself, whatever its characters', () => {
   fc.assert(
     fc.property(fc.array(pieces, { maxLength: 6 }), (parts) => {
       const text = [...parts, 'pie'].join(' ');
-      const index = new SearchIndex([dish('Apple pie'), dish(text, ['1 egg'], { id: 'odd' })]);
-      expect(idsFound(index, { text })[0]).toBe('odd');
+      const index = new SearchIndex([dish('Apple pie'), dish(text, ['1 leek'], { id: 'odd' })]);
+      const { documents, heldBack } = searchAll(index, { text }, everything);
+      expect((heldBack ?? documents[0]).id).toBe('odd');
       expect(() => suggest(index, { text }, everything)).not.toThrow();
     }),
     RUNS,

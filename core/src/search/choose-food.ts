@@ -3,7 +3,7 @@ import type { Language } from '../language';
 import { kindTerms } from './food-terms';
 import { namesStarting, namesWithWord, type KnownName } from './lexicon';
 import { foodsNear } from './near-words';
-import { phraseKey } from './words';
+import { meaningfulWords, phraseKey } from './words';
 
 /** Offered at a tap to someone who is filling a pantry. */
 export const COMMON_PANTRY: readonly FoodId[] =
@@ -32,6 +32,14 @@ export function suggestFoods(text: string, language: Language): FoodId[] {
       ...(named ? [] : foodsNear(text, language)),
     ]),
   ];
+}
+
+const MOST_OFFERED = 4;
+
+/** For words that name no food as a whole: the foods that they, or any one of them, come near. */
+export function foodsPerhapsMeant(text: string, language: Language): FoodId[] {
+  const byWord = meaningfulWords(text).map((word) => suggestFoods(word, language)[0] ?? []);
+  return [...new Set([...suggestFoods(text, language), ...byWord.flat()])].slice(0, MOST_OFFERED);
 }
 
 const CONJUNCTION = /\s(?:(?:and|or|&|\+|y|o|et|ou|[أا]و|و)\s|و(?=ال))/i;

@@ -4,6 +4,7 @@ import { postSchema } from '../post';
 import { personSchema } from '../profile';
 import { correctionSchema } from './correction';
 import { searchFilterSchema } from './filter';
+import { findingSchema } from './findings';
 import { missingIngredientSchema } from './pantry';
 import { searchGroupSchema, searchQuerySchema } from './query';
 import { matchReasonSchema } from './reasons';
@@ -34,6 +35,8 @@ const searchAnswerSchema = pageOf(foundSchema).extend({
   closest: z.boolean(),
   /** Beside those, the text with a real word respelled, if that finds something. */
   rewording: z.string().nullable(),
+  /** The query refuses something. The items are then the sure ones, and `getSetAside` has the rest. */
+  refuses: z.boolean().default(false),
 });
 export type SearchAnswer = z.infer<typeof searchAnswerSchema>;
 
@@ -45,6 +48,32 @@ const searchRequestSchema = z.object({
 });
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 
+/** Asks for more of what a search answered with this `group` and `closest`. */
+const followUpSchema = z.object({
+  query: searchQuerySchema,
+  group: searchGroupSchema,
+  closest: z.boolean().default(false),
+});
+export type FollowUp = z.infer<typeof followUpSchema>;
+
+/** What a search matched and did not list as sure. */
+const setAsideSchema = z.object({
+  /** How many need a label check; with `more`, at least one more than that. */
+  count: z.int(),
+  more: z.boolean(),
+  /** Whether the avoid list raised any of the doubts. */
+  avoidedInDoubt: z.boolean(),
+  /** The dish that the text seems to ask for, if it contains what is refused. */
+  heldBack: z.object({ title: z.string(), findings: z.array(findingSchema) }).nullable(),
+});
+export type SetAside = z.infer<typeof setAsideSchema>;
+
+const doubtfulSchema = foundSchema.extend({ findings: z.array(findingSchema) });
+export type Doubtful = z.infer<typeof doubtfulSchema>;
+
+const doubtfulRequestSchema = followUpSchema.extend({ cursor: cursorSchema.default(null) });
+export type DoubtfulRequest = z.infer<typeof doubtfulRequestSchema>;
+
 /** `newest` is empty unless nothing has had any activity. */
 const trendsSchema = z.object({
   recipes: z.array(foundSchema),
@@ -54,6 +83,12 @@ const trendsSchema = z.object({
 export type Trends = z.infer<typeof trendsSchema>;
 
 export const searchCatalogue = callable('searchCatalogue', searchRequestSchema, searchAnswerSchema);
+export const getSetAside = callable('getSetAside', followUpSchema, setAsideSchema);
+export const searchDoubtful = callable(
+  'searchDoubtful',
+  doubtfulRequestSchema,
+  pageOf(doubtfulSchema),
+);
 export const suggestSearches = callable(
   'suggestSearches',
   searchQuerySchema,

@@ -1,4 +1,4 @@
-import { allFoods, foodLineage, foodMayHold, foodSources, type FoodId } from '../food';
+import { allFoods, foodLineage, foodSources, type FoodId } from '../food';
 import { remembered } from '../food/lazy';
 import { SIGN } from './terms';
 
@@ -20,12 +20,7 @@ function inverseOf(widen: (id: FoodId) => readonly FoodId[]): (id: FoodId) => st
 export const kindTerms = inverseOf(foodLineage);
 
 /** Those, and all that is made from them. */
-export const productTerms = inverseOf(foodSources);
-
-/** Those, and all that may hold the food: "mixed nuts" for walnuts. */
-export const doubtfulTerms = remembered((id: FoodId) =>
-  allFoods().flatMap((food) => (foodMayHold(food.id, id) ? [SIGN.food + food.id] : [])),
-);
+const productTerms = inverseOf(foodSources);
 
 /** What is made from the food and called after it: coconut milk, but not mayonnaise for egg. */
 export const namesakeTerms = remembered((id: FoodId) =>

@@ -1,5 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { avoidWarnings, ingredientsTyped, SearchIndex, suggest, suggestFoods } from '.';
+import {
+  avoidedExclusions,
+  findingsOf,
+  ingredientsTyped,
+  searchAll,
+  SearchIndex,
+  suggest,
+  suggestFoods,
+} from '.';
 import { dish, everything, searchFor, titlesFound } from './kitchen.test-kit';
 
 describe('letters', () => {
@@ -103,7 +111,9 @@ describe('foods', () => {
   it('matches an ingredient outside the vocabulary by its words, on one line', () => {
     const dishes = [dish('A', ['2 blue zorbles']), dish('B', ['1 zorble', 'blue cheese'])];
     expect(titlesFound(dishes, { ingredients: ['blue zorble'] })).toEqual(['A']);
-    expect(titlesFound(dishes, { without: ['blue zorble'] })).toEqual(['B']);
+    expect(
+      searchAll(new SearchIndex(dishes), { without: ['blue zorble'] }, everything),
+    ).toMatchObject({ documents: [], doubtful: [{ title: 'B' }] });
   });
 
   it('keeps a typed list as ids, and the rest as typed', () => {
@@ -113,6 +123,8 @@ describe('foods', () => {
 });
 
 describe('diets and the avoid list', () => {
+  const warningsOf = (text, avoid) =>
+    findingsOf({ ingredients: [{ text }] }, avoidedExclusions(avoid, 'en'));
   const dishes = [
     dish('Tagged', ['1 leek'], { diets: ['vegan'] }),
     dish('Untagged', ['1 leek']),
@@ -129,9 +141,11 @@ describe('diets and the avoid list', () => {
 
   it('finds no gluten in gluten-free oats, and doubts plain oats', () => {
     const avoid = { foods: [], allergens: ['gluten'], diets: [] };
-    const warnings = (text) => avoidWarnings({ lines: [{ text }], language: 'en' }, avoid, 'en');
+    const warnings = (text) => warningsOf(text, avoid);
     expect(warnings('80 g gluten-free oats')).toEqual([]);
-    expect(warnings('80 g oats')).toMatchObject([{ value: 'gluten', verdict: 'check-label' }]);
+    expect(warnings('80 g oats')).toMatchObject([
+      { exclusion: { value: 'gluten' }, verdict: 'check-label' },
+    ]);
     const oats = [dish('A', ['80 g gluten-free oats']), dish('B', ['80 g oats'])];
     expect(titlesFound(oats, { avoid })).toEqual(['A']);
   });
@@ -139,9 +153,9 @@ describe('diets and the avoid list', () => {
   it('avoids what a mistyped item stands for, in results and in warnings', () => {
     const avoid = { foods: ['peanutts'], allergens: [], diets: [] };
     expect(titlesFound([dish('A', ['peanuts']), dish('B', ['leek'])], { avoid })).toEqual(['B']);
-    expect(
-      avoidWarnings({ lines: [{ text: 'peanuts' }], language: 'en' }, avoid, 'en'),
-    ).toMatchObject([{ value: 'peanut', verdict: 'contains' }]);
+    expect(warningsOf('peanuts', avoid)).toMatchObject([
+      { exclusion: { value: 'peanut' }, verdict: 'contains' },
+    ]);
   });
 
   it.each([{ foods: ['peanut'] }, { allergens: ['peanuts'] }])('avoids %j in a step', (avoid) => {

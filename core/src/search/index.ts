@@ -1,12 +1,13 @@
-export { avoidWarnings, type AvoidWarning } from './avoid-warnings';
 export type { Correction } from './correction';
 export * from './analyse';
 export * from './choose-food';
 export * from './contracts';
 export { loadDictionary } from './dictionary';
 export * from './document';
+export { avoidedExclusions, entryExclusions } from './exclusions';
 export * from './filter';
 export * from './filter-to-drop';
+export { findingsOf, type ExclusionFinding } from './findings';
 export * from './hashtags';
 export * from './link';
 export { missingLines, type MissingIngredient } from './pantry';

@@ -24,10 +24,6 @@ export function languagesOf(word: string, language: Language): Language[] {
   return language === 'es' || language === 'fr' ? ['en', language] : ['en'];
 }
 
-export function isSameWord(word: string, other: string, language: Language): boolean {
-  return languagesOf(word, language).some((each) => STEMMERS[each](word) === STEMMERS[each](other));
-}
-
 /** The word's other forms in the index: "baked" and "baking" for "bake". */
 export function inflectionsOf(index: SearchIndex, word: string, language: Language): string[] {
   // Arabic writes "and" and "with" as a letter joined to the next word.

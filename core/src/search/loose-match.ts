@@ -68,6 +68,7 @@ export function looseMatch<Document extends SearchDocument>(
     ...found,
     clauses,
     loosened: { parts, closeness },
-    accepts: (at, group) => (closeness[at] ?? 0) >= LEAST_CLOSENESS && found.accepts(at, group),
+    accepts: (at, group, outcome) =>
+      (closeness[at] ?? 0) >= LEAST_CLOSENESS && found.accepts(at, group, outcome),
   };
 }

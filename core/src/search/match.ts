@@ -1,8 +1,10 @@
 import { profileClauses, textClauses, type Clause } from './clauses';
 import { IN_GROUP } from './columns';
 import type { SearchDocument } from './document';
+import { exclusionsOf } from './exclusions';
 import type { SearchChip } from './filter';
 import { narrowByChips, narrowByChoices } from './narrow';
+import { Outcomes, type Outcome } from './outcomes';
 import { NOTHING_AT_HAND, PantryCover } from './pantry';
 import { witnessesOf, type Scope } from './pattern';
 import type { SearchQuery } from './query';
@@ -21,13 +23,14 @@ export type Match<Document extends SearchDocument> = Scope<Document> & {
   query: SearchQuery;
   chips: SearchChip[];
   clauses: Clause[];
-  /** The slots that the postings leave. Those that `accepts` too are the matching dishes. */
+  /** The slots that the postings leave. Those that `accepts` too are the sure matches. */
   candidates: Int32Array;
   /** These two are in step with the candidates. */
   scores: Int32Array | null;
   missingCounts: Int32Array | null;
   /** It reads the candidate's document, so a page asks it only of those that rank high enough. */
-  accepts: (at: number, group?: keyof typeof IN_GROUP) => boolean;
+  accepts: (at: number, group?: keyof typeof IN_GROUP, outcome?: Outcome) => boolean;
+  outcomes: Outcomes;
   /** Those whose title is the whole text. */
   fullTitles: ReadonlySet<Document | undefined>;
   pantry: PantryCover | null;
@@ -111,12 +114,12 @@ export function sift<Document extends SearchDocument>(
   const { index, allowed } = scope;
   const sieve = new Sieve(index);
 
-  // A title typed in full overrules what was read from the text, but not what was chosen.
+  // A title typed in full overrules what was read from the text, but no exclusion and no choice.
   narrowByChoices(sieve, index, query);
   const titled = slotsWith(index, SIGN.fullTitle + phraseKey(query.text)).filter((slot) =>
     sieve.has(slot),
   );
-  narrowByChips(sieve, index, chips, query.language);
+  narrowByChips(sieve, chips);
   if (query.text !== '' && clauses.length + chips.length === 0) sieve.requireAny([]);
   sieve.score(clauses);
   const { slots: candidates, scores } = sieve.remaining(titled, EXACT_SCORE);
@@ -129,9 +132,11 @@ export function sift<Document extends SearchDocument>(
     query.pantry.length > 0 ? new PantryCover(index, query.pantry, query.language) : null;
   const missingCounts = pantry?.missingCounts(candidates) ?? null;
   const { groups } = index.columns;
+  const outcomes = new Outcomes(index, exclusionsOf(query, chips));
 
-  const accepts: Match<Document>['accepts'] = (at, group) => {
+  const accepts: Match<Document>['accepts'] = (at, group, outcome = 'sure') => {
     const slot = candidates[at] ?? 0;
+    if (outcomes.of(slot) !== outcome) return false;
     if (((groups[slot] ?? 0) & (group ? IN_GROUP[group] : ~0)) === 0) return false;
     if (missingCounts?.[at] === NOTHING_AT_HAND) return false;
     const document = index.slots[slot];
@@ -154,14 +159,18 @@ export function sift<Document extends SearchDocument>(
     missingCounts,
     fullTitles,
     accepts,
+    outcomes,
     loosened: null,
   };
 }
 
+/** Some dish that would be listed, as sure or as doubtful. */
 export function anyDish<Document extends SearchDocument>(
   found: Match<Document>,
 ): Document | undefined {
-  const slot = found.candidates.find((_, at) => found.accepts(at));
+  const slot = found.candidates.find(
+    (_, at) => found.accepts(at) || found.accepts(at, undefined, 'doubtful'),
+  );
   return slot === undefined ? undefined : found.index.slots[slot];
 }
 

@@ -2,7 +2,6 @@ import { foodNamed, type FoodId } from '../food';
 import { lazy } from '../food/lazy';
 import type { Language } from '../language';
 import { mayBeReal } from './dictionary';
-import { foodMeant } from './ingredient-pattern';
 import { knownWords } from './lexicon';
 import { Spellings } from '../text/spellings';
 import { indexedWords, isMinorWord, isUnspaced } from './words';
@@ -42,10 +41,4 @@ export function foodsNear(
     words.map((word) => (word === typo ? spelling : word)).join(' '),
   );
   return [...new Set(names.flatMap((near) => foodNamed(near, language) ?? []))];
-}
-
-/** An avoid list's items, and the foods that the mistyped among them may stand for. */
-export function withFoodsMeant(names: readonly string[], language: Language): string[] {
-  const unknown = names.filter((name) => !foodMeant(name, language));
-  return [...new Set([...names, ...unknown.flatMap((name) => foodsNear(name, language))])];
 }

@@ -1,6 +1,7 @@
 import type { SearchDocument } from './document';
 import type { Match } from './match';
 import { Order, type SortKey } from './order';
+import type { Outcome } from './outcomes';
 import type { SearchIndex } from './search-index';
 
 const LOWEST = 1;
@@ -17,6 +18,7 @@ function own(sign: SortKey['sign'], values: Int32Array): SortKey {
 export function contentOrder<Document extends SearchDocument>(
   { index, candidates, scores, missingCounts, loosened, accepts, query: { sort } }: Match<Document>,
   group?: 'recipes' | 'videos',
+  outcome?: Outcome,
 ): Order<Document> {
   const { createdAt, minutes, needs, popularity, roughPopularity } = index.columns;
   const keys = loosened ? [own(HIGHEST, loosened.closeness)] : [];
@@ -28,7 +30,7 @@ export function contentOrder<Document extends SearchDocument>(
   if (sort === 'relevance' && missingCounts) keys.push(column(HIGHEST, needs));
   if (sort === 'relevance') keys.push(column(HIGHEST, roughPopularity));
   keys.push(column(HIGHEST, createdAt));
-  return new Order(index, candidates, keys, (at) => accepts(at, group));
+  return new Order(index, candidates, keys, (at) => accepts(at, group, outcome));
 }
 
 /** Whatever the sort: the exact handle, then names, then those who cook most of what was asked. */

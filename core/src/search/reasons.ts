@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { cuisineIdSchema } from '../cuisine';
-import { dietIdSchema, type DietId } from '../diet';
+import { dietIdSchema } from '../diet';
 import type { Clause } from './clauses';
-import { verdictIn } from './diet-facts';
 import type { SearchDocument } from './document';
 import { chosenFilters, type SearchFilter } from './filter';
 import { kindTerms } from './food-terms';
@@ -34,8 +33,7 @@ export const matchReasonSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('diet'),
     diet: dietIdSchema,
-    /** Only a title typed in full is ever shown with `contains`. */
-    basis: z.enum(['tagged', 'check-label', 'none-found', 'contains']),
+    basis: z.enum(['tagged', 'none-found']),
   }),
   z.object({ kind: z.literal('hashtag'), hashtag: z.string() }),
   z.object({ kind: z.literal('time'), minutes: z.number() }),
@@ -76,18 +74,15 @@ function joinedByFood(reasons: MatchReason[]): MatchReason[] {
   return joined;
 }
 
-function dietReason(diet: DietId, facts: string[]): MatchReason {
-  const verdict = verdictIn(facts, diet);
-  const isTagged = verdict === 'none-found' && !facts.includes(SIGN.noneFound + diet);
-  return { kind: 'diet', diet, basis: isTagged ? 'tagged' : verdict };
-}
-
 function filterReason(
   { kind, value }: SearchFilter,
   { minutes }: SearchDocument,
   facts: string[],
 ): MatchReason[] {
-  if (kind === 'diet') return [dietReason(value, facts)];
+  if (kind === 'diet')
+    return [
+      { kind, diet: value, basis: facts.includes(SIGN.tagged + value) ? 'tagged' : 'none-found' },
+    ];
   if (kind === 'cuisine' && facts.includes(SIGN.cuisine + value)) return [{ kind, cuisine: value }];
   if (kind === 'hashtag' && facts.includes(SIGN.hashtag + value)) return [{ kind, hashtag: value }];
   if (kind === 'time' && minutes !== null && minutes <= value) return [{ kind, minutes }];
@@ -98,7 +93,7 @@ function filterReason(
 export function explainer<Document extends SearchDocument>(
   found: Match<Document>,
 ): (document: Document) => MatchReason[] {
-  const { index, query, fullTitles } = found;
+  const { index, query, fullTitles, outcomes } = found;
   const { avoid, language } = query;
   const words: Asked[] = found.clauses
     .filter(({ required }) => required)
@@ -117,20 +112,21 @@ export function explainer<Document extends SearchDocument>(
     ...found.chips.map(({ filter }) => filter),
     ...chosenFilters({ ...query, diets: [...query.diets, ...avoid.diets] }),
   ];
-  const excludes =
-    avoid.foods.length + avoid.allergens.length > 0 ||
-    filters.some(({ kind }) => kind === 'without');
 
   return (document) => {
     const places = unpackTerms(document.terms);
+    // A doubtful dish has findings to say how it stands to a diet.
+    const isSure = outcomes.of(index.slotOf(document.kind, document.id) ?? -1) === 'sure';
+    const met = isSure ? filters : filters.filter(({ kind }) => kind !== 'diet');
     const reasons: MatchReason[] = fullTitles.has(document)
       ? [{ kind: 'full-title' }]
       : joinedByFood(words.flatMap((word) => textReason(word, places)));
     reasons.push(
       ...ingredients.flatMap((ingredient) => textReason(ingredient, ingredientsOnly(places))),
-      ...filters.flatMap((filter) => filterReason(filter, document, places[PLACE.facts] ?? [])),
+      ...met.flatMap((filter) => filterReason(filter, document, places[PLACE.facts] ?? [])),
     );
-    if (excludes && document.needs === null) reasons.push({ kind: 'unchecked' });
+    if (isSure && outcomes.refusesAnything && document.needs === null)
+      reasons.push({ kind: 'unchecked' });
     return [...new Map(reasons.map((reason) => [JSON.stringify(reason), reason])).values()];
   };
 }

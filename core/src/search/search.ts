@@ -1,10 +1,13 @@
+import type { Exclusion } from '../diet-check';
 import { lazy } from '../food/lazy';
 import { corrected, type Corrected, type Correction } from './correction';
 import type { SearchDocument } from './document';
+import { allOf } from './exclusions';
 import type { SearchChip } from './filter';
 import { looseMatch } from './loose-match';
 import { EXACT_SCORE, matchProfiles, type Match } from './match';
 import { cursorAt, type Order } from './order';
+import type { Outcome } from './outcomes';
 import type { MissingIngredient } from './pantry';
 import type { Allowed } from './pattern';
 import { searchQuerySchema } from './query';
@@ -34,13 +37,29 @@ export type SearchHit<Document> = {
 };
 
 /** The chips' spans are in the corrected text, if there is one. */
-export type QueryReading = { chips: SearchChip[]; correction: Correction | null };
+export type QueryReading = {
+  chips: SearchChip[];
+  correction: Correction | null;
+  /** All that the query refuses, to ask `findingsOf` why a dish is doubtful or held back. */
+  exclusions: Exclusion[];
+};
+
+type Pager<Document> = (
+  group: SearchGroup,
+  limit?: number,
+  cursor?: string | null,
+) => SearchHit<Document>[];
 
 export type SearchResult<Document> = QueryReading & {
   /** The documents on which the reading rests. If one proves stale, search again without it. */
   witnesses: Document[];
-  /** A page of one group, to be asked for before the index changes. */
-  hits: (group: SearchGroup, limit?: number, cursor?: string | null) => SearchHit<Document>[];
+  /** A page of one group's sure results. This and the rest are void once the index changes. */
+  hits: Pager<Document>;
+  /** A page of those that need a label check. Creators are found by sure dishes alone. */
+  doubtful: Pager<Document>;
+  /** The dish that the text seems to ask for, if it contains what is refused. */
+  heldBack: (group: SearchGroup) => Document | undefined;
+  isDueToAvoidList: (document: Document) => boolean;
 };
 
 type Listing<Document extends SearchDocument> = {
@@ -52,10 +71,11 @@ type Listing<Document extends SearchDocument> = {
 function contentListing<Document extends SearchDocument>(
   found: Match<Document>,
   group?: 'recipes' | 'videos',
+  outcome?: Outcome,
 ): Listing<Document> {
   const reasons = lazy(() => explainer(found));
   return {
-    order: contentOrder(found, group),
+    order: contentOrder(found, group, outcome),
     explain: (document) => ({
       reasons: reasons()(document),
       missing: found.pantry?.missing(document) ?? null,
@@ -100,6 +120,44 @@ function creatorListing<Document extends SearchDocument>(
   };
 }
 
+/** One whose title is the whole text, or else the best match of words that find nothing to list. */
+function heldBackOf<Document extends SearchDocument>(
+  found: Match<Document>,
+  group?: 'recipes' | 'videos',
+): Document | undefined {
+  const { outcomes, candidates, accepts, fullTitles, clauses } = found;
+  if (!outcomes.refusesAnything || found.loosened) return undefined;
+  const byRelevance = {
+    ...found,
+    missingCounts: null,
+    query: { ...found.query, sort: 'relevance' as const },
+  };
+  const best = contentOrder(byRelevance, group, 'held-back').first(1)[0]?.document;
+  if (!best || fullTitles.has(best)) return best;
+  const listsAny = candidates.some((_, at) => accepts(at, group) || accepts(at, group, 'doubtful'));
+  return !listsAny && clauses.some(({ required }) => required) ? best : undefined;
+}
+
+function isDueToAvoidList(
+  { index, outcomes }: Pick<Match<SearchDocument>, 'index' | 'outcomes'>,
+  { kind, id }: SearchDocument,
+): boolean {
+  return outcomes.isDueToAvoidList(index.slotOf(kind, id) ?? -1);
+}
+
+function pageOf<Document extends SearchDocument>(
+  listing: Listing<Document>,
+  limit = SEARCH_PAGE_SIZE,
+  cursor: string | null = null,
+): SearchHit<Document>[] {
+  return listing.order.first(limit, cursor).map(({ document, keys }) => ({
+    document,
+    witness: listing.witnessOf?.(document),
+    cursor: () => cursorAt({ keys, id: document.id }),
+    explain: () => listing.explain(document),
+  }));
+}
+
 function resultOf<Document extends SearchDocument>({
   found,
   correction,
@@ -108,16 +166,20 @@ function resultOf<Document extends SearchDocument>({
   return {
     chips: found.chips,
     correction,
+    exclusions: allOf(found.outcomes.exclusions),
     witnesses,
-    hits(group, limit = SEARCH_PAGE_SIZE, cursor = null) {
-      const listing = group === 'creators' ? creatorListing(found) : contentListing(found, group);
-      return listing.order.first(limit, cursor).map(({ document, keys }) => ({
-        document,
-        witness: listing.witnessOf?.(document),
-        cursor: () => cursorAt({ keys, id: document.id }),
-        explain: () => listing.explain(document),
-      }));
-    },
+    hits: (group, limit, cursor) =>
+      pageOf(
+        group === 'creators' ? creatorListing(found) : contentListing(found, group),
+        limit,
+        cursor,
+      ),
+    doubtful: (group, limit, cursor) =>
+      group === 'creators' || !found.outcomes.refusesAnything
+        ? []
+        : pageOf(contentListing(found, group, 'doubtful'), limit, cursor),
+    heldBack: (group) => (group === 'creators' ? undefined : heldBackOf(found, group)),
+    isDueToAvoidList: (document) => isDueToAvoidList(found, document),
   };
 }
 
@@ -140,8 +202,17 @@ export function searchClosest<Document extends SearchDocument>(
 }
 
 export type FullResult<Document> = QueryReading & {
+  /** The sure results. */
   documents: Document[];
-  /** Works for any of `documents`, also after the index has changed. */
+  /** Those that need a label check, in order. `limit` does not cut them short. */
+  doubtful: Document[];
+  /** Whether the avoid list raised any of the doubts. */
+  avoidedInDoubt: boolean;
+  /** The dish that the text seems to ask for, if it contains what is refused. */
+  heldBack: Document | undefined;
+  /** How many matches only the avoid list keeps out. */
+  avoidedCount: number;
+  /** Works for any of the documents, also after the index has changed. */
   explain: (document: Document) => Explanation;
 };
 
@@ -153,13 +224,26 @@ export function searchAll<Document extends SearchDocument>(
   limit = Infinity,
 ): FullResult<Document> {
   const { found, correction } = corrected({ index, allowed }, searchQuerySchema.parse(query));
+  const { chips, outcomes, candidates, accepts } = found;
   const { order, explain } = contentListing(found);
-  const documents =
-    limit === Infinity ? order.all() : order.first(limit).map(({ document }) => document);
-  return { chips: found.chips, correction, documents, explain };
+  const doubtful = outcomes.refusesAnything ? contentOrder(found, undefined, 'doubtful').all() : [];
+  const isAvoided = (slot: number, at: number): boolean =>
+    outcomes.isDueToAvoidList(slot) && accepts(at, undefined, 'held-back');
+  return {
+    chips,
+    correction,
+    exclusions: allOf(outcomes.exclusions),
+    documents:
+      limit === Infinity ? order.all() : order.first(limit).map(({ document }) => document),
+    doubtful,
+    avoidedInDoubt: doubtful.some((document) => isDueToAvoidList(found, document)),
+    heldBack: heldBackOf(found),
+    avoidedCount: outcomes.exclusions.avoided.length > 0 ? candidates.filter(isAvoided).length : 0,
+    explain,
+  };
 }
 
-/** The matching recipes and videos, for a caller with an order of its own. */
+/** The sure recipes and videos, for a caller with an order of its own. */
 export function matchingDishes<Document extends SearchDocument>(
   index: SearchIndex<Document>,
   query: SearchQuery,

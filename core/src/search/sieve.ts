@@ -59,7 +59,6 @@ export class Sieve {
   /** Its first `survivorCount` are the slots that met the latest requirement. */
   private readonly survivors: Int32Array;
   private survivorCount = 0;
-  private hasForbidden = false;
 
   constructor(private readonly index: SearchIndex) {
     this.survivors = freshSurvivors(index.slots.length);
@@ -73,7 +72,7 @@ export class Sieve {
   /** Ends the sifting. The `admitted` are in whatever has been required of them. */
   remaining(admitted: readonly number[], theirScore: number): Sifted {
     const { met, requirements, scores: bySlot, survivors } = this;
-    if (requirements + admitted.length === 0 && !bySlot && !this.hasForbidden) {
+    if (requirements + admitted.length === 0 && !bySlot) {
       return { slots: allSlots(this.index.slots.length), scores: null };
     }
     for (const slot of admitted) met[slot] = -1;
@@ -95,11 +94,6 @@ export class Sieve {
     this.survivorCount = 0;
     for (const condition of conditions) this.mark(condition, this.requirements + 1);
     this.requirements += 1;
-  }
-
-  forbid(condition: Condition): void {
-    this.hasForbidden = true;
-    this.mark(condition, -1);
   }
 
   /** The rarest word goes first: it leaves the fewest slots for the others to score. */

@@ -39,7 +39,7 @@ type Completion = Suggestion & { terms: string[]; typed: number };
 
 function termsOf({ kind, id }: KnownName): string[] {
   if (kind === 'food') return kindTerms(id);
-  return kind === 'cuisine' ? [SIGN.cuisine + id] : [SIGN.tagged + id, SIGN.noneFound + id];
+  return [(kind === 'cuisine' ? SIGN.cuisine : SIGN.tagged) + id];
 }
 
 function nameCompletions({ text, language }: Match<SearchDocument>['query']): Completion[] {
@@ -81,7 +81,11 @@ function fruitful<Document extends SearchDocument>(
 ): Suggested<Document>[] {
   const ranked = completions
     .map((one) => ({ ...one, users: witnessesOf(found, [one.terms], ENOUGH_USES) }))
-    .filter(({ users, text }) => users.length > 0 && fitsLength(text, SEARCH_LIMITS.text))
+    // A dish need not be tagged to keep to a diet.
+    .filter(
+      ({ kind, users, text }) =>
+        (users.length > 0 || kind === 'diet') && fitsLength(text, SEARCH_LIMITS.text),
+    )
     .sort((a, b) => b.typed - a.typed || b.users.length - a.users.length || (a.id < b.id ? -1 : 1));
   const suggestions: Suggested<Document>[] = [];
   for (const { kind, id, label, text, users } of ranked.slice(0, TRIED_PER_KIND)) {

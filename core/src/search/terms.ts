@@ -12,8 +12,6 @@ export const SIGN = {
   cuisine: '^',
   /** A diet that the author claims and the ingredients do not contradict. */
   tagged: '+',
-  /** An unclaimed diet that no ingredient speaks against. */
-  noneFound: '~',
   /** A diet that is broken, or an allergen that is present. */
   contains: '!',
   checkLabel: '?',

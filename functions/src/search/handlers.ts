@@ -1,8 +1,20 @@
-import { answerSearch, answerSuggestions, answerTrends, type Sight } from '@cooking/core/catalogue';
+import {
+  answerDoubtful,
+  answerSearch,
+  answerSetAside,
+  answerSuggestions,
+  answerTrends,
+  type Sight,
+} from '@cooking/core/catalogue';
+import type { Page } from '@cooking/core/contract';
 import type {
+  Doubtful,
+  DoubtfulRequest,
+  FollowUp,
   SearchAnswer,
   SearchQuery,
   SearchRequest,
+  SetAside,
   Suggestion,
   Trends,
 } from '@cooking/core/search';
@@ -23,6 +35,19 @@ async function prepare(query: SearchQuery, caller: Caller): Promise<[Sight, Sear
 export async function handleSearch(request: SearchRequest, caller: Caller): Promise<SearchAnswer> {
   const [sight, query] = await prepare(request.query, caller);
   return answerSearch(sight, { ...request, query });
+}
+
+export async function handleSetAside(request: FollowUp, caller: Caller): Promise<SetAside> {
+  const [sight, query] = await prepare(request.query, caller);
+  return answerSetAside(sight, { ...request, query });
+}
+
+export async function handleDoubtful(
+  request: DoubtfulRequest,
+  caller: Caller,
+): Promise<Page<Doubtful>> {
+  const [sight, query] = await prepare(request.query, caller);
+  return answerDoubtful(sight, { ...request, query });
 }
 
 export async function handleSuggest(query: SearchQuery, caller: Caller): Promise<Suggestion[]> {

@@ -1,5 +1,6 @@
 import { indexCatalogue, Sight } from '@cooking/core/catalogue';
 import type { Catalogue, CatalogueDocument, Fresh } from '@cooking/core/catalogue';
+import { recipeSchema } from '@cooking/core/recipe';
 import type { SearchIndex } from '@cooking/core/search';
 import { setImmediate } from 'node:timers/promises';
 import { currentCatalogue } from '../catalogue/replica';
@@ -7,7 +8,9 @@ import { loadPosts } from '../post/cards';
 import { loadLikelyStandings } from '../relation/circle';
 import { loadPeople } from '../relation/people';
 import { loadBlocks, loadFollows } from '../relation/standings';
+import { loadMany } from '../shared/documents';
 import type { Caller } from '../shared/serve';
+import { areStillPublic } from './still-public';
 
 const indexes = new WeakMap<Catalogue, Promise<SearchIndex<CatalogueDocument>>>();
 
@@ -39,6 +42,9 @@ export async function openSight({ userId, now }: Caller): Promise<Sight> {
     likelyStandingTo,
     readFresh,
     readFollows: (personIds) => loadFollows(userId, personIds),
+    readRecipes: (recipeIds) => loadMany('recipes', recipeSchema, recipeIds),
+    readBlocks: (personIds) => loadBlocks(userId, personIds),
+    areStillPublic,
     now,
   });
 }

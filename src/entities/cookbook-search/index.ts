@@ -1,1 +1,2 @@
 export * from './hooks/use-cookbook-search';
+export * from './hooks/use-saved-findings';

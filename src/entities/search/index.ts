@@ -1,1 +1,2 @@
+export { outdateResults } from './api/search-api';
 export * from './hooks/use-search';

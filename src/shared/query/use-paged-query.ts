@@ -16,6 +16,7 @@ type PagedOptions<Item> = {
   enabled?: boolean;
   staleTime?: number;
   gcTime?: number;
+  retry?: boolean;
   meta?: Record<string, unknown>;
 };
 

@@ -7,11 +7,10 @@ import { deferred } from '@/shared/deferred';
 import type { FindingsProps } from './findings';
 import { NotChecked } from './warning-line';
 
-// They bring the food vocabulary, which someone with no avoid list never needs.
+// It brings the food vocabulary, which someone with no avoid list never needs.
 const Findings = deferred('Findings');
-const CaptionFindings = deferred('CaptionFindings');
 
-/** What a recipe has, or may have, of my avoid list. */
+/** What a post or a recipe has, or may have, of my avoid list. */
 export function AvoidWarning(props: Omit<FindingsProps, 'avoid'>): ReactElement | null {
   const avoid = useAvoidList();
   if (!avoidsAnything(avoid)) return <UnreadList brief={props.brief} />;
@@ -22,21 +21,17 @@ export function AvoidWarning(props: Omit<FindingsProps, 'avoid'>): ReactElement 
   );
 }
 
-/** The same in one line, over a video. The recipe is read only if there is something to avoid. */
+/** The same in brief, over a video. The recipe is read only if there is something to avoid. */
 export function PostAvoidWarning({ post }: { post: Post }): ReactElement | null {
   const avoid = useAvoidList();
   if (!avoidsAnything(avoid)) return <UnreadList brief />;
-  if (post.recipe) return <CheckedPost recipeId={post.recipe.id} />;
-  return (
-    <ErrorBoundary fallback={<NotChecked brief />}>
-      <CaptionFindings caption={post.caption} hashtags={post.hashtags} avoid={avoid} />
-    </ErrorBoundary>
-  );
+  if (post.recipe) return <CheckedPost post={post} recipeId={post.recipe.id} />;
+  return <AvoidWarning brief post={post} recipe={null} />;
 }
 
-function CheckedPost({ recipeId }: { recipeId: string }): ReactElement | null {
+function CheckedPost({ post, recipeId }: { post: Post; recipeId: string }): ReactElement | null {
   const { data: recipe, isError, isPaused } = useRecipeToCheck(recipeId);
-  if (recipe) return <AvoidWarning brief recipe={recipe} />;
+  if (recipe) return <AvoidWarning brief post={post} recipe={recipe} />;
   return isError || isPaused ? <NotChecked brief /> : null;
 }
 

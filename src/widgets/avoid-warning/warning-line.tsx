@@ -28,7 +28,11 @@ export function WarningLine({ text, detail, certain, brief }: WarningLineProps):
         <AppText variant="label" color={color} numberOfLines={brief ? 2 : undefined}>
           {text}
         </AppText>
-        {detail && !brief ? <AppText variant="small">{detail}</AppText> : null}
+        {detail ? (
+          <AppText variant={brief ? 'caption' : 'small'} numberOfLines={brief ? 1 : undefined}>
+            {detail}
+          </AppText>
+        ) : null}
       </View>
     </View>
   );

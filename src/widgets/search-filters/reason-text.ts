@@ -3,21 +3,29 @@ import { dietName } from '@cooking/core/diet';
 import { foodName } from '@cooking/core/food';
 import type { Language } from '@cooking/core/language';
 import type { Correction, MatchReason } from '@cooking/core/search';
-import { formatDuration, type Translate } from '@/shared/i18n';
+import { formatDuration, type TextKey, type Translate } from '@/shared/i18n';
 
 function isCaveat(reason: MatchReason): boolean {
-  return reason.kind === 'unchecked' || (reason.kind === 'diet' && reason.basis !== 'tagged');
+  return reason.kind === 'unchecked' || reason.kind === 'diet';
 }
 
 function repeatsChip({ kind }: MatchReason): boolean {
   return kind === 'cuisine' || kind === 'diet' || kind === 'hashtag' || kind === 'time';
 }
 
+/** A recipe "has" only foods. Any other word of a line, such as "free", is merely written there. */
+function phraseFor({
+  field,
+  food,
+}: Extract<MatchReason, { kind: 'text' }>): `search.in-${typeof field | 'lines'}` {
+  return `search.in-${field === 'ingredient' && !food ? 'lines' : field}`;
+}
+
 /** Why a result matched, in one line: "Title: soup · Has shiitake, leek · Vegan: none found". */
 export function reasonText(t: Translate, language: Language, reasons: MatchReason[]): string {
-  function wordsIn(field: string): string {
+  function wordsOf(key: TextKey): string {
     const words = reasons.flatMap((reason) => {
-      if (reason.kind !== 'text' || reason.field !== field) return [];
+      if (reason.kind !== 'text' || phraseFor(reason) !== key) return [];
       return reason.food ? foodName(reason.food, language) : reason.asked;
     });
     return [...new Set(words)].join(t('search.comma') + ' ');
@@ -26,7 +34,7 @@ export function reasonText(t: Translate, language: Language, reasons: MatchReaso
   function describe(reason: MatchReason): string {
     switch (reason.kind) {
       case 'text':
-        return t(`search.in-${reason.field}`, { words: wordsIn(reason.field) });
+        return t(phraseFor(reason), { words: wordsOf(phraseFor(reason)) });
       case 'cuisine':
         return cuisineName(reason.cuisine, language);
       case 'diet':

@@ -11,9 +11,16 @@ import { updateFinder, useFinder } from '../store/finder-store';
 /** With nothing asked yet, the index waits until the screen has drawn. */
 const WARM_UP_MS = 600;
 
+/** Each list of items is in step with its documents. */
+export type FoundInCookbook = FullResult<ItemDocument> & {
+  items: Item[];
+  doubtfulItems: Item[];
+  heldBackItem: Item | undefined;
+};
+
 export type CookbookSearch = {
-  /** Null with no query, or one that is past a limit. `items` and `documents` are in step. */
-  found: (FullResult<ItemDocument> & { items: Item[] }) | null;
+  /** Null with no query, or one that is past a limit. */
+  found: FoundInCookbook | null;
   /** False while results may still be missing. */
   ready: boolean;
 };
@@ -44,7 +51,14 @@ export function useCookbookSearch(
       return item !== undefined && isOnShelf(item, shelfId);
     };
     const result = searchAll(finder.index, query, onShelf, limit);
-    return { ...result, items: result.documents.flatMap(({ id }) => items.get(id) ?? []) };
+    const itemsOf = (documents: ItemDocument[]): Item[] =>
+      documents.flatMap(({ id }) => items.get(id) ?? []);
+    return {
+      ...result,
+      items: itemsOf(result.documents),
+      doubtfulItems: itemsOf(result.doubtful),
+      heldBackItem: result.heldBack && items.get(result.heldBack.id),
+    };
   }, [finder, query, items, shelfId, limit]);
 
   return { found, ready: finder.ready };

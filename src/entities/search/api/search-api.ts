@@ -1,25 +1,46 @@
-import { searchCatalogue } from '@cooking/core/search';
-import type { SearchAnswer, SearchGroup, SearchQuery, SearchRequest } from '@cooking/core/search';
+import type { Callable } from '@cooking/core/contract';
+import type { FollowUp, SearchGroup, SearchQuery } from '@cooking/core/search';
+import type { z } from 'zod';
 import { searchListKeys } from '@/entities/search-lists';
 import { call } from '@/modules/firebase';
-import { fetched, type Fetched } from '@/shared/query';
+import { queryClient } from '@/shared/query';
+
+const ANSWERS = [...searchListKeys.filtered, 'answers'];
 
 // Each answer is kept under its own query, so a slow one never replaces a newer one.
 export const searchKeys = {
   results: (query: SearchQuery, group: SearchGroup | null): unknown[] => [
-    ...searchListKeys.filtered,
+    ...ANSWERS,
     'results',
     group,
     query,
   ],
+  setAside: (request: FollowUp | null): unknown[] => [...ANSWERS, 'set-aside', request],
+  doubtful: (request: FollowUp): unknown[] => [...ANSWERS, 'doubtful', request],
   suggestions: (query: SearchQuery): unknown[] => [
     ...searchListKeys.filtered,
     'suggestions',
     query,
   ],
-  trends: (query: SearchQuery): unknown[] => [...searchListKeys.filtered, 'trends', query],
+  trends: (query: SearchQuery): unknown[] => [...ANSWERS, 'trends', query],
 };
 
-export function fetchResults(request: SearchRequest): Promise<Fetched<SearchAnswer>> {
-  return fetched(call(searchCatalogue, request));
+/** Someone is waiting, so a search gives up far sooner than other requests. */
+const PATIENCE_MS = 8000;
+
+export function ask<Input extends z.ZodType, Output extends z.ZodType<object>>(
+  contract: Callable<Input, Output>,
+  input: z.input<Input>,
+): Promise<z.output<Output>> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The search took too long.')), PATIENCE_MS);
+    call(contract, input)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/** A result that is opened may prove to be gone, so the list is asked for again on return. */
+export function outdateResults(): void {
+  void queryClient.invalidateQueries({ queryKey: ANSWERS, refetchType: 'none' });
 }

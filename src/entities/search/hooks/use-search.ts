@@ -1,26 +1,42 @@
-import { getTrends, suggestSearches } from '@cooking/core/search';
+import {
+  getSetAside,
+  getTrends,
+  searchCatalogue,
+  searchDoubtful,
+  suggestSearches,
+} from '@cooking/core/search';
 import type {
+  Doubtful,
+  FollowUp,
   Found,
   SearchAnswer,
   SearchGroup,
   SearchQuery,
+  SetAside,
   Suggestion,
   Trends,
 } from '@cooking/core/search';
 import {
   infiniteQueryOptions,
   keepPreviousData,
+  skipToken,
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
 import type { InfiniteData, UseQueryResult } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
-import { call } from '@/modules/firebase';
-import { fetched, useRefreshOnReturn, type Fetched, type PagedQuery } from '@/shared/query';
-import { fetchResults, searchKeys } from '../api/search-api';
+import {
+  fetched,
+  usePagedQuery,
+  useRefreshOnReturn,
+  type Fetched,
+  type PagedQuery,
+} from '@/shared/query';
+import { ask, searchKeys } from '../api/search-api';
 
 // An answer is dropped when it leaves the screen, so repeating a search shows nothing since hidden.
-const NOT_KEPT = { gcTime: 0 };
+// A second try would double the wait for one that hangs.
+const NOT_KEPT = { gcTime: 0, retry: false };
 
 function joinPages({ pages }: InfiniteData<Fetched<SearchAnswer>>): Fetched<Found>[] {
   return uniqBy(
@@ -35,7 +51,7 @@ export type Search = { results: PagedQuery<Found>; answer: SearchAnswer | undefi
 export function useSearch(query: SearchQuery, group: SearchGroup | null): Search {
   const options = infiniteQueryOptions({
     queryKey: searchKeys.results(query, group),
-    queryFn: ({ pageParam }) => fetchResults({ query, ...pageParam }),
+    queryFn: ({ pageParam }) => fetched(ask(searchCatalogue, { query, ...pageParam })),
     initialPageParam: { group, cursor: null as string | null },
     getNextPageParam: (page) =>
       page.next === null ? null : { group: page.group, cursor: page.next },
@@ -50,10 +66,33 @@ export function useSearch(query: SearchQuery, group: SearchGroup | null): Search
   };
 }
 
+/** Null asks for nothing. */
+export function useSetAside(request: FollowUp | null): UseQueryResult<SetAside> {
+  const queryKey = searchKeys.setAside(request);
+  useRefreshOnReturn(queryKey);
+  return useQuery({
+    queryKey,
+    queryFn: request ? () => ask(getSetAside, request) : skipToken,
+    ...NOT_KEPT,
+  });
+}
+
+/** The results that need a label check. Their pages are read only once they are `wanted`. */
+export function useDoubtful(request: FollowUp, wanted: boolean): PagedQuery<Doubtful> {
+  const queryKey = searchKeys.doubtful(request);
+  useRefreshOnReturn(queryKey);
+  return usePagedQuery({
+    queryKey,
+    fetchPage: (cursor) => ask(searchDoubtful, { ...request, cursor }),
+    enabled: wanted,
+    ...NOT_KEPT,
+  });
+}
+
 export function useSuggestions(query: SearchQuery): Suggestion[] {
   const { data = [] } = useQuery({
     queryKey: searchKeys.suggestions(query),
-    queryFn: () => call(suggestSearches, query),
+    queryFn: () => ask(suggestSearches, query),
     placeholderData: keepPreviousData,
     ...NOT_KEPT,
   });
@@ -63,5 +102,5 @@ export function useSuggestions(query: SearchQuery): Suggestion[] {
 export function useTrends(query: SearchQuery): UseQueryResult<Fetched<Trends>> {
   const queryKey = searchKeys.trends(query);
   useRefreshOnReturn(queryKey);
-  return useQuery({ queryKey, queryFn: () => fetched(call(getTrends, query)), ...NOT_KEPT });
+  return useQuery({ queryKey, queryFn: () => fetched(ask(getTrends, query)), ...NOT_KEPT });
 }

@@ -1,6 +1,6 @@
 import { DIET_IDS, dietName } from '@cooking/core/diet';
 import { ALLERGEN_IDS, allergenName } from '@cooking/core/food';
-import { LIST_LIMITS, type ListName } from '@cooking/core/search-lists';
+import type { ListName } from '@cooking/core/search-lists';
 import type { ReactElement } from 'react';
 import { useChangeList, useSearchLists } from '@/entities/search-lists';
 import {
@@ -12,7 +12,8 @@ import {
   ScreenHeader,
 } from '@/shared/components';
 import { useLanguage, useText } from '@/shared/i18n';
-import { FoodPicker, ToggleChips } from '@/widgets/search-filters';
+import { ToggleChips } from '@/widgets/search-filters';
+import { AvoidedFoods } from '../components/avoided-foods';
 
 export function AvoidListScreen(): ReactElement {
   const t = useText();
@@ -28,13 +29,7 @@ export function AvoidListScreen(): ReactElement {
         {({ avoidedFoods, avoidedAllergens, keptDiets }) => (
           <ScreenBody>
             <AppText color="secondary">{t('search.avoidHint')}</AppText>
-            <FoodPicker
-              label={t('search.foodsToAvoid')}
-              chosen={avoidedFoods}
-              limit={LIST_LIMITS.avoidedFoods}
-              onAdd={(foods) => changeList('avoidedFoods', 'include', foods)}
-              onRemove={(food) => changeList('avoidedFoods', 'exclude', [food])}
-            />
+            <AvoidedFoods entries={avoidedFoods} />
             <ToggleChips
               label={t('search.allergens')}
               hint={t('search.allergensHint')}

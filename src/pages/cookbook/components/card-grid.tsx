@@ -20,6 +20,9 @@ type RestProps = {
 const Top = createContext<ReactNode>(null);
 const ListTop = (): ReactNode => use(Top);
 
+const Bottom = createContext<ReactNode>(null);
+const ListBottom = (): ReactNode => use(Bottom);
+
 const Rest = memo(
   function Rest({ listRef, items, renderItem }: RestProps): ReactElement {
     return (
@@ -29,6 +32,7 @@ const Rest = memo(
         columns={CARD_COLUMNS}
         contentContainerStyle={GRID_STYLE}
         ListHeaderComponent={ListTop}
+        ListFooterComponent={ListBottom}
         renderItem={renderItem}
       />
     );
@@ -49,9 +53,10 @@ const Cell = memo(function Cell({
  */
 export function CardGrid({
   children,
+  below,
   items,
   ...props
-}: RestProps & { children: ReactNode }): ReactElement {
+}: RestProps & { children: ReactNode; below: ReactNode }): ReactElement {
   const { width, height } = useWindowDimensions();
   const rows = Math.max(1, Math.ceil((height - ABOVE_THE_GRID) / cardHeightIn(width)));
   const screenful = rows * CARD_COLUMNS;
@@ -69,7 +74,9 @@ export function CardGrid({
   );
   return (
     <Top value={top}>
-      <Rest {...props} items={rest} />
+      <Bottom value={below}>
+        <Rest {...props} items={rest} />
+      </Bottom>
     </Top>
   );
 }

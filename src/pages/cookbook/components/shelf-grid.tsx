@@ -1,13 +1,16 @@
 import { hasUnseenChanges, titleOf, type Item } from '@cooking/core/cookbook';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Sheet } from '@/shared/components';
 import { useText } from '@/shared/i18n';
 import { ImportCard } from '@/widgets/exchange-progress';
+import { DoubtfulShortcut, SavedHeldBackNote } from '@/widgets/food-findings';
 import { Placeholder } from '@/widgets/mine';
 import type { Shelf } from '../hooks/use-shelf';
-import { Card, openFace } from './card';
+import { Card, GRID_STYLE, openFace } from './card';
 import { CardGrid } from './card-grid';
+import { DoubtfulCards } from './doubtful-cards';
 import { EmptyShelf } from './shelf-notices';
 
 type ShelfGridProps = {
@@ -19,6 +22,7 @@ type ShelfGridProps = {
 };
 
 const IMPORT_CARD = <ImportCard />;
+const NO_ITEMS: Item[] = [];
 
 export function ShelfGrid({
   shelf,
@@ -64,11 +68,35 @@ export function ShelfGrid({
     [selectedIds, onToggle, open],
   );
 
+  const { found, section } = shelf;
+  const doubtful = found && section && (
+    <DoubtfulCards
+      section={section}
+      items={found.doubtfulItems}
+      exclusions={found.exclusions}
+      renderItem={renderItem}
+    />
+  );
+
   return (
     <>
-      <CardGrid listRef={list} items={shelf.items} typing={shelf.typing} renderItem={renderItem}>
+      <CardGrid
+        listRef={list}
+        items={section?.alone ? NO_ITEMS : shelf.items}
+        typing={shelf.typing}
+        renderItem={renderItem}
+        below={doubtful}
+      >
         {IMPORT_CARD}
-        {shelf.items.length === 0 && <EmptyShelf shelf={shelf} onSelect={onSelect} />}
+        {(found?.heldBackItem || section) && (
+          <View style={{ marginHorizontal: -GRID_STYLE.paddingHorizontal }}>
+            {found?.heldBackItem && (
+              <SavedHeldBackNote item={found.heldBackItem} exclusions={found.exclusions} />
+            )}
+            {section && <DoubtfulShortcut section={section} sureCount={shelf.items.length} />}
+          </View>
+        )}
+        {shelf.items.length === 0 && !section && <EmptyShelf shelf={shelf} onSelect={onSelect} />}
       </CardGrid>
       {placeholder && !placeholder.face && (
         <Sheet title={titleOf(placeholder) || t('cookbook.video')} onClose={closePlaceholder}>

@@ -35,6 +35,19 @@ function remarkOnSearch(t: Translate, shelf: Shelf): Remark | null {
   };
 }
 
+function remarkOnAvoidList(t: Translate, { found, avoiding, setAvoiding }: Shelf): Remark | null {
+  if (!found || (avoiding && found.avoidedCount === 0)) return null;
+  return {
+    hint: avoiding
+      ? t('findings.avoidedCount', { number: found.avoidedCount })
+      : t('findings.avoidListLifted'),
+    action: {
+      label: t(avoiding ? 'findings.showAvoided' : 'findings.applyAvoidList'),
+      onPress: () => setAvoiding(!avoiding),
+    },
+  };
+}
+
 function RemarkLine({ remark }: { remark: Remark | null }): ReactElement | null {
   if (!remark) return null;
   return (
@@ -56,6 +69,7 @@ export function ShelfRemarks({ shelf }: { shelf: Shelf }): ReactElement | null {
     <>
       <RemarkLine remark={remarkOnSync(t, shelf, online)} />
       <RemarkLine remark={remarkOnSearch(t, shelf)} />
+      <RemarkLine remark={remarkOnAvoidList(t, shelf)} />
     </>
   );
 }
@@ -76,7 +90,7 @@ export function EmptyShelf({ shelf, onSelect }: EmptyShelfProps): ReactElement {
     return (
       <Notice
         icon="search-outline"
-        title={t('cookbook.noMatch')}
+        title={t(shelf.found?.heldBack ? 'findings.nothingElse' : 'cookbook.noMatch')}
         hint={t('cookbook.noMatchHint')}
         action={action}
       />

@@ -4,9 +4,11 @@ import { chosenFilters, searchQuerySchema } from '@cooking/core/search';
 import type { Correction, SearchQuery } from '@cooking/core/search';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useCollections, useItems, type ItemsQuery } from '@/entities/cookbook';
-import { useCookbookSearch } from '@/entities/cookbook-search';
+import { useCookbookSearch, type FoundInCookbook } from '@/entities/cookbook-search';
+import { useAvoidList } from '@/entities/search-lists';
 import { useLanguage } from '@/shared/i18n';
 import { useSettled } from '@/shared/query/use-settled';
+import { useDoubtfulSection, type DoubtfulSection } from '@/widgets/food-findings';
 
 const TYPING_PAUSE_MS = 400;
 /** More than any screen shows at once. */
@@ -28,6 +30,12 @@ export type Shelf = {
   /** False while a search may still miss something. */
   searched: boolean;
   correction: Correction | null;
+  /** Null unless `searching`. */
+  found: FoundInCookbook | null;
+  section: DoubtfulSection | null;
+  /** A search keeps to my avoid list unless I lift it, since I may be cooking for others. */
+  avoiding: boolean;
+  setAvoiding: (avoiding: boolean) => void;
   sort: CookbookSort | 'match';
   setSort: (sort: CookbookSort | 'match') => void;
   typing: boolean;
@@ -42,6 +50,9 @@ export function useShelf(firstId: string, selecting: boolean): Shelf {
   const [chosenId, open] = useState(firstId);
   const [typed, setQuery] = useState(NO_QUERY);
   const [chosenSort, setSort] = useState<Shelf['sort']>('match');
+  const myAvoidList = useAvoidList();
+  const [avoiding, setAvoiding] = useState(true);
+  const avoid = avoiding ? myAvoidList : NO_QUERY.avoid;
   const setText = useCallback((text: string) => {
     open((shown) => (shown === SHELVES.removed ? SHELVES.all : shown));
     setQuery((before) => ({ ...before, text, correctTypos: true }));
@@ -57,7 +68,7 @@ export function useShelf(firstId: string, selecting: boolean): Shelf {
   const isFixed = Object.values<string>(SHELVES).includes(chosenId);
   const id = collection || (isFixed && counts.has(chosenId)) ? chosenId : SHELVES.all;
 
-  const query = useMemo(() => ({ ...typed, language }), [typed, language]);
+  const query = useMemo(() => ({ ...typed, language, avoid }), [typed, language, avoid]);
   const hasText = query.text.trim() !== '';
   const searching = id !== SHELVES.removed && (hasText || chosenFilters(query).length > 0);
   const sort = hasText ? chosenSort : order;
@@ -67,6 +78,12 @@ export function useShelf(firstId: string, selecting: boolean): Shelf {
   const typing = pausedAt !== query.text && !selecting;
   const limit = typing && sort === 'match' ? FOUND_WHILE_TYPING : Infinity;
   const { found, ready } = useCookbookSearch(searching ? query : null, id, limit);
+  const section = useDoubtfulSection(
+    typed,
+    found
+      ? { count: found.doubtful.length, more: !ready, avoidedInDoubt: found.avoidedInDoubt }
+      : undefined,
+  );
 
   const items = useMemo(() => {
     if (!found) return sorted.filter((item) => isOnShelf(item, id));
@@ -87,6 +104,10 @@ export function useShelf(firstId: string, selecting: boolean): Shelf {
     searching,
     searched: ready || !searching,
     correction: found?.correction ?? null,
+    found,
+    section,
+    avoiding,
+    setAvoiding,
     sort,
     setSort,
     typing,

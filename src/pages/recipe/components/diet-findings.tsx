@@ -1,6 +1,8 @@
-import { checkAllDiets, linesToCheck } from '@cooking/core/diet-check';
-import { ALLERGEN_IDS, allergenName } from '@cooking/core/food';
+import { judge, readDish, type Verdict } from '@cooking/core/diet-check';
+import { ALLERGEN_IDS, allergenName, type AllergenId } from '@cooking/core/food';
+import type { Post } from '@cooking/core/post';
 import type { Recipe } from '@cooking/core/recipe';
+import { postedDish } from '@cooking/core/search';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Tappable } from '@/shared/components';
@@ -8,17 +10,25 @@ import { corners, space, useColors } from '@/shared/design';
 import { useLanguage, useText } from '@/shared/i18n';
 import { FindingsSheet } from './findings-sheet';
 
-export function DietFindings({ recipe }: { recipe: Recipe }): ReactElement {
+export function DietFindings({
+  post,
+  recipe,
+}: {
+  post: Post | null;
+  recipe: Recipe;
+}): ReactElement {
   const t = useText();
   const colors = useColors();
   const language = useLanguage();
   const [open, setOpen] = useState(false);
-  const findings = useMemo(() => checkAllDiets(linesToCheck(recipe), recipe.language), [recipe]);
+  const reading = useMemo(() => readDish(postedDish(post, recipe)), [post, recipe]);
+  const judged = (verdict: Verdict): AllergenId[] =>
+    ALLERGEN_IDS.filter((value) => judge(reading, { kind: 'allergen', value }).verdict === verdict);
 
-  const allergens = ALLERGEN_IDS.filter((id) => findings[id].verdict === 'contains')
+  const allergens = judged('contains')
     .map((id) => allergenName(id, language))
     .join(' · ');
-  const inDoubt = ALLERGEN_IDS.some((id) => findings[id].verdict === 'check-label');
+  const inDoubt = judged('check-label').length > 0;
   const summary = [
     allergens && t('recipe.containsList', { allergens }),
     inDoubt && t('recipe.someLabels'),
@@ -48,7 +58,7 @@ export function DietFindings({ recipe }: { recipe: Recipe }): ReactElement {
         </View>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Tappable>
-      {open && <FindingsSheet recipe={recipe} findings={findings} onClose={() => setOpen(false)} />}
+      {open && <FindingsSheet reading={reading} onClose={() => setOpen(false)} />}
     </>
   );
 }

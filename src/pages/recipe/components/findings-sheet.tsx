@@ -1,19 +1,13 @@
 import { CHECKED_DIET_IDS, dietName } from '@cooking/core/diet';
-import {
-  linesToCheck,
-  type DietFinding,
-  type DietSubject,
-  type Verdict,
-} from '@cooking/core/diet-check';
+import { judge, type DishReading, type Finding, type Verdict } from '@cooking/core/diet-check';
 import { ALLERGEN_IDS, allergenName } from '@cooking/core/food';
-import { parseIngredient, showIngredient } from '@cooking/core/ingredient';
-import type { Recipe } from '@cooking/core/recipe';
 import groupBy from 'lodash/groupBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Divider, Icon, Sheet, type IconName } from '@/shared/components';
 import { space, type ColorName } from '@/shared/design';
 import { useLanguage, useText } from '@/shared/i18n';
+import { evidenceText } from '@/widgets/food-findings';
 
 const LOOKS: Record<Verdict, { icon: IconName; color: ColorName; rank: number }> = {
   contains: { icon: 'alert-circle', color: 'error', rank: 0 },
@@ -22,12 +16,11 @@ const LOOKS: Record<Verdict, { icon: IconName; color: ColorName; rank: number }>
 };
 
 type FindingsSheetProps = {
-  recipe: Recipe;
-  findings: Record<DietSubject, DietFinding>;
+  reading: DishReading;
   onClose: () => void;
 };
 
-export function FindingsSheet({ recipe, findings, onClose }: FindingsSheetProps): ReactElement {
+export function FindingsSheet({ reading, onClose }: FindingsSheetProps): ReactElement {
   const t = useText();
   const language = useLanguage();
   return (
@@ -37,14 +30,18 @@ export function FindingsSheet({ recipe, findings, onClose }: FindingsSheetProps)
       </AppText>
       <FindingList
         subject="allergens"
-        recipe={recipe}
-        findings={ALLERGEN_IDS.map((id) => ({ ...findings[id], name: allergenName(id, language) }))}
+        findings={ALLERGEN_IDS.map((id) => ({
+          ...judge(reading, { kind: 'allergen', value: id }),
+          name: allergenName(id, language),
+        }))}
       />
       <Divider />
       <FindingList
         subject="diets"
-        recipe={recipe}
-        findings={CHECKED_DIET_IDS.map((id) => ({ ...findings[id], name: dietName(id, language) }))}
+        findings={CHECKED_DIET_IDS.map((id) => ({
+          ...judge(reading, { kind: 'diet', value: id }),
+          name: dietName(id, language),
+        }))}
       />
     </Sheet>
   );
@@ -52,16 +49,16 @@ export function FindingsSheet({ recipe, findings, onClose }: FindingsSheetProps)
 
 type FindingListProps = {
   subject: 'allergens' | 'diets';
-  recipe: Recipe;
-  findings: (DietFinding & { name: string })[];
+  findings: (Finding & { name: string })[];
 };
 
 /** Subjects with the same verdict for the same lines share a row. */
-function FindingList({ subject, recipe, findings }: FindingListProps): ReactElement {
+function FindingList({ subject, findings }: FindingListProps): ReactElement {
   const t = useText();
-  const checked = linesToCheck(recipe);
   const worstFirst = [...findings].sort((a, b) => LOOKS[a.verdict].rank - LOOKS[b.verdict].rank);
-  const rows = groupBy(worstFirst, ({ verdict, lines }) => `${verdict} ${lines.join()}`);
+  const rows = groupBy(worstFirst, ({ verdict, evidence }) =>
+    [verdict, ...evidence.map(({ text }) => text)].join('\n'),
+  );
   return (
     <View style={{ gap: space.md }}>
       <AppText role="heading" variant="label" color="secondary">
@@ -69,7 +66,7 @@ function FindingList({ subject, recipe, findings }: FindingListProps): ReactElem
       </AppText>
       {Object.entries(rows).map(([key, alike]) => {
         if (!alike[0]) return null;
-        const { verdict, lines } = alike[0];
+        const { verdict, evidence } = alike[0];
         const { icon, color } = LOOKS[verdict];
         return (
           <View key={key} accessible style={{ flexDirection: 'row', gap: space.md }}>
@@ -77,13 +74,17 @@ function FindingList({ subject, recipe, findings }: FindingListProps): ReactElem
             <View style={{ flex: 1 }}>
               <AppText variant="strong">{alike.map(({ name }) => name).join(' · ')}</AppText>
               <AppText variant="label" color={color}>
-                {t(`recipe.${subject}-${verdict}`)}
+                {verdict === 'none-found' && evidence.length > 0
+                  ? t('findings.vouched')
+                  : t(`recipe.${subject}-${verdict}`)}
               </AppText>
-              {lines.map((line) => (
-                <AppText key={line} variant="small" color="secondary">
-                  {showIngredient(parseIngredient(checked[line]?.text ?? '')).text}
-                </AppText>
-              ))}
+              {evidence
+                .map((one) => evidenceText(t, one))
+                .map((line) => (
+                  <AppText key={line} variant="small" color="secondary">
+                    {line}
+                  </AppText>
+                ))}
             </View>
           </View>
         );

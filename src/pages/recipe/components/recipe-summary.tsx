@@ -21,11 +21,11 @@ export function RecipeSummary({ cooking }: { cooking: Cooking }): ReactElement {
       </AppText>
       <Byline view={view} />
       <RecipeActions cooking={cooking} />
-      <AvoidWarning recipe={recipe} />
+      <AvoidWarning post={view.post} recipe={recipe} />
       <ChangedBanner recipeId={recipe.id} />
       {recipe.description !== '' && <Description text={recipe.description} />}
       <RecipeTags recipe={recipe} />
-      {recipe.ingredients.length > 0 && <DietFindings recipe={recipe} />}
+      {recipe.ingredients.length > 0 && <DietFindings post={view.post} recipe={recipe} />}
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import type { Post } from '@cooking/core/post';
-import type { Explanation } from '@cooking/core/search';
+import type { Explanation, ExclusionFinding } from '@cooking/core/search';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tappable } from '@/shared/components';
 import { corners, SchemeContext, space, stage } from '@/shared/design';
 import { formatClock, formatDuration, useLanguage, useText } from '@/shared/i18n';
+import { doubtLines, DoubtLines } from '@/widgets/food-findings';
 import { Picture } from '@/widgets/picture';
 import { reasonText } from '@/widgets/search-filters';
 import { leftOutText } from '../model/left-out-text';
@@ -16,6 +17,8 @@ type DishRowProps = Explanation & {
   picture: { path: string | null; uri?: string | null };
   videoSec?: number | null;
   recipe: Post['recipe'];
+  /** Why it needs a label check. */
+  findings?: ExclusionFinding[];
   end?: ReactNode;
   onPress: () => void;
 };
@@ -30,6 +33,7 @@ export function DishRow({
   reasons,
   missing,
   leftOut,
+  findings = [],
   end,
   onPress,
 }: DishRowProps): ReactElement {
@@ -39,13 +43,14 @@ export function DishRow({
   const facts = [byline, time].filter(Boolean).map(String);
   const why = reasonText(t, language, reasons);
   const lack = leftOutText(t, leftOut);
+  const doubts = doubtLines(t, language, findings);
   return (
     <View style={styles.row}>
       <View style={styles.line}>
         <Tappable
           role="link"
           label={title}
-          accessibilityHint={[...facts, why, lack].filter(Boolean).join('. ')}
+          accessibilityHint={[...facts, ...doubts, why, lack].filter(Boolean).join('. ')}
           style={[styles.line, styles.main]}
           onPress={onPress}
         >
@@ -80,6 +85,7 @@ export function DishRow({
                 </AppText>
               ))}
             </View>
+            <DoubtLines lines={doubts} />
             {why !== '' && (
               <AppText variant="caption" color="secondary">
                 {why}

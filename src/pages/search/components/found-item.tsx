@@ -1,5 +1,5 @@
 import { faceOfPost } from '@cooking/core/cookbook';
-import type { Found, SearchGroup } from '@cooking/core/search';
+import type { ExclusionFinding, Found, SearchGroup } from '@cooking/core/search';
 import type { ReactElement } from 'react';
 import { useLanguage, useText } from '@/shared/i18n';
 import { routes } from '@/shared/navigation';
@@ -11,7 +11,7 @@ import { leftOutText } from '../model/left-out-text';
 import { DishRow } from './dish-row';
 
 type FoundItemProps = {
-  found: Fetched<Found>;
+  found: Fetched<Found> & { findings?: ExclusionFinding[] };
   group: SearchGroup;
   onOpen: (route: string) => void;
 };
@@ -43,6 +43,7 @@ export function FoundItem({ found, group, onOpen }: FoundItemProps): ReactElemen
       reasons={reasons}
       missing={missing}
       leftOut={leftOut}
+      findings={found.findings}
       end={<SaveButton key={post.id} subject={faceOfPost(post, person)} />}
       onPress={() => onOpen(opensRecipe ? routes.recipe(recipe.id) : routes.post(post.id))}
     />

@@ -2,8 +2,8 @@ import { NO_SEARCH, withText, type Found } from '@cooking/core/search';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useBlockedSince } from '@/entities/relation';
-import { useTrends } from '@/entities/search';
+import { useStillShown } from '@/entities/post';
+import { outdateResults, useTrends } from '@/entities/search';
 import { AppText, Button, Chip, ChipWrap, Skeleton, Tappable } from '@/shared/components';
 import { corners, space } from '@/shared/design';
 import { describeError, useText } from '@/shared/i18n';
@@ -16,7 +16,7 @@ const PICTURE = { width: 136, height: 136, borderRadius: corners.card };
 
 export function Trending({ search }: SearchProps): ReactElement {
   const t = useText();
-  const blockedSince = useBlockedSince();
+  const stillShown = useStillShown();
   const { data: trends, error, isPaused, refetch } = useTrends(search.query);
 
   if (!trends) {
@@ -43,8 +43,8 @@ export function Trending({ search }: SearchProps): ReactElement {
     );
   }
 
-  const recipes = [...trends.recipes, ...trends.newest].filter(
-    ({ person }) => !blockedSince(person.id, trends.fetchedAt),
+  const recipes = [...trends.recipes, ...trends.newest].filter(({ id, person }) =>
+    stillShown({ id, authorId: person.id, fetchedAt: trends.fetchedAt }),
   );
   return (
     <>
@@ -87,7 +87,10 @@ function RecipeCard({ post, person }: Found): ReactElement | null {
       role="link"
       label={title}
       style={{ width: PICTURE.width }}
-      onPress={() => router.push(routes.recipe(id))}
+      onPress={() => {
+        outdateResults();
+        router.push(routes.recipe(id));
+      }}
     >
       <Picture path={post.thumbPath} style={[PICTURE, { marginBottom: space.sm }]} />
       <AppText variant="label" numberOfLines={2}>

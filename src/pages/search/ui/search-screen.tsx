@@ -9,6 +9,7 @@ import { avoidListOf, NO_LISTS, withRecent } from '@cooking/core/search-lists';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { outdateResults } from '@/entities/search';
 import { useChangeList, useSearchLists } from '@/entities/search-lists';
 import { Notice, QueryState, RowsSkeleton, Screen } from '@/shared/components';
 import { useLanguage, useText } from '@/shared/i18n';
@@ -69,6 +70,7 @@ export function SearchScreen(): ReactElement {
     open: (route) => {
       Keyboard.dismiss();
       remember(link);
+      outdateResults();
       router.push(route);
     },
   };

@@ -8,6 +8,7 @@ export { cookbook } from './cookbook';
 export { create } from './create';
 export { exchange } from './exchange';
 export { feed } from './feed';
+export { findings } from './findings';
 export { gift } from './gift';
 export { live } from './live';
 export { message } from './message';

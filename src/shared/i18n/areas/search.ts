@@ -95,6 +95,12 @@ export const search = {
     fr: 'Contient : {{words}}',
     ar: 'يحتوي على {{words}}',
   },
+  'in-lines': {
+    en: 'Ingredients mention “{{words}}”',
+    es: 'Los ingredientes mencionan «{{words}}»',
+    fr: 'Les ingrédients mentionnent « {{words}} »',
+    ar: 'تذكر المكونات «{{words}}»',
+  },
   'in-tags': {
     en: 'Tagged {{words}}',
     es: 'Etiqueta: {{words}}',
@@ -125,18 +131,6 @@ export const search = {
     es: '{{diet}}: sin etiqueta, nada encontrado en contra',
     fr: '{{diet}} : non indiqué, rien de contraire trouvé',
     ar: '{{diet}}: غير موسوم، ولم يُعثر على ما يخالفه',
-  },
-  'diet-check-label': {
-    en: '{{diet}}: check the label',
-    es: '{{diet}}: revisa la etiqueta',
-    fr: '{{diet}} : vérifiez l’étiquette',
-    ar: '{{diet}}: تحقق من الملصق',
-  },
-  'diet-contains': {
-    en: '{{diet}}: an ingredient goes against it',
-    es: '{{diet}}: un ingrediente lo contradice',
-    fr: '{{diet}} : un ingrédient s’y oppose',
-    ar: '{{diet}}: أحد المكونات يخالفه',
   },
   readyIn: {
     en: 'Ready in {{time}}',
