@@ -18,7 +18,7 @@ export function paprikaFile(recipes: (object | string)[]): File {
   return { name: 'Export.paprikarecipes', mimeType: 'application/octet-stream', buffer };
 }
 
-export async function chooseFiles(page: Page, files: File | string) {
+export async function chooseFiles(page: Page, files: File | File[] | string) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose files').click();
   await (await chooser).setFiles(files);
@@ -29,7 +29,7 @@ export async function finishImport(page: Page) {
   await expect(shown(page, 'Import finished')).toBeVisible({ timeout: 60_000 });
 }
 
-export async function importFiles(page: Page, files: File | string) {
+export async function importFiles(page: Page, files: File | File[] | string) {
   await chooseFiles(page, files);
   await finishImport(page);
 }

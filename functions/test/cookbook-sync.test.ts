@@ -20,7 +20,7 @@ import {
   stored,
   uniqueId,
 } from './kit';
-import { ingredientLines, makeCollection, makeSave, newArrival } from './kit/cookbook';
+import { ingredientLines, makeCollection, makePicture, makeSave, newArrival } from './kit/cookbook';
 
 function deviceOf(user) {
   const device = { cursor: null, rows: new Map(), collections: new Map() };
@@ -243,6 +243,50 @@ describe('imports', () => {
       'already-there',
     ]);
     expect(outcomes(await importAs(author, [soup]))).toEqual(['added']);
+  });
+
+  it('merge onto what is there once, also when two run at the same time', async () => {
+    const recipe = await makeRecipe(author, { post: {} });
+    await makeSave(me, recipe, { notes: ['Mine'], rating: 5 });
+    const mine = { note: 'Mine\n\nOlder', rating: 2, cookedAt: [1000], collectionIds: ['soups'] };
+    const arrivals = [
+      { ...newArrival('Bread', {}, mine), recipeId: recipe.id },
+      newArrival('Dal', {}, mine),
+    ];
+    const answers = (await Promise.all([1, 2].map(() => importAs(me, arrivals)))).flat();
+    expect(outcomes(answers).filter((outcome) => outcome === 'added')).toHaveLength(1);
+    expect(answers.filter(({ merged }) => merged)).toEqual([
+      {
+        outcome: 'already-there',
+        id: recipe.id,
+        merged: ['note', 'log', 'collections'],
+        kept: ['rating'],
+      },
+    ]);
+    const merged = {
+      notes: ['Mine', 'Older'],
+      rating: 5,
+      cookedAt: [1000],
+      collectionIds: ['soups'],
+    };
+    expect(await device.item(recipe.id)).toMatchObject(merged);
+  });
+
+  it("bring a missed photo to my recipe, never to another cook's, and leave the removed there", async () => {
+    const theirs = await makeRecipe(author, { post: {} });
+    await makeSave(me, theirs);
+    const soup = { ...newArrival('Soup'), removed: true };
+    const [{ id }] = await importAs(me, [soup]);
+    const photoPath = await makePicture(me);
+    const pictured = { ...soup, content: { ...soup.content, photoPath } };
+    const answers = await importAs(me, [pictured, { ...pictured, recipeId: theirs.id }]);
+    expect(answers.map(({ merged }) => merged)).toEqual([['photos'], undefined]);
+    expect(await device.item(id)).toMatchObject({
+      own: true,
+      saved: false,
+      face: { picturePath: photoPath },
+    });
+    expect((await stored(`recipes/${theirs.id}`)).photoPath).toBeNull();
   });
 
   it('keep the notes of a recipe that was unsaved since the export', async () => {

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { idSchema } from '../contract';
+import { LANGUAGES, type Language } from '../language';
 import { requiredText } from '../text';
 import { VISIBILITIES } from '../visibility';
 import { COOKBOOK_LIMITS } from './entry';
 import { clipped } from './item';
+import { SHELF_NAMES } from './shelf';
 
 export const COLLECTION_AUDIENCES = ['private', 'friends', 'followers', 'everyone'] as const;
 
@@ -25,6 +27,15 @@ function nameKey(name: string): string {
   return name.trim().replace(/\s+/g, ' ').normalize('NFKC').toUpperCase().toLowerCase();
 }
 
+function shelfKeys(languages: readonly Language[]): string[] {
+  return Object.values(SHELF_NAMES).flatMap((names) => languages.map((one) => nameKey(names[one])));
+}
+
+/** In any language, since the cook may change theirs. */
+function isShelfName(name: string): boolean {
+  return shelfKeys(LANGUAGES).includes(nameKey(name));
+}
+
 export function collectionNamed(
   collections: readonly Collection[],
   name: string,
@@ -34,23 +45,32 @@ export function collectionNamed(
 }
 
 /** For a new collection beside `others`, or one that is renamed. */
-export function collectionNameSchema(others: readonly Collection[]): z.ZodString {
+export function collectionNameSchema(others: readonly Collection[], currentName = ''): z.ZodString {
   const limit = COOKBOOK_LIMITS.collections;
   return requiredText(COOKBOOK_LIMITS.collectionName)
+    .refine((name) => name === currentName || !isShelfName(name), 'shelf-name')
     .refine((name) => !collectionNamed(others, name), 'collection-exists')
     .refine(() => others.length < limit, `too-many:${limit}`);
+}
+
+/** The collection that an imported category goes to. One that is named like a shelf gets a number. */
+export function nameForImported(category: string, mine: readonly Collection[]): string {
+  const name = clipped(category.trim(), COOKBOOK_LIMITS.collectionName);
+  return isShelfName(name) && !collectionNamed(mine, name) ? `${name} (2)` : name;
 }
 
 /**
  * Two devices can each take one name while apart. All but the first then get a number, the same on
  * every device. Merging them instead would lose what the other device has yet to file.
+ * So does one that is named like a shelf in the cook's language.
  */
 export function numberedNamesakes(
   ordered: readonly Collection[],
+  language: Language,
 ): Pick<Collection, 'id' | 'name'>[] {
   const taken = new Set(ordered.map(({ name }) => nameKey(name)));
-  if (taken.size === ordered.length) return [];
   const unclaimed = new Set(taken);
+  for (const key of shelfKeys([language])) unclaimed.delete(key);
   return ordered.flatMap(({ id, name }) => {
     if (unclaimed.delete(nameKey(name))) return [];
     for (let number = 2; ; number++) {

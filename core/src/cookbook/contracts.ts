@@ -83,6 +83,8 @@ export const arrivalSchema = z.object({
   content: recipeContentSchema.nullable(),
   /** Whose it is, if it was saved from someone else. */
   authorName: limitedText(RECIPE_LIMITS.sourceName).nullable(),
+  /** Whether it was under Removed when it was exported. */
+  removed: z.boolean().optional(),
   mine: z.object({
     note: noteSchema,
     rating: entrySchema.shape.rating,
@@ -97,12 +99,18 @@ export const arrivalSchema = z.object({
 export type Arrival = z.infer<typeof arrivalSchema>;
 
 export const importOutcomeSchema = z.union([
-  z.object({ outcome: z.enum(['added', 'already-there']), id: idSchema }),
+  z.object({
+    outcome: z.enum(['added', 'already-there']),
+    id: idSchema,
+    /** Of `MERGED_PARTS`: what was added to a recipe that was there, and where mine stayed. */
+    merged: z.array(z.string()).optional(),
+    kept: z.array(z.string()).optional(),
+  }),
   z.object({ outcome: z.literal('refused'), code: z.string() }),
 ]);
 export type ImportOutcome = z.infer<typeof importOutcomeSchema>;
 
-/** Stores private recipes, and answers for each in order. A second run adds nothing. */
+/** Stores or merges private recipes, and answers for each in order. A second run adds nothing. */
 export const importRecipes = callable(
   'importRecipes',
   z.object({ arrivals: z.array(arrivalSchema).max(COOKBOOK_LIMITS.importBatch) }),

@@ -15,6 +15,7 @@ import {
   isOnShelf,
   itemOf,
   newCollection,
+  nameForImported,
   numberedNamesakes,
   orderedCollections,
   positionsAfterMove,
@@ -81,6 +82,22 @@ describe('collections', () => {
     },
   );
 
+  it.each(['All', ' all ', 'TODO', 'Mes  recettes', 'وصفاتي', 'Removed'])(
+    'keeps %j for its shelf',
+    (name) => {
+      expect(collectionNameSchema([]).safeParse(name).error?.issues[0].message).toBe('shelf-name');
+      expect(nameForImported(name, [])).toBe(`${name.trim()} (2)`);
+    },
+  );
+
+  it('numbers a stored name only where it clashes with a shelf on screen', () => {
+    const all = collections('All', 'Todo');
+    expect(numberedNamesakes(all, 'en')).toEqual([{ id: 'c0', name: 'All (2)' }]);
+    expect(numberedNamesakes(all, 'es')).toEqual([{ id: 'c1', name: 'Todo (2)' }]);
+    expect(collectionNameSchema([], 'Todo').parse('Todo')).toBe('Todo');
+    expect(nameForImported('Todo', all)).toBe('Todo');
+  });
+
   it('accepts a name that differs by an accent, and refuses an empty or endless one', () => {
     const schema = collectionNameSchema(collections('Pâté'));
     expect(schema.parse(' Pâte ')).toBe('Pâte');
@@ -115,14 +132,14 @@ describe('collections', () => {
   it('numbers the names that two devices took while apart, within the limit', () => {
     const long = 'x'.repeat(100);
     const all = collections('Soups', 'soups', 'Soups (2)', 'SOUPS', long, long);
-    const edits = numberedNamesakes(all);
+    const edits = numberedNamesakes(all, 'en');
     expect(edits.map(({ name }) => name)).toEqual([
       'soups (3)',
       'SOUPS (4)',
       `${long.slice(4)} (2)`,
     ]);
     const after = withChanges(book([], all), [{ edits }]).collections.values();
-    expect(numberedNamesakes(orderedCollections(after))).toEqual([]);
+    expect(numberedNamesakes(orderedCollections(after), 'en')).toEqual([]);
   });
 });
 

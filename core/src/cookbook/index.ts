@@ -4,6 +4,7 @@ export * from './contracts';
 export * from './cooked';
 export * from './copy';
 export * from './entry';
+export * from './imported-again';
 export * from './item';
 export * from './shelf';
 export * from './version';

@@ -1,3 +1,4 @@
+import type { Translated } from '../language';
 import { fold } from '../text';
 import type { Cookbook } from './change';
 import { lastCookedAt } from './entry';
@@ -13,6 +14,25 @@ export const SHELVES = {
   videos: '_videos',
   removed: '_removed',
 } as const;
+
+export const SHELF_NAMES = {
+  all: { en: 'All', es: 'Todo', fr: 'Tout', ar: 'الكل' },
+  own: { en: 'My recipes', es: 'Mis recetas', fr: 'Mes recettes', ar: 'وصفاتي' },
+  videos: {
+    en: 'Saved videos',
+    es: 'Vídeos guardados',
+    fr: 'Vidéos enregistrées',
+    ar: 'الفيديوهات المحفوظة',
+  },
+  removed: { en: 'Removed', es: 'Quitadas', fr: 'Retirées', ar: 'المُزالة' },
+  /** The first shelf, where it stands among the collections on a profile. */
+  everything: {
+    en: 'Whole cookbook',
+    es: 'Todo el recetario',
+    fr: 'Tout le carnet',
+    ar: 'كتاب الطبخ كاملًا',
+  },
+} satisfies Record<string, Translated>;
 
 /** A recipe of my own that I removed has no other place to be found, so it waits on a shelf. */
 export function isOnShelf(item: Item, shelf: string): boolean {

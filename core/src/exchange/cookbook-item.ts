@@ -26,6 +26,8 @@ export const cookbookItemSchema = z.object({
   /** Whose it is, when it is someone else's recipe that I saved. A placeholder names nobody. */
   savedFrom: z.object({ authorId: idSchema, authorName: z.string() }).nullable(),
   personal: personalSchema,
+  /** True for a recipe of mine that is under Removed. */
+  removed: z.boolean().optional(),
 });
 export type CookbookItem = z.infer<typeof cookbookItemSchema>;
 

@@ -1,5 +1,6 @@
 export { type ByteSource, sourceOfBytes } from './archive/byte-source';
 export type { CookbookItem, ImportedRecipe, Shelves } from './cookbook-item';
+export { fingerprintOfId } from './fingerprint';
 export { ENGLISH_IMPORT_LABELS, type ImportLabels } from './labels';
 export { type ImportItem, openImport, type RecipeImport } from './open-import';
 export { type ImportedPhoto, type Photo, photoOf, storableType } from './photo';

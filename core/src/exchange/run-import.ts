@@ -2,8 +2,16 @@ import type { ImportedRecipe } from './cookbook-item';
 import type { ImportItem, RecipeImport } from './open-import';
 
 export type ImportResult =
-  | { status: 'added'; id: string; remark?: 'photo-missing' | 'some-photos-missing' }
-  | { status: 'already-there'; id: string }
+  | {
+      status: 'added' | 'already-there';
+      id: string;
+      remark?: 'photo-missing' | 'some-photos-missing' | 'photo-still-missing';
+      /** Whether it went to the Removed shelf, where it had been. */
+      removed?: boolean;
+      /** What was added to a recipe that was there, and where the cook's own stayed. */
+      merged?: string[];
+      kept?: string[];
+    }
   | { status: 'failed'; code: string };
 
 export type ReportLine = ImportResult & {
@@ -14,8 +22,8 @@ export type ReportLine = ImportResult & {
 
 export type ImportTarget = {
   batchSize: number;
-  /** Its id in the cookbook, if it is known to be there. */
-  idOf: (recipe: ImportedRecipe) => string | null;
+  /** Its id in the cookbook, if it is known to be there with all that the file says of it. */
+  idOf: (recipe: ImportedRecipe) => Promise<string | null>;
   /** Answers for each recipe in order, and never adds one twice. */
   add: (recipes: ImportedRecipe[]) => Promise<ImportResult[]>;
   /** Awaited between recipes: let the screen draw, or throw to cancel. */
@@ -23,7 +31,7 @@ export type ImportTarget = {
 };
 
 async function reportOn(items: ImportItem[], target: ImportTarget): Promise<ReportLine[]> {
-  const knownIds = items.map(({ recipe }) => recipe && target.idOf(recipe));
+  const knownIds = await Promise.all(items.map(({ recipe }) => recipe && target.idOf(recipe)));
   const fresh = items.flatMap(({ recipe }, at) => (recipe && !knownIds[at] ? recipe : []));
   const results = fresh.length > 0 ? [...(await target.add(fresh))] : [];
   return items.map(({ recipe, problem }, at) => {

@@ -62,15 +62,14 @@ export function startArchive(shelves: Shelves, write: (chunk: Uint8Array) => voi
       ({ extension }, at) => `${at ? `photo-${at + 1}` : 'full'}.${extension}`,
     );
     const image = names.length > 1 ? names : names[0];
+    const folder = `${item.removed ? 'removed' : 'recipes'}/${name}`;
     const content = withPhotos(item.content, []);
     addJson(
-      `recipes/${name}/recipe.json`,
+      `${folder}/recipe.json`,
       { ...schemaOrgOf(content, item), image },
       { item: { ...item, content } },
     );
-    photos.forEach(({ bytes }, at) =>
-      addFile(new ZipPassThrough(`recipes/${name}/${names[at]}`), bytes),
-    );
+    photos.forEach(({ bytes }, at) => addFile(new ZipPassThrough(`${folder}/${names[at]}`), bytes));
   }
 
   addJson('cookbook.json', {}, { shelves });

@@ -78,6 +78,9 @@ describe('pasting', () => {
     const paste = (text) => () => withPastedRecipe(filled(), text, newId);
     expect(paste('1 egg\n'.repeat(200))).toThrow('too-many-lines');
     expect(paste('x'.repeat(PASTE_LIMIT + 1))).toThrow('too-long');
+    expect(paste('Tea\nIngredients\n1 lemon\nMethod\nSteep.\n\n'.repeat(2))).toThrow(
+      'several-recipes',
+    );
   });
 
   it.each([

@@ -1,6 +1,12 @@
 import { Refusal } from '../contract';
 import { RECIPE_LIMITS } from '../recipe';
-import { readIngredientList, readRecipeText, readStepList } from '../recipe-text';
+import {
+  findRecipeTexts,
+  isFoldedCaption,
+  readIngredientList,
+  readStepList,
+  unfoldCaption,
+} from '../recipe-text';
 import { isWritten, valuesOf } from './form';
 import type { LineValues, ListName, RecipeValues } from './form';
 
@@ -23,7 +29,9 @@ export function withPastedRecipe(
   newId: () => string,
 ): RecipeValues {
   checkLength(text);
-  const pasted = valuesOf(readRecipeText(text));
+  const [found, another] = findRecipeTexts(isFoldedCaption(text) ? unfoldCaption(text).text : text);
+  if (!found || another) throw new Refusal<string>('several-recipes');
+  const pasted = valuesOf(found.read());
   const joined = (list: ListName): LineValues[] => {
     const added = pasted[list].map((line) => ({ ...line, lineId: newId() }));
     const lines = added.length > 0 ? [...values[list].filter(isWritten), ...added] : values[list];

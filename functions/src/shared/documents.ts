@@ -29,9 +29,10 @@ export async function loadOne<Value>(
 export async function loadSnapshots(
   collection: string,
   ids: Iterable<string>,
+  reader: Reader = db,
 ): Promise<DocumentSnapshot[]> {
   const references = [...new Set(ids)].map((id) => db.collection(collection).doc(id));
-  return references.length > 0 ? db.getAll(...references) : [];
+  return references.length > 0 ? reader.getAll(...references) : [];
 }
 
 /** Those of the documents that exist, by id and in the order asked, in one round trip. */
@@ -39,9 +40,10 @@ export async function loadMany<Value>(
   collection: string,
   schema: z.ZodType<Value>,
   ids: Iterable<string>,
+  reader: Reader = db,
 ): Promise<Map<string, Value>> {
   const values = new Map<string, Value>();
-  for (const snapshot of await loadSnapshots(collection, ids)) {
+  for (const snapshot of await loadSnapshots(collection, ids, reader)) {
     const value = parsed(schema, snapshot);
     if (value !== null) values.set(snapshot.id, value);
   }

@@ -1,4 +1,5 @@
-export * from './api/exchange-api';
+export * from './api/export-api';
+export * from './api/import-api';
 export * from './hooks/use-cookbook';
 export * from './hooks/use-cookbook-actions';
 export * from './hooks/use-keep-copy';

@@ -2,7 +2,7 @@ import { isRefusal, Refusal } from '@cooking/core/contract';
 
 const SILENCE_MS = 20_000;
 
-type Limits = { mostBytes: number; signal: AbortSignal };
+type Limits = { mostBytes: number; signal: AbortSignal; silenceMs?: number };
 
 async function readBody(
   response: Response,
@@ -26,11 +26,11 @@ async function readBody(
 /** Fetches from any site, from this device and without its cookies. Every failure is a refusal. */
 export async function fetchBytes(
   url: string,
-  { mostBytes, signal }: Limits,
+  { mostBytes, signal, silenceMs = SILENCE_MS }: Limits,
 ): Promise<{ bytes: Uint8Array<ArrayBuffer>; contentType: string }> {
   const request = new AbortController();
   const abort = (): void => request.abort();
-  let silence = setTimeout(abort, signal.aborted ? 0 : SILENCE_MS);
+  let silence = setTimeout(abort, signal.aborted ? 0 : silenceMs);
   signal.addEventListener('abort', abort);
   try {
     const response = await fetch(url, {
@@ -41,7 +41,7 @@ export async function fetchBytes(
     if (!response.ok) throw new Refusal<string>('site-refused', { status: response.status });
     const bytes = await readBody(response, mostBytes, () => {
       clearTimeout(silence);
-      silence = setTimeout(abort, SILENCE_MS);
+      silence = setTimeout(abort, silenceMs);
     });
     return { bytes, contentType: response.headers.get('content-type') ?? '' };
   } catch (error) {

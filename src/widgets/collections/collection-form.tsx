@@ -31,7 +31,9 @@ export function CollectionFormSheet({
   const others = useCollections().filter(({ id }) => id !== collection?.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
-      collectionSchema.pick({ visibility: true }).extend({ name: collectionNameSchema(others) }),
+      collectionSchema
+        .pick({ visibility: true })
+        .extend({ name: collectionNameSchema(others, collection?.name) }),
     ),
     defaultValues: {
       name: collection?.name ?? '',

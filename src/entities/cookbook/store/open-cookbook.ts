@@ -6,6 +6,7 @@ import { useSession } from '@/entities/session';
 import { reportFault } from '@/modules/crash-reports';
 import { call } from '@/modules/firebase';
 import { useOutbox, type Entry } from '@/modules/outbox';
+import { usePreferences } from '@/shared/store/preferences-store';
 import { wishChanges } from '../api/change-api';
 import { watchCollections, watchEntries, type Listeners } from '../api/watch-api';
 import { useCookbookStore } from './cookbook-store';
@@ -31,7 +32,8 @@ function rewound(cursor: SyncCursor, [mark, time]: Heard): SyncCursor {
 
 function tellNamesakesApart(uid: string): void {
   const ordered = orderedCollections(useCookbookStore.getState().collections.values());
-  void wishChanges(uid, [{ edits: numberedNamesakes(ordered) }]);
+  const { language } = usePreferences.getState();
+  void wishChanges(uid, [{ edits: numberedNamesakes(ordered, language) }]);
 }
 
 function keepInStep(uid: string, stored: Replica, closed: AbortSignal): OpenCookbook {
@@ -59,8 +61,8 @@ function keepInStep(uid: string, stored: Replica, closed: AbortSignal): OpenCook
       if (!closed.aborted) replica = await storePage(uid, replica, page, askedAt);
       if (closed.aborted) return;
       show();
-      if (page.collections.length > 0) tellNamesakesApart(uid);
       if (page.cursor.after) continue;
+      tellNamesakesApart(uid);
       delay = SETTLE_MS;
       useCookbookStore.setState({ error: null });
       if (page.recent) syncSoon();
@@ -109,6 +111,7 @@ function keepInStep(uid: string, stored: Replica, closed: AbortSignal): OpenCook
   const stops = [
     useOutbox.subscribe(followOutbox),
     onlineManager.subscribe(syncNow),
+    usePreferences.subscribe(() => tellNamesakesApart(uid)),
     focusManager.subscribe((focused) => focused && syncNow()),
     watchEntries(uid, whenPast('through')),
     watchCollections(uid, whenPast('collectionsThrough')),

@@ -46,8 +46,8 @@ export async function keepPictures(uid: string, closed: AbortSignal): Promise<vo
   if (closed.aborted) return;
   const { items, keptPictures } = useCookbookStore.getState();
   const wanted = new Set<string>();
-  for (const { saved, face } of items.values()) {
-    if (saved && face?.picturePath) wanted.add(face.picturePath);
+  for (const { saved, own, face } of items.values()) {
+    if ((saved || own) && face?.picturePath) wanted.add(face.picturePath);
   }
   const unwanted = [...keptPictures].filter((path) => !wanted.has(path));
   await record(

@@ -1,6 +1,7 @@
 import type { ReportLine } from '@cooking/core/exchange';
 import { deviceTable, type DeviceTable } from '@/modules/device-store';
 import { deviceMediaStore } from '@/modules/media-store';
+import { isStorageFull } from '@/shared/storage-full';
 
 /** What an import needs to go on after a restart. Its files are copies in the device's media store. */
 export type ImportJob = {
@@ -31,9 +32,17 @@ export function storeReportPart(uid: string, from: number, lines: ReportLine[]):
 export async function eraseJob(uid: string): Promise<void> {
   const [job, parts] = await Promise.all([jobsOf(uid).read('job'), reportOf(uid).readAll()]);
   if (!job) return;
+  // A full device holds these writes for later, and removing the files is what makes room.
+  const unlessFull = (error: unknown): void => {
+    if (!isStorageFull(error)) throw error;
+  };
   // Cut off from here on, it is erased at the next start instead of resumed.
-  await storeJob(uid, { ...job, total: null });
-  await reportOf(uid).write(parts.map(({ key }) => [key, null]));
+  await storeJob(uid, { ...job, total: null }).catch(unlessFull);
+  await reportOf(uid)
+    .write(parts.map(({ key }) => [key, null]))
+    .catch(unlessFull);
   for (const { path } of job.files) await deviceMediaStore.remove(path);
-  await jobsOf(uid).write([['job', null]]);
+  await jobsOf(uid)
+    .write([['job', null]])
+    .catch(unlessFull);
 }

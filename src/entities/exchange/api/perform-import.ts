@@ -2,7 +2,7 @@ import { COOKBOOK_LIMITS, importedId } from '@cooking/core/cookbook';
 import type { ImportedRecipe, ImportResult, ReportLine } from '@cooking/core/exchange';
 import { removeMedia } from '@cooking/core/media';
 import { RECIPE_LIMITS, withPhotos } from '@cooking/core/recipe';
-import { addImported, idInCookbook, restoreShelves, syncCookbookOf } from '@/entities/cookbook';
+import { addImported, findInCookbook, restoreShelves, syncCookbookOf } from '@/entities/cookbook';
 import { callStep, wish } from '@/modules/outbox';
 import { loadEngine, openJob, pausing } from './engine';
 import type { ImportJob } from './import-job';
@@ -45,7 +45,11 @@ async function addBatch(
   recipes: ImportedRecipe[],
   signal: AbortSignal,
 ): Promise<ImportResult[]> {
-  const paths = await uploadPhotos(uid, recipes, signal);
+  const known = await Promise.all(
+    recipes.map((one) => findInCookbook(uid, one, one.photos.length)),
+  );
+  const wantingPhotos = recipes.filter((_, at) => known[at]?.takesPhotos ?? true);
+  const paths = await uploadPhotos(uid, wantingPhotos, signal);
   const outcomes = await addImported(
     uid,
     recipes.map((recipe) => ({
@@ -56,17 +60,23 @@ async function addBatch(
   return recipes.flatMap((recipe, at): ImportResult | [] => {
     const [answer, uploaded = []] = [outcomes[at], paths.get(recipe)];
     if (!answer) return [];
+    if (answer.outcome === 'refused') {
+      uploaded.forEach(releasePhoto);
+      return { status: 'failed', code: answer.code };
+    }
+    const { outcome: status, ...facts } = answer;
     const isNewCopy =
-      answer.outcome === 'added' && answer.id === importedId(uid, recipe.fingerprint);
-    if (!isNewCopy) uploaded.forEach(releasePhoto);
-    if (answer.outcome === 'refused') return { status: 'failed', code: answer.code };
-    const { outcome: status, id } = answer;
-    if (!isNewCopy || recipe.photos.length === uploaded.length) return { status, id };
-    return {
-      status: 'added',
-      id,
-      remark: uploaded.length > 0 ? 'some-photos-missing' : 'photo-missing',
+      status === 'added' && !known[at] && answer.id === importedId(uid, recipe.fingerprint);
+    if (!isNewCopy && !answer.merged?.includes('photos')) uploaded.forEach(releasePhoto);
+    const result = {
+      status,
+      ...facts,
+      ...(status === 'added' && recipe.removed && { removed: true }),
     };
+    if (recipe.photos.length === uploaded.length) return result;
+    if (known[at]?.takesPhotos) return { ...result, remark: 'photo-still-missing' };
+    if (!isNewCopy) return result;
+    return { ...result, remark: uploaded.length > 0 ? 'some-photos-missing' : 'photo-missing' };
   });
 }
 
@@ -90,7 +100,10 @@ export async function performImport(
   await restoreShelves(uid, { collections: source.collections, savedVideos: [] });
   const target = {
     batchSize: COOKBOOK_LIMITS.importBatch,
-    idOf: (recipe: ImportedRecipe) => idInCookbook(uid, recipe),
+    idOf: async (recipe: ImportedRecipe) => {
+      const known = await findInCookbook(uid, recipe, recipe.photos.length);
+      return known && !known.differs && !known.restores ? known.id : null;
+    },
     add: (recipes: ImportedRecipe[]) => addBatch(uid, recipes, signal),
     pause: pausing(signal),
   };

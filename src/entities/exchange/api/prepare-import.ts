@@ -1,6 +1,6 @@
 import { Refusal } from '@cooking/core/contract';
 import type { ImportItem } from '@cooking/core/exchange';
-import { idInCookbook } from '@/entities/cookbook';
+import { findInCookbook } from '@/entities/cookbook';
 import type { PickedFile } from '@/modules/files';
 import { deviceMediaStore, type MediaFile } from '@/modules/media-store';
 import { fetchBytes } from '@/modules/web-fetch';
@@ -13,7 +13,7 @@ const LONGEST_SHARED_LINK = 500;
 
 export type ImportInput = { files: PickedFile[] } | { address: string } | { text: string };
 
-export type PreviewItem = ImportItem & { id: string; alreadyThere: boolean };
+export type PreviewItem = ImportItem & { id: string; known: 'already-there' | 'will-merge' | null };
 export type ImportPreview = { job: ImportJob; total: number; items: PreviewItem[] };
 
 type Arrival = { name: string; address?: string; contentType?: string; contents: MediaFile };
@@ -68,8 +68,11 @@ export async function prepareImport(
   const items: PreviewItem[] = [];
   for await (const item of source.items()) {
     await pause();
-    const alreadyThere = item.recipe !== null && idInCookbook(uid, item.recipe) !== null;
-    if (items.push({ ...item, alreadyThere, id: String(items.length) }) === PREVIEWED) break;
+    const { recipe } = item;
+    const found = recipe && (await findInCookbook(uid, recipe, recipe.photos.length));
+    const known =
+      found && !found.restores ? (found.differs ? 'will-merge' : 'already-there') : null;
+    if (items.push({ ...item, known, id: String(items.length) }) === PREVIEWED) break;
   }
   return { job, total: source.total, items };
 }

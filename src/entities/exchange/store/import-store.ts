@@ -3,6 +3,7 @@ import type { ReportLine } from '@cooking/core/exchange';
 import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import { reportFault } from '@/modules/crash-reports';
+import { useStorageFault } from '@/modules/device-store';
 import { eraseJob, readJob, storeJob, storeReportPart, type ImportJob } from '../api/import-job';
 import { performImport } from '../api/perform-import';
 import { prepareImport, type ImportInput, type ImportPreview } from '../api/prepare-import';
@@ -121,6 +122,7 @@ export function createImporter(uid: string): Importer {
     },
     (error: unknown) => show({ phase: 'choosing', error }),
   );
+  const stopWaitingForRoom = useStorageFault.subscribe(({ fault }) => fault === null && resume());
   const stopWatching = onlineManager.subscribe((online) => online && resume());
 
   return {
@@ -128,6 +130,7 @@ export function createImporter(uid: string): Importer {
     actions: { read, start, cancel, reset, leave },
     close: () => {
       stopWatching();
+      stopWaitingForRoom();
       current.abort();
     },
   };

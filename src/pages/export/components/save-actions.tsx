@@ -8,13 +8,18 @@ type SaveActionsProps = { exported: Exported; onRetry: () => void };
 
 export function SaveActions({ exported, onRetry }: SaveActionsProps): ReactElement {
   const t = useText();
-  const { parts, recipes, missingPhotos } = exported;
+  const { parts, recipes, missingPhotos, isCurrent } = exported;
   const total = parts.length;
   return (
     <>
       <AppText variant="strong" align="center" aria-live="polite">
         {t('exchange.ready', { count: recipes })}
       </AppText>
+      {!isCurrent && (
+        <AppText variant="small" color="secondary" align="center">
+          {t('exchange.fromDevice')}
+        </AppText>
+      )}
       {missingPhotos > 0 && (
         <>
           <ErrorText>{t('exchange.photosMissing', { count: missingPhotos })}</ErrorText>

@@ -14,8 +14,8 @@ function PreviewLine({ item }: { item: PreviewItem }): ReactElement {
     return <RecipeLine status="failed" name={name} detail={describeCode(t, code, { name })} />;
   }
   const { title, content, personal } = item.recipe;
-  if (item.alreadyThere)
-    return <RecipeLine status="already-there" name={title} detail={t('exchange.already-there')} />;
+  if (item.known)
+    return <RecipeLine status="already-there" name={title} detail={t(`exchange.${item.known}`)} />;
   const count = content?.ingredients.filter(({ heading }) => !heading).length ?? 0;
   const facts = [t('exchange.ingredientCount', { count }), ...personal.collections];
   return <RecipeLine status="new" name={title} detail={facts.join(' · ')} />;
@@ -54,7 +54,7 @@ export function Preview({ preview, onStart, onCancel }: PreviewProps): ReactElem
   return (
     <>
       {only?.recipe?.content ? (
-        <RecipePreview content={only.recipe.content} alreadyThere={only.alreadyThere} />
+        <RecipePreview content={only.recipe.content} known={only.known} />
       ) : (
         <PreviewList preview={preview} />
       )}

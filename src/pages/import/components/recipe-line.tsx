@@ -6,6 +6,7 @@ import { space, type ColorName } from '@/shared/design';
 const LOOKS = {
   new: ['restaurant-outline', 'accent'],
   added: ['checkmark-circle', 'good'],
+  merged: ['git-merge-outline', 'good'],
   'already-there': ['checkmark-done-outline', 'secondary'],
   failed: ['alert-circle', 'error'],
 } as const satisfies Record<string, [IconName, ColorName]>;

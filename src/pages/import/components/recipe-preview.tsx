@@ -2,14 +2,15 @@ import type { RecipeContent } from '@cooking/core/recipe';
 import { recipeSheet } from '@cooking/core/recipe-sheet';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { PreviewItem } from '@/entities/exchange';
 import { AppText, Paragraphs, ScreenBody } from '@/shared/components';
 import { space } from '@/shared/design';
 import { useText } from '@/shared/i18n';
 import { sheetWords } from '@/widgets/recipe-export';
 
-type RecipePreviewProps = { content: RecipeContent; alreadyThere: boolean };
+type RecipePreviewProps = { content: RecipeContent; known: PreviewItem['known'] };
 
-export function RecipePreview({ content, alreadyThere }: RecipePreviewProps): ReactElement {
+export function RecipePreview({ content, known }: RecipePreviewProps): ReactElement {
   const t = useText();
   const { title, facts, source, description, lists } = recipeSheet(
     content,
@@ -19,7 +20,7 @@ export function RecipePreview({ content, alreadyThere }: RecipePreviewProps): Re
     <ScreenBody>
       <View tabIndex={0} style={{ gap: space.xs }}>
         <AppText variant="label" color="action">
-          {t(alreadyThere ? 'exchange.already-there' : 'exchange.preview')}
+          {t(`exchange.${known ?? 'preview'}`)}
         </AppText>
         <AppText role="heading" variant="title">
           {title}

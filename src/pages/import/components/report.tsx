@@ -1,3 +1,4 @@
+import { MERGED_PARTS } from '@cooking/core/cookbook';
 import type { ReportLine } from '@cooking/core/exchange';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -11,9 +12,14 @@ import { useOnline } from '@/shared/query';
 import { Progress } from '@/widgets/exchange-progress';
 import { RecipeLine } from './recipe-line';
 
+function isMerged(line: ReportLine): boolean {
+  return line.status === 'already-there' && !!line.merged?.length;
+}
+
 const TALLIES = {
   added: (line: ReportLine) => line.status === 'added',
-  'already-there': (line: ReportLine) => line.status === 'already-there',
+  merged: isMerged,
+  'already-there': (line: ReportLine) => line.status === 'already-there' && !isMerged(line),
   failed: (line: ReportLine) => line.status === 'failed',
   photos: (line: ReportLine) => 'remark' in line,
 };
@@ -24,12 +30,27 @@ function Line({ line }: { line: ReportLine }): ReactElement {
   const { name } = line;
   if (line.status === 'failed')
     return <RecipeLine status="failed" name={name} detail={describeCode(t, line.code, { name })} />;
-  const outcome = (line.status === 'added' && line.remark) || line.status;
+  const { status, remark, removed } = line;
+  const listed = (what: 'merged' | 'kept'): string => {
+    const parts = MERGED_PARTS.filter((part) => line[what]?.includes(part))
+      .map((part) => t(`exchange.part-${part}`))
+      .join(t('exchange.partsSeparator'));
+    return parts && t(`exchange.${what}`, { parts });
+  };
+  // These remarks say themselves that it was added.
+  const saysOutcome =
+    isMerged(line) || remark === 'photo-missing' || remark === 'some-photos-missing';
+  const details = [
+    removed ? t('exchange.as-removed') : !saysOutcome && t(`exchange.${status}`),
+    listed('merged'),
+    listed('kept'),
+    remark && t(`exchange.${remark}`),
+  ];
   return (
     <RecipeLine
-      status={line.status}
+      status={isMerged(line) ? 'merged' : status}
       name={name}
-      detail={t(`exchange.${outcome}`)}
+      detail={details.filter(Boolean).join(' · ')}
       onPress={() => router.push(routes.recipe(line.id))}
     />
   );

@@ -21,7 +21,8 @@ export function StatusBanner({ online, storageFault }: StatusBannerProps): React
           alignItems: 'center',
           justifyContent: 'center',
           gap: space.sm,
-          padding: space.sm,
+          paddingHorizontal: space.lg,
+          paddingBottom: space.sm,
           paddingTop: insets.top + space.sm,
           backgroundColor: palettes.dark.chip,
         }}

@@ -1,3 +1,4 @@
+import { SHELF_NAMES } from '@cooking/core/cookbook';
 import type { Phrases } from '../phrases';
 
 export const cookbook = {
@@ -13,6 +14,18 @@ export const cookbook = {
     es: 'un cambio en tu recetario',
     fr: 'une modification de votre carnet',
     ar: 'تغيير في كتاب طبخك',
+  },
+  'error-several-recipes': {
+    en: 'This text holds several recipes. Paste one here, or bring them all with Import recipes in your cookbook’s menu.',
+    es: 'Este texto contiene varias recetas. Pega aquí una sola, o impórtalas todas desde el menú de tu recetario.',
+    fr: 'Ce texte contient plusieurs recettes. Collez-en une ici, ou importez-les toutes depuis le menu de votre carnet.',
+    ar: 'في هذا النص عدة وصفات. الصق واحدة هنا، أو استوردها كلها من قائمة كتاب طبخك.',
+  },
+  'error-shelf-name': {
+    en: 'The app uses this name for one of its own shelves. Choose another.',
+    es: 'La app usa este nombre para uno de sus estantes. Elige otro.',
+    fr: 'L’app utilise ce nom pour l’un de ses rayons. Choisissez-en un autre.',
+    ar: 'يستخدم التطبيق هذا الاسم لأحد رفوفه. اختر اسمًا آخر.',
   },
   'error-collection-exists': {
     en: 'You already have a collection with this name.',
@@ -142,21 +155,11 @@ export const cookbook = {
       other: '{{count}} عنصر',
     },
   },
-  shelf_all: { en: 'All', es: 'Todo', fr: 'Tout', ar: 'الكل' },
-  shelf_own: { en: 'My recipes', es: 'Mis recetas', fr: 'Mes recettes', ar: 'وصفاتي' },
-  shelf_videos: {
-    en: 'Saved videos',
-    es: 'Vídeos guardados',
-    fr: 'Vidéos enregistrées',
-    ar: 'الفيديوهات المحفوظة',
-  },
-  shelf_removed: { en: 'Removed', es: 'Quitadas', fr: 'Retirées', ar: 'المُزالة' },
-  everything: {
-    en: 'Whole cookbook',
-    es: 'Todo el recetario',
-    fr: 'Tout le carnet',
-    ar: 'كتاب الطبخ كاملًا',
-  },
+  shelf_all: SHELF_NAMES.all,
+  shelf_own: SHELF_NAMES.own,
+  shelf_videos: SHELF_NAMES.videos,
+  shelf_removed: SHELF_NAMES.removed,
+  everything: SHELF_NAMES.everything,
   removedHint: {
     en: 'Your own recipes wait here. Select them to restore them or delete them for good.',
     es: 'Tus recetas esperan aquí. Selecciónalas para restaurarlas o eliminarlas para siempre.',
@@ -432,10 +435,10 @@ export const cookbook = {
     ar: 'حُذفت الملاحظة',
   },
   versions: {
-    en: 'You edited this note on more than one device, so each version is kept. Edit it to join them.',
-    es: 'Editaste esta nota en varios dispositivos y se conserva cada versión. Edítala para unirlas.',
-    fr: 'Cette note a été modifiée sur plusieurs appareils : chaque version est gardée. Modifiez-la pour les réunir.',
-    ar: 'عدّلت هذه الملاحظة على أكثر من جهاز، فحُفظت كل نسخة. عدّلها لدمجها.',
+    en: 'This note was also written on another device or imported, so each version is kept. Edit it to join them.',
+    es: 'Esta nota también se escribió en otro dispositivo o se importó, y se conserva cada versión. Edítala para unirlas.',
+    fr: 'Cette note a aussi été écrite sur un autre appareil ou importée : chaque version est gardée. Modifiez-la pour les réunir.',
+    ar: 'كُتبت هذه الملاحظة على جهاز آخر أيضًا أو استُوردت، فحُفظت كل نسخة. عدّلها لدمجها.',
   },
   usualServings: {
     en: 'My usual servings',
