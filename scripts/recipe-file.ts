@@ -4,6 +4,7 @@ import {
   type ImportedRecipe,
   type ImportProblem,
   type ImportProblemCode,
+  mayHoldRecipes,
   openImport,
   problemOf,
   sourceOfBytes,
@@ -21,8 +22,13 @@ export type FileRecipe = {
   videoPath: string | null;
 };
 
-/** `error` names each recipe that could not be read, or says why none could. */
-export type RecipeFile = { recipes: FileRecipe[]; error: string | null };
+export type RecipeFile = {
+  recipes: FileRecipe[];
+  /** Names each recipe or file that could not be read, or says why none could. */
+  error: string | null;
+  /** Names what else was in it, such as a README. */
+  leftOut?: string[];
+};
 
 const PROBLEMS: Record<ImportProblemCode, string> = {
   'archive-too-large': 'is over the limit of 1 GB for an archive, or 2 GB unpacked',
@@ -37,6 +43,16 @@ const PROBLEMS: Record<ImportProblemCode, string> = {
   'recipe-too-long': 'is too long: a recipe has at most 200 ingredients and 200 steps',
   'newer-version': 'was exported by a newer version of this app',
   'mealie-backup': "is a backup of Mealie's database; export the recipes from Mealie instead",
+  'pdf-file': 'is a PDF, which cannot be read; copy its text into a text file',
+  'document-file': 'is a Word or other document, which cannot be read; save it as plain text',
+  'spreadsheet-file': 'is a spreadsheet, which cannot be read; save it as CSV in UTF-8',
+  'database-file': "is an app's database, which cannot be read; export the recipes from that app",
+  'other-archive': 'is a RAR, 7z or tar archive, which cannot be read; unpack it and make a zip',
+  'picture-file': 'is a picture, whose text cannot be read',
+  'unknown-data': 'is XML, JSON, YAML or other data in a layout that is not known',
+  'unknown-table': 'is a table with no columns for a title and for ingredients or steps',
+  template: 'is a template, not a recipe',
+  'unused-photo': 'is a photo that no recipe uses',
 };
 
 function describe({ code, name }: ImportProblem): string {
@@ -70,6 +86,7 @@ function fileRecipes(file: string, { content, fingerprint, stated }: ImportedRec
 async function read(file: string): Promise<RecipeFile> {
   const recipes: FileRecipe[] = [];
   const problems: ImportProblem[] = [];
+  const others: string[] = [];
   const handle = await open(file);
   try {
     const stats = await handle.stat();
@@ -84,12 +101,17 @@ async function read(file: string): Promise<RecipeFile> {
       if (recipe) recipes.push(...fileRecipes(file, recipe));
       else problems.push(problem);
     }
+    for (const problem of source.leftOut) {
+      if (mayHoldRecipes(problem)) problems.push(problem);
+      else others.push(describe(problem));
+    }
   } catch (error) {
     problems.push(problemOf(error, file));
   } finally {
     await handle.close();
   }
-  return { recipes, error: problems.map(describe).join(' ') || null };
+  const error = problems.map(describe).join(' ') || null;
+  return { recipes, error, ...(others.length > 0 && { leftOut: others }) };
 }
 
 /** Reads any file that the app imports. */

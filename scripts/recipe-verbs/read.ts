@@ -4,7 +4,7 @@ import { readRecipeFile } from '../recipe-file';
 export async function run(files: string[]): Promise<void> {
   if (files.length === 0) throw new Error('Usage: npm run recipes -- read FILE...');
   for (const file of files) {
-    const { recipes, error } = await readRecipeFile(file);
+    const { recipes, error, leftOut } = await readRecipeFile(file);
     const summaries = recipes.map(({ content }) => ({
       title: content.title,
       yield: yieldAmount(content),
@@ -12,6 +12,6 @@ export async function run(files: string[]): Promise<void> {
       ingredients: content.ingredients.map(({ text }) => text),
       steps: content.steps.map(({ text }) => text),
     }));
-    console.log(JSON.stringify({ recipes: summaries, error }));
+    console.log(JSON.stringify({ recipes: summaries, error, leftOut }));
   }
 }

@@ -1,16 +1,40 @@
 import type { Nutrient } from './labels';
 
 /** `heading` is left out where the format doesn't say, and is then told from the text. */
-export type DraftLine = { text: string; heading?: boolean; timerSec?: number | null };
+export type DraftLine = {
+  text: string;
+  heading?: boolean;
+  timerSec?: number | null;
+  afterBlank?: boolean;
+  /** Those of the draft's photos that show this step. */
+  photos?: DraftPhoto[];
+};
 
 /** A reference is a web address, or a path from the recipe's own file. */
-export type DraftPhoto = { reference: string } | { base64: string };
+export type DraftPhoto = ({ reference: string } | { base64: string }) & {
+  /** What a mark in the text calls it. */
+  name?: string;
+  /** The step that it shows, once the steps have ids. */
+  stepId?: string;
+};
+
+/** How JPEG, PNG, WebP, GIF and HEIC begin in base64. */
+const EMBEDDED_PHOTO = /^(?:data:[^,]{0,100},|(?=\/9j\/|iVBOR|UklGR|R0lGO|AAAA.{3}0eX))/;
+
+export function draftPhoto(text: string): DraftPhoto {
+  const [prefix] = EMBEDDED_PHOTO.exec(text.slice(0, 120)) ?? [];
+  return prefix === undefined ? { reference: text } : { base64: text.slice(prefix.length) };
+}
 
 export type TimeKind = 'prepTime' | 'cookTime' | 'waitTime' | 'totalTime';
 
 /** What another app's recipe says, as plain text, before any of this app's rules and limits. */
 export type Draft = {
+  /** Its text may hold Markdown, which comes off only after the fingerprint is taken. */
+  hasMarks?: boolean;
   identifier: string;
+  /** Tells it from a recipe of the same words, where its app keeps the two apart. */
+  twinKey?: string;
   title: string;
   description: string;
   languageTag: string;

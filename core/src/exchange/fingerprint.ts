@@ -17,7 +17,7 @@ export function fingerprintOfDraft(draft: Draft): string {
   // A bookmark or a photographed card has no ingredients to tell it from another of its title.
   const others =
     draft.ingredients.length > 0 ? [] : [draft.identifier, draft.url, draft.description];
-  return digest([draft.title, ...lines, ...others]);
+  return digest([draft.title, ...lines, ...others, draft.twinKey ?? '']);
 }
 
 export function fingerprintOfId(recipeId: string): string {

@@ -1,11 +1,15 @@
 import { readWhole } from './archive/byte-source';
 import type { Place } from './archive/survey';
+import type { ZipEntry } from './archive/zip';
 import type { DraftPhoto } from './draft';
 import { type ImportedPhoto, photoOf, photoOfBase64 } from './photo';
 import { isWebAddress } from './plain-text';
 import { refusal } from './problem';
 
 type Reread = () => Promise<DraftPhoto[]>;
+
+/** One that the recipe names and that did not come with it, so that the report says so. */
+const MISSING: ImportedPhoto = { kind: 'file', load: () => Promise.reject(refusal('damaged')) };
 
 /** Reads the recipe again when asked, so that holding on to a recipe holds none of its bytes. */
 function embeddedPhoto(reread: Reread, index: number): ImportedPhoto {
@@ -19,14 +23,8 @@ function embeddedPhoto(reread: Reread, index: number): ImportedPhoto {
   };
 }
 
-function archivedPhotos({ archive, entry, alone }: Place, references: string[]): ImportedPhoto[] {
-  const named = references.flatMap(
-    (reference) => archive.photos.named(entry.path, reference) ?? [],
-  );
-  return (named.length > 0 || !alone ? named : archive.photos.beside(entry.path)).map((photo) => ({
-    kind: 'file',
-    load: async () => photoOf(await readWhole(await archive.open(photo))),
-  }));
+function archivedPhoto({ archive }: Place, entry: ZipEntry): ImportedPhoto {
+  return { kind: 'file', load: async () => photoOf(await readWhole(await archive.open(entry))) };
 }
 
 /** The photos that came with a recipe or, where none did, their web addresses. */
@@ -35,11 +33,30 @@ export function importedPhotos(
   reread: Reread,
   place?: Place,
 ): ImportedPhoto[] {
-  const references = photos.flatMap((photo) => ('reference' in photo ? photo.reference : []));
-  const files = [
-    ...photos.flatMap((photo, index) => ('base64' in photo ? embeddedPhoto(reread, index) : [])),
-    ...(place ? archivedPhotos(place, references) : []),
-  ];
-  if (files.length > 0) return files;
-  return references.filter(isWebAddress).map((url) => ({ kind: 'link', url }));
+  const entries = new Set<ZipEntry>();
+  const files: ImportedPhoto[] = [];
+  const links: ImportedPhoto[] = [];
+  const missing: ImportedPhoto[] = [];
+  photos.forEach((photo, index) => {
+    const { stepId } = photo;
+    if ('base64' in photo) return void files.push({ ...embeddedPhoto(reread, index), stepId });
+    const entry = place?.archive.photos.named(place.entry.path, photo.reference);
+    if (!place || !entry) {
+      if (isWebAddress(photo.reference)) links.push({ kind: 'link', url: photo.reference, stepId });
+      else missing.push(MISSING);
+    } else if (!entries.has(entry)) {
+      entries.add(entry);
+      files.push({ ...archivedPhoto(place, entry), stepId });
+    }
+  });
+
+  // Mealie and Nextcloud keep the main photo beside the recipe, which names another or none.
+  const lacksMain = place?.alone && files.every(({ stepId }) => stepId);
+  const beside = lacksMain ? place.archive.photos.beside(place.entry.path) : [];
+  const unnamed = beside.flatMap((entry) =>
+    place && !entries.has(entry) ? archivedPhoto(place, entry) : [],
+  );
+  if (unnamed.length + files.length === 0) return links.length > 0 ? links : missing;
+  const ofSteps = links.filter(({ stepId }) => stepId);
+  return [...unnamed, ...files, ...ofSteps, ...(unnamed.length > 0 ? [] : missing)];
 }

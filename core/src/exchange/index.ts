@@ -9,6 +9,7 @@ export {
   IMPORT_LIMITS,
   type ImportProblem,
   type ImportProblemCode,
+  mayHoldRecipes,
   problemOf,
   requireImportableSize,
 } from './problem';

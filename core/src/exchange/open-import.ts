@@ -3,12 +3,14 @@ import { type ByteSource, readWhole } from './archive/byte-source';
 import { type Place, surveyArchive } from './archive/survey';
 import { isZip } from './archive/zip';
 import type { ImportedRecipe, ReadRecipe, Shelves } from './cookbook-item';
-import { documentOfBytes, type Found, type RecipeDocument } from './formats/document';
+import { documentOfBytes, type Found } from './formats/document';
+import { foreignKindOf, SIGNATURE_BYTES } from './formats/foreign-files';
 import { importedPhotos } from './imported-photos';
 import { ENGLISH_IMPORT_LABELS, type ImportLabels } from './labels';
 import {
   IMPORT_LIMITS,
   type ImportProblem,
+  mayHoldRecipes,
   orRefuse,
   problemOf,
   refusal,
@@ -21,12 +23,14 @@ export type ImportItem =
 export type RecipeImport = Shelves & {
   /** How many items there are, counting those that will turn out unreadable. */
   total: number;
+  /** The files of an archive and the rows of a table that give no recipe, the doubtful first. */
+  leftOut: ImportProblem[];
   /** The same items in the same order each time. To cancel, stop iterating; to resume, give `from`. */
   items: (from?: number) => AsyncGenerator<ImportItem>;
 };
 
 export type ImportFile = ByteSource & {
-  /** Used only to report on it: a format is told from the contents. */
+  /** A format is told from the contents. The name settles doubts, and titles a Cooklang recipe. */
   name: string;
   /** Where it was fetched from, if it was. */
   address?: string;
@@ -41,17 +45,29 @@ export type ImportOptions = {
 };
 
 type Pending = { name: string; place?: Place; find: () => Promise<Found | undefined> };
-type Contents = { pending: (Pending | ImportProblem)[]; shelves?: Shelves };
+type Contents = {
+  pending: (Pending | ImportProblem)[];
+  leftOut: ImportProblem[];
+  shelves?: Shelves;
+};
+type Pause = NonNullable<ImportOptions['pause']>;
 
-function contentsOfDocument({ recipes, shelves }: RecipeDocument, name: string): Contents {
+async function contentsOfDocument(file: ImportFile, pause: Pause): Promise<Contents> {
+  const { name, address, contentType, size } = file;
+  // A scanned cookbook is refused as a PDF, not for its size.
+  const foreign = foreignKindOf(await file.read(0, Math.min(size, SIGNATURE_BYTES)), name);
+  if (foreign) throw refusal(foreign);
+  const origin = { name, address, contentType, pause };
+  const { recipes, others = [], shelves } = await documentOfBytes(await readWhole(file), origin);
   return {
     shelves,
     pending: recipes.map((found) => ({ name, find: async () => found })),
+    leftOut: others.map((other) => ({ code: 'no-recipe', name: other })),
   };
 }
 
-async function contentsOfArchive(zip: ByteSource, options: ImportOptions): Promise<Contents> {
-  const { places, ...facts } = await surveyArchive(zip, options.pause ?? (async () => undefined));
+async function contentsOfArchive(zip: ImportFile, pause: Pause): Promise<Contents> {
+  const { places, ...facts } = await surveyArchive(zip, pause);
   const documentAt = keepingLatest(readDocument);
   const pendingAt = (place: Place): Pending => ({
     place,
@@ -88,18 +104,16 @@ async function itemOf(pending: Pending | ImportProblem, labels: ImportLabels): P
   }
 }
 
-function contentsOfFile(file: ImportFile, options: ImportOptions): Promise<Contents> {
+function contentsOfFile(file: ImportFile, pause: Pause): Promise<Contents> {
   return namingRefusals(file.name, async () => {
     requireImportableSize(file);
-    const contents = (await isZip(file))
-      ? await contentsOfArchive(file, options)
-      : contentsOfDocument(
-          documentOfBytes(await readWhole(file), file.address, file.contentType),
-          file.name,
-        );
+    const contents = await ((await isZip(file)) ? contentsOfArchive : contentsOfDocument)(
+      file,
+      pause,
+    );
     if (contents.pending.length > IMPORT_LIMITS.recipes) throw refusal('too-many-recipes');
     if (contents.shelves || contents.pending.some((one) => 'find' in one)) return contents;
-    const [cause] = contents.pending;
+    const cause = contents.pending[0] ?? contents.leftOut.find(mayHoldRecipes);
     throw cause && 'code' in cause ? refusal(cause.code, cause.name) : refusal('no-recipe');
   });
 }
@@ -107,17 +121,17 @@ function contentsOfFile(file: ImportFile, options: ImportOptions): Promise<Conte
 /** Finds and counts the files' recipes. Throws a refusal if nothing can be imported. */
 export async function openImport(
   files: readonly ImportFile[],
-  options: ImportOptions = {},
+  { labels = ENGLISH_IMPORT_LABELS, pause = async () => undefined }: ImportOptions = {},
 ): Promise<RecipeImport> {
   const all: Contents[] = [];
   const refusals: unknown[] = [];
   let total = 0;
   for (const file of files) {
-    const contents = await contentsOfFile(file, options).catch((error: unknown) => {
+    const contents = await contentsOfFile(file, pause).catch((error: unknown) => {
       refusals.push(error);
-      return { pending: [problemOf(error, file.name)] };
+      return { pending: [problemOf(error, file.name)], leftOut: [] };
     });
-    await options.pause?.();
+    await pause();
     all.push(contents);
     total += contents.pending.length;
     if (total > IMPORT_LIMITS.recipes) throw refusal('too-many-recipes', file.name);
@@ -125,13 +139,14 @@ export async function openImport(
   if (refusals.length === files.length) throw refusals[0] ?? refusal('no-recipe');
 
   const pending = all.flatMap((contents) => contents.pending);
+  const leftOut = all.flatMap((contents) => contents.leftOut);
   return {
     total,
+    leftOut: leftOut.sort((a, b) => Number(mayHoldRecipes(b)) - Number(mayHoldRecipes(a))),
     collections: all.flatMap(({ shelves }) => shelves?.collections ?? []),
     savedVideos: all.flatMap(({ shelves }) => shelves?.savedVideos ?? []),
     async *items(from = 0) {
-      for (const next of pending.slice(from))
-        yield await itemOf(next, options.labels ?? ENGLISH_IMPORT_LABELS);
+      for (const next of pending.slice(from)) yield await itemOf(next, labels);
     },
   };
 }

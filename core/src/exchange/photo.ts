@@ -14,21 +14,27 @@ const SIGNATURES = [
 
 export type Photo = { bytes: Uint8Array; extension: (typeof SIGNATURES)[number][0] };
 
-export type ImportedPhoto =
+export type ImportedPhoto = { stepId?: string } &
   /** `load` throws a refusal when the photo is damaged or too large. */
-  | { kind: 'file'; load: () => Promise<Photo> }
-  /** For the device to fetch. */
-  | { kind: 'link'; url: string };
+  (
+    | { kind: 'file'; load: () => Promise<Photo> }
+    /** For the device to fetch. */
+    | { kind: 'link'; url: string }
+  );
 
 export function isPhotoName(name: string): boolean {
   return /\.(?:jpe?g|png|webp|gif|avif|hei[cf])$/i.test(name);
 }
 
 /** The type is told from the bytes, since Nextcloud calls every photo full.jpg. */
+export function extensionOfPhoto(bytes: Uint8Array): Photo['extension'] | undefined {
+  return SIGNATURES.find(([, signature, offset]) => hasSignature(bytes, signature, offset))?.[0];
+}
+
 export function photoOf(bytes: Uint8Array): Photo {
-  const match = SIGNATURES.find(([, signature, offset]) => hasSignature(bytes, signature, offset));
-  if (!match) throw refusal('damaged');
-  return { bytes, extension: match[0] };
+  const extension = extensionOfPhoto(bytes);
+  if (!extension) throw refusal('damaged');
+  return { bytes, extension };
 }
 
 export function photoOfBase64(base64: string): Photo {

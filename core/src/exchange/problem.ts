@@ -26,11 +26,26 @@ export const IMPORT_PROBLEM_CODES = [
   'recipe-too-long',
   'newer-version',
   'mealie-backup',
+  'pdf-file',
+  'document-file',
+  'spreadsheet-file',
+  'database-file',
+  'other-archive',
+  'picture-file',
+  'unknown-data',
+  'unknown-table',
+  'template',
+  'unused-photo',
 ] as const;
 export type ImportProblemCode = (typeof IMPORT_PROBLEM_CODES)[number];
 
 /** `name` is the recipe's title where that could be read, and otherwise its file's name. */
 export type ImportProblem = { code: ImportProblemCode; name: string };
+
+/** Whether a file that was left out for this reason may have held recipes. */
+export function mayHoldRecipes({ code }: ImportProblem): boolean {
+  return !['no-recipe', 'template', 'unused-photo'].includes(code);
+}
 
 export function refusal(code: ImportProblemCode, name = ''): Refusal<ImportProblemCode> {
   return new Refusal<ImportProblemCode>(code, { name });

@@ -13,9 +13,10 @@ import { guessLanguage, looksLikeHeading, readYield } from '../recipe-text';
 import { fold } from '../text';
 import type { ReadRecipe } from './cookbook-item';
 import { detailsOf } from './details';
-import type { Draft, DraftLine } from './draft';
+import type { Draft, DraftLine, DraftPhoto } from './draft';
 import { fingerprintOfDraft } from './fingerprint';
 import { fitLimits, requireWorkableSize, splitAt } from './fit-limits';
+import { withoutMarks } from './formats/marks';
 import type { ImportLabels } from './labels';
 import { totalMinutesOf } from './minutes';
 import { joinPresent, oneLine } from './plain-text';
@@ -102,18 +103,32 @@ function contentOf(draft: Draft, keywords: string[], labels: ImportLabels): Reci
   };
 }
 
-export function recipeOfDraft(draft: Draft, labels: ImportLabels): ReadRecipe {
-  requireWorkableSize(draft);
+/** Tells each photo its step, which is the first piece of a line that was too long for one. */
+function placedPhotos(draft: Draft, { steps }: RecipeContent): DraftPhoto[] {
+  const stepIds = new Map<DraftPhoto, string | undefined>();
+  let next = 0;
+  for (const line of tidy(draft.steps)) {
+    const at = steps.findIndex(({ text }, index) => index >= next && line.text.startsWith(text));
+    next = Math.max(next, at + 1);
+    for (const photo of line.photos ?? [])
+      if (!stepIds.has(photo)) stepIds.set(photo, steps[at]?.id);
+  }
+  return draft.photos.map((photo) => ({ ...photo, stepId: stepIds.get(photo) }));
+}
+
+export function recipeOfDraft(asGiven: Draft, labels: ImportLabels): ReadRecipe {
+  requireWorkableSize(asGiven);
+  const draft = asGiven.hasMarks ? withoutMarks(asGiven) : asGiven;
   const keywords = distinctNames([...draft.tags, ...draft.categories]);
   const { content, note } = fitLimits(contentOf(draft, keywords, labels), draft.note);
   const [photo] = draft.photos;
   return {
     recipeId: null,
-    fingerprint: fingerprintOfDraft(draft),
+    fingerprint: fingerprintOfDraft(asGiven),
     title: content.title,
     content,
     savedFrom: null,
-    photos: draft.photos,
+    photos: placedPhotos(draft, content),
     personal: {
       note,
       rating: draft.rating && Math.min(5, Math.max(1, Math.round(draft.rating))),

@@ -1,5 +1,5 @@
 import { deflateSync, strToU8, Zip, ZipPassThrough } from 'fflate';
-import { withPhotos } from '../recipe';
+import { photoStepsOf, withPhotos } from '../recipe';
 import { DEFLATED } from './archive/zip';
 import type { CookbookItem, Shelves } from './cookbook-item';
 import { ARCHIVE_VERSION, OWN_KEY } from './formats/own-archive';
@@ -64,10 +64,13 @@ export function startArchive(shelves: Shelves, write: (chunk: Uint8Array) => voi
     const image = names.length > 1 ? names : names[0];
     const folder = `${item.removed ? 'removed' : 'recipes'}/${name}`;
     const content = withPhotos(item.content, []);
+    const steps = photoStepsOf(item.content);
+    // With a photo out of reach, it is not known which of the others is which.
+    const photoSteps = steps.some(Boolean) && steps.length === photos.length ? steps : undefined;
     addJson(
       `${folder}/recipe.json`,
       { ...schemaOrgOf(content, item), image },
-      { item: { ...item, content } },
+      { item: { ...item, content }, photoSteps },
     );
     photos.forEach(({ bytes }, at) => addFile(new ZipPassThrough(`${folder}/${names[at]}`), bytes));
   }

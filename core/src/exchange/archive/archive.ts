@@ -1,5 +1,5 @@
 import { documentOfBytes, type RecipeDocument } from '../formats/document';
-import { indexPhotos, type PhotoIndex } from './archive-photos';
+import { fileNameOf, indexPhotos, type PhotoIndex } from './archive-photos';
 import { type ByteSource, readWhole } from './byte-source';
 import { listZip, openEntry, type ZipEntry } from './zip';
 
@@ -7,17 +7,22 @@ export type Archive = {
   entries: ZipEntry[];
   photos: PhotoIndex;
   open: (entry: ZipEntry) => Promise<ByteSource>;
+  pause: () => Promise<void>;
 };
 
 const SYSTEM_FILE = /(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/;
 
 /** Takes a way to get the zip, not the zip, so that a nested one need not stay in memory. */
-export async function openArchive(zip: () => Promise<ByteSource>): Promise<Archive> {
+export async function openArchive(
+  zip: () => Promise<ByteSource>,
+  pause: Archive['pause'],
+): Promise<Archive> {
   const entries = (await listZip(await zip())).filter(({ path }) => !SYSTEM_FILE.test(path));
   return {
     entries,
     photos: indexPhotos(entries),
-    open: async (entry) => openEntry(await zip(), entry),
+    open: async (entry) => openEntry(await zip(), entry, pause),
+    pause,
   };
 }
 
@@ -32,6 +37,15 @@ export function keepingLatest<T>(read: EntryReader<T>): EntryReader<T> {
   };
 }
 
+export function documentOfEntry(
+  { photos, pause }: Archive,
+  { path }: ZipEntry,
+  bytes: Uint8Array,
+): Promise<RecipeDocument> {
+  const photosNamedAlike = photos.namedAlike(path).map((photo) => fileNameOf(photo.path));
+  return documentOfBytes(bytes, { name: path, photosNamedAlike, pause });
+}
+
 export async function readDocument(archive: Archive, entry: ZipEntry): Promise<RecipeDocument> {
-  return documentOfBytes(await readWhole(await archive.open(entry)));
+  return documentOfEntry(archive, entry, await readWhole(await archive.open(entry)));
 }

@@ -16,7 +16,11 @@ export function gzipSize(bytes: Uint8Array): number | null {
 }
 
 /** Counts the bytes as they come out, since the size in a header can be false. */
-export function unpack(packed: Uint8Array, Unpacker: typeof Inflate | typeof Gunzip): Uint8Array {
+export async function unpack(
+  packed: Uint8Array,
+  Unpacker: typeof Inflate | typeof Gunzip,
+  pause: () => Promise<void>,
+): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let size = 0;
   const unpacker = new Unpacker((chunk) => {
@@ -27,6 +31,7 @@ export function unpack(packed: Uint8Array, Unpacker: typeof Inflate | typeof Gun
   for (let start = 0; start < packed.length; start += STEP_BYTES) {
     const end = start + STEP_BYTES;
     orRefuse('damaged', () => unpacker.push(packed.subarray(start, end), end >= packed.length));
+    await pause();
   }
   return concatBytes(...chunks);
 }

@@ -20,6 +20,7 @@ const LENGTHS = { local: 30, entry: 46, end: 22, locator: 20, end64: 56, comment
 const STORED = 0;
 export const DEFLATED = 8;
 const ZIP64_FIELD = 1;
+const CHECKED_AT_ONCE = 256 * 1024;
 const SEE_ZIP64 = 0xffffffff;
 
 export async function isZip(source: ByteSource): Promise<boolean> {
@@ -94,14 +95,22 @@ export async function listZip(source: ByteSource): Promise<ZipEntry[]> {
 }
 
 /** fflate offers its CRC-32 only through its zip writer. */
-function checksumOf(bytes: Uint8Array): number {
+async function checksumOf(bytes: Uint8Array, pause: () => Promise<void>): Promise<number> {
   const file = new ZipPassThrough('');
   file.ondata = () => undefined;
-  file.push(bytes, true);
+  for (let start = 0; start < bytes.length; start += CHECKED_AT_ONCE) {
+    file.push(bytes.subarray(start, start + CHECKED_AT_ONCE));
+    await pause();
+  }
+  file.push(new Uint8Array(), true);
   return file.crc >>> 0;
 }
 
-export async function openEntry(zip: ByteSource, entry: ZipEntry): Promise<ByteSource> {
+export async function openEntry(
+  zip: ByteSource,
+  entry: ZipEntry,
+  pause: () => Promise<void>,
+): Promise<ByteSource> {
   if (entry.encrypted) throw refusal('encrypted');
   if (![STORED, DEFLATED].includes(entry.method)) throw refusal('unsupported-compression');
   const header = await viewOf(zip, entry.offset, LENGTHS.local);
@@ -113,7 +122,7 @@ export async function openEntry(zip: ByteSource, entry: ZipEntry): Promise<ByteS
 
   if (entry.size > IMPORT_LIMITS.entryBytes) throw refusal('entry-too-large');
   const packed = await readWhole(body);
-  const bytes = entry.method === STORED ? packed : unpack(packed, Inflate);
-  if (checksumOf(bytes) !== entry.checksum) throw refusal('damaged');
+  const bytes = entry.method === STORED ? packed : await unpack(packed, Inflate, pause);
+  if ((await checksumOf(bytes, pause)) !== entry.checksum) throw refusal('damaged');
   return sourceOfBytes(bytes);
 }

@@ -1,11 +1,16 @@
+// Tells a file's format from its contents, and finds its recipes.
 import { Gunzip } from 'fflate';
+import type { Listed, TextFile } from '../apps/fields';
 import { gzipSize, unpack } from '../archive/inflate';
 import type { ReadRecipe, Shelves } from '../cookbook-item';
 import { decodeText } from '../decode-text';
 import type { Draft } from '../draft';
 import type { ImportLabels } from '../labels';
-import { IMPORT_LIMITS, refusal } from '../problem';
+import { IMPORT_LIMITS, orRefuse, refusal } from '../problem';
 import { recipeOfDraft } from '../recipe-of-draft';
+import { draftOfFields, draftsOfBody } from './app-fields';
+import { foreignKindOf } from './foreign-files';
+import { parseHtml } from './html';
 import { asList, asObject, isObject, type JsonObject, nameOf, parseJson } from './json';
 import { graphOf } from './linked-data';
 import { isMealie, isMealieBackup, mealieDraft } from './mealie';
@@ -20,12 +25,26 @@ import { webPageDrafts } from './web-page';
 /** A recipe that is found, and so counted, but not yet read. */
 export type Found = {
   isPlainText?: boolean;
+  /** Empty if it is not known until then. */
   title: string;
   read: (labels: ImportLabels) => ReadRecipe;
 };
 
 /** What one file holds. */
-export type RecipeDocument = { recipes: Found[]; shelves?: Shelves };
+export type RecipeDocument = {
+  recipes: Found[];
+  /** The names of its parts that are no recipe, such as the footer of a table. */
+  others?: string[];
+  shelves?: Shelves;
+  /** All of it, decoded. */
+  text?: string;
+};
+
+export type Origin = Pick<TextFile, 'name' | 'pause'> & {
+  photosNamedAlike?: readonly string[];
+  address?: string;
+  contentType?: string;
+};
 
 const APPS = [
   { recognises: isMealie, draftOf: mealieDraft },
@@ -33,8 +52,64 @@ const APPS = [
   { recognises: isPaprika, draftOf: paprikaDraft },
 ] as const;
 
-function found(title: string, draft: () => Draft): Found {
-  return { title, read: (labels) => recipeOfDraft(draft(), labels) };
+/** What Liquid, Jinja, Handlebars and their kin would have replaced. */
+const PLACEHOLDER = /\{\{[^{}]{1,200}\}\}|\{%[^%]{1,200}%\}|<%[^%]{1,200}%>|\$\{[^{}]{1,200}\}/;
+const STAND_IN_TITLE =
+  /^\W*(?:(?:your |my |the )?recipe(?:'s)? (?:name|title|template)(?: here)?|title)\W*$/i;
+const PAGE = /^<[!?a-z]|<html[\s>]|<script\s/i;
+
+function isTemplate({ title, ingredients }: Draft): boolean {
+  const unfilled = ingredients.filter(({ text }) => PLACEHOLDER.test(text));
+  return (
+    PLACEHOLDER.test(title) ||
+    STAND_IN_TITLE.test(title) ||
+    unfilled.length > ingredients.length / 2
+  );
+}
+
+function found(title: string, draftOf: () => Draft): Found {
+  return {
+    title,
+    read(labels) {
+      const draft = draftOf();
+      if (isTemplate(draft)) throw refusal('template');
+      return recipeOfDraft(draft, labels);
+    },
+  };
+}
+
+/** A file's only recipe is looked at now, so that a template is never counted as one. */
+function documentOfDrafts(drafts: { title: string; draft: () => Draft }[]): RecipeDocument {
+  const only = drafts.length === 1 ? drafts[0]?.draft() : undefined;
+  if (only && isTemplate(only)) throw refusal('template');
+  return { recipes: drafts.map(({ title, draft }) => found(title, only ? () => only : draft)) };
+}
+
+function documentOfReadDrafts(drafts: Draft[]): RecipeDocument {
+  return documentOfDrafts(drafts.map((draft) => ({ title: draft.title, draft: () => draft })));
+}
+
+function documentOfListed(listed: Listed[]): RecipeDocument {
+  const [first] = listed;
+  const only = listed.length === 1 && first && 'read' in first && orRefuse('damaged', first.read);
+  if (only === 'damaged') throw refusal('damaged');
+  if (only)
+    return documentOfReadDrafts(
+      only.body === undefined ? [draftOfFields(only)] : draftsOfBody(only),
+    );
+
+  const isOther = (one: Listed): boolean => 'problem' in one && one.problem === 'no-recipe';
+  const draftOf = (one: Listed): Draft => {
+    const fields = 'read' in one ? one.read() : 'damaged';
+    if (fields === 'damaged') throw refusal('damaged');
+    return draftOfFields(fields);
+  };
+  return {
+    recipes: listed.flatMap((one) =>
+      isOther(one) ? [] : found(one.title ?? '', () => draftOf(one)),
+    ),
+    others: listed.filter(isOther).map(({ title = '' }) => title),
+  };
 }
 
 function foundInAppRecord(record: JsonObject): Found[] {
@@ -42,10 +117,10 @@ function foundInAppRecord(record: JsonObject): Found[] {
     return [{ title: nameOf(record), read: () => ownRecipe(record) }];
   }
   const app = '@type' in record ? undefined : APPS.find(({ recognises }) => recognises(record));
-  return app ? [found(nameOf(record), () => app.draftOf(record))] : [];
+  return app ? [found(nameOf(record), () => ({ ...app.draftOf(record), hasMarks: true }))] : [];
 }
 
-function documentOfJson(data: unknown): RecipeDocument {
+async function documentOfJson(data: unknown, { name }: Origin): Promise<RecipeDocument> {
   const root = asObject(data);
   if (isNewerArchive(root)) throw refusal('newer-version');
   if (isMealieBackup(root)) throw refusal('mealie-backup');
@@ -55,38 +130,50 @@ function documentOfJson(data: unknown): RecipeDocument {
   const fromApps = records.map(foundInAppRecord);
   const graph = graphOf(records.filter((_, index) => fromApps[index]?.length === 0));
   const linked = graph.recipes.map((recipe) =>
-    found(nameOf(recipe), () => schemaOrgDraft(recipe, graph)),
+    found(nameOf(recipe), () => ({ ...schemaOrgDraft(recipe, graph), hasMarks: true })),
   );
-  return { recipes: [...fromApps.flat(), ...linked] };
+  const recipes = [...fromApps.flat(), ...linked];
+  if (recipes.length > 0) return { recipes };
+
+  const listed = (await import('../apps')).listInJson(data, name);
+  if (listed.length === 0) throw refusal(records.length > 0 ? 'unknown-data' : 'no-recipe');
+  return documentOfListed(listed);
 }
 
 /** Data copied from a chat comes in a code fence, and from an editor under a comment. */
 function unwrapped(text: string): string {
-  return text.replace(/^```.*|```$|^(?:\/\/.*[\r\n]+)+|^\/\*[^]*?\*\//g, '').trim();
+  const opened = text.replace(/^(?:```.*|(?:\/\/.*\n+)+|\/\*[^]*?\*\/)/, '');
+  return (opened.endsWith('```') ? opened.slice(0, -3) : opened).trim();
 }
 
-function documentOfText(whole: string, address: string): RecipeDocument {
-  const text = unwrapped(whole.trim());
-  if (/^(?:\{|\[\s*[{[\]])/.test(text)) return documentOfJson(parseJson(text));
-  if (/^<[!?a-z]|<html[\s>]|<script\s/i.test(text)) {
-    const drafts = webPageDrafts(text, address);
-    return { recipes: drafts.map((draft) => found(draft.title, () => draft)) };
+async function documentOfText(text: string, origin: Origin): Promise<RecipeDocument> {
+  const { name, pause, address = '', photosNamedAlike = [] } = origin;
+  if (/^(?:\{(?!\s*Exported|[{%])|\[\s*[{[\]])/.test(text))
+    return documentOfJson(parseJson(text), origin);
+  const isPage = PAGE.test(text);
+  if (!address || !isPage) {
+    const parse: TextFile['parse'] = (markup, syntax) => parseHtml(markup, syntax).root;
+    const { listInText } = await import('../apps');
+    const listed = await listInText({ name, text, photosNamedAlike, parse, pause });
+    if (typeof listed === 'string') throw refusal(listed);
+    if (listed) return documentOfListed(listed);
   }
-  const pasted = pastedRecipes(text, address);
-  return {
-    recipes: pasted.map(({ title, draft }) => ({ ...found(title, draft), isPlainText: true })),
-  };
+  if (isPage) return documentOfReadDrafts(webPageDrafts(text, address));
+  const { recipes } = documentOfDrafts(pastedRecipes(text, address));
+  return { recipes: recipes.map((recipe) => ({ ...recipe, isPlainText: true })) };
 }
 
-export function documentOfBytes(
-  packed: Uint8Array,
-  address = '',
-  contentType = '',
-): RecipeDocument {
+export async function documentOfBytes(packed: Uint8Array, origin: Origin): Promise<RecipeDocument> {
   const size = gzipSize(packed);
   if ((size ?? 0) > IMPORT_LIMITS.entryBytes) throw refusal('entry-too-large');
-  const bytes = size === null ? packed : unpack(packed, Gunzip);
-  if (isMhtml(bytes))
-    return { recipes: mhtmlDrafts(bytes).map((draft) => found(draft.title, () => draft)) };
-  return documentOfText(decodeText(bytes, contentType), address);
+  const bytes = size === null ? packed : await unpack(packed, Gunzip, origin.pause);
+  const foreign = foreignKindOf(bytes, origin.name);
+  if (foreign) throw refusal(foreign);
+  if (isMhtml(bytes)) return documentOfReadDrafts(mhtmlDrafts(bytes));
+  const decoded = decodeText(bytes, origin.contentType);
+  await origin.pause();
+  // DOS programs end a file with Ctrl-Z.
+  const text = unwrapped(decoded.replace(/\r\n?|\x1a/g, '\n').trim());
+  await origin.pause();
+  return { ...(await documentOfText(text, origin)), text };
 }

@@ -74,20 +74,26 @@ class ShallowParser extends Parser {
 }
 
 /** The document's root, and all its elements in order. */
-export function parseHtml(html: string): { root: HtmlElement; elements: HtmlElement[] } {
+export function parseHtml(
+  html: string,
+  syntax: 'html' | 'xml' = 'html',
+): { root: HtmlElement; elements: HtmlElement[] } {
   const root: HtmlElement = { tag: '', attributes: {}, children: [] };
   const elements: HtmlElement[] = [];
   const open = [root];
-  const parser = new ShallowParser({
-    onopentag(tag, attributes) {
-      const element = { tag, attributes, children: [] };
-      open.at(-1)?.children.push(element);
-      elements.push(element);
-      open.push(element);
+  const parser = new ShallowParser(
+    {
+      onopentag(tag, attributes) {
+        const element = { tag, attributes, children: [] };
+        open.at(-1)?.children.push(element);
+        elements.push(element);
+        open.push(element);
+      },
+      ontext: (text) => open.at(-1)?.children.push(text),
+      onclosetag: () => open.pop(),
     },
-    ontext: (text) => open.at(-1)?.children.push(text),
-    onclosetag: () => open.pop(),
-  });
+    { xmlMode: syntax === 'xml', lowerCaseTags: true, lowerCaseAttributeNames: true },
+  );
   parser.depth = () => open.length;
   parser.end(html);
   return { root, elements };

@@ -12,11 +12,17 @@ export function withoutMarkdown(text: string): string {
 }
 
 export function markdownLines(text: string): DraftLine[] {
-  return linesOf(text).map((line) => {
-    const [, marked, bold] = HEADING.exec(line) ?? [];
-    const heading = marked ?? bold;
-    return { text: withoutMarkdown(heading ?? line), heading: heading ? true : undefined };
-  });
+  return text.split(/\n[ \t]*\n/).flatMap((paragraph) =>
+    linesOf(paragraph).map((line, at) => {
+      const [, marked, bold] = HEADING.exec(line) ?? [];
+      const heading = marked ?? bold;
+      return {
+        text: withoutMarkdown(heading ?? line),
+        heading: heading ? true : undefined,
+        afterBlank: at === 0,
+      };
+    }),
+  );
 }
 
 /** The app numbers steps itself. */

@@ -9,7 +9,7 @@ import { asList, asObject, asText, type JsonObject } from './json';
 export const OWN_KEY = 'cookingVideoSocial';
 export const ARCHIVE_VERSION = 1;
 
-export function ownPart(record: JsonObject, part: 'item' | 'shelves'): unknown {
+export function ownPart(record: JsonObject, part: 'item' | 'shelves' | 'photoSteps'): unknown {
   return asObject(record[OWN_KEY])[part];
 }
 
@@ -28,10 +28,14 @@ export function ownShelves(record: JsonObject): Shelves {
 export function ownRecipe(record: JsonObject): ReadRecipe {
   const item = checked(cookbookItemSchema, ownPart(record, 'item'));
   if (!item.recipeId) throw refusal('damaged');
+  const steps = ownPart(record, 'photoSteps');
   return {
     ...item,
     fingerprint: item.fingerprint ?? fingerprintOfId(item.recipeId),
     content: item.content && withPhotos(item.content, []),
-    photos: asList(record.image).map((image) => ({ reference: asText(image) })),
+    photos: asList(record.image).map((image, at) => ({
+      reference: asText(image),
+      stepId: asText(Array.isArray(steps) && steps[at]) || undefined,
+    })),
   };
 }

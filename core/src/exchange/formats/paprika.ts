@@ -4,6 +4,8 @@ import { asList, asObject, asPositive, asText, asTime, type JsonObject, namesOf 
 import { markdownLines, markdownSteps, withoutMarkdown } from './markdown';
 
 export function isPaprika(record: JsonObject): boolean {
+  // Broccoli and Domestica have `directions` too.
+  if ('title' in record || 'timeCook' in record) return false;
   return typeof record.directions === 'string' || ('uid' in record && 'ingredients' in record);
 }
 
@@ -11,8 +13,9 @@ export function paprikaDraft(record: JsonObject): Draft {
   const gallery = asList(record.photos).map(asObject);
   // `photo_data` is a thumbnail when the gallery holds the same picture at full size.
   const large = gallery.find(({ filename }) => filename && filename === record.photo_large);
-  const others = gallery.filter((photo) => photo !== large).map(({ data }) => data);
-  const embedded = [large?.data ?? record.photo_data, ...others].map(asText).filter(Boolean);
+  const embedded = [large ?? { data: record.photo_data }, ...gallery.filter((one) => one !== large)]
+    .map(({ data, name }) => ({ base64: asText(data), name: asText(name) }))
+    .filter(({ base64 }) => base64);
   const linked = [asText(record.image_url)].filter(isWebAddress);
 
   return draftWith({
@@ -29,10 +32,7 @@ export function paprikaDraft(record: JsonObject): Draft {
     steps: markdownSteps(asText(record.directions)),
     siteName: asText(record.source),
     url: asText(record.source_url),
-    photos:
-      embedded.length > 0
-        ? embedded.map((base64) => ({ base64 }))
-        : linked.map((reference) => ({ reference })),
+    photos: embedded.length > 0 ? embedded : linked.map((reference) => ({ reference })),
     difficulty: asText(record.difficulty),
     nutrition: withoutMarkdown(asText(record.nutritional_info)),
     categories: namesOf(record.categories),

@@ -35,6 +35,19 @@ export function jpeg(mark: number): Uint8Array {
   return Uint8Array.of(0xff, 0xd8, 0xff, mark);
 }
 
+export function base64Of(mark: number): string {
+  return Buffer.from(jpeg(mark)).toString('base64');
+}
+
+const NAMES = new WeakMap<object, string>();
+
+/** A file whose name matters. */
+export function named(name: string, contents: Contents): Uint8Array {
+  const bytes = bytesOf(contents);
+  NAMES.set(bytes, name);
+  return bytes;
+}
+
 export function zipOf(entries: Record<string, Contents>, options: ZipOptions = {}): Uint8Array {
   const packed = Object.entries(entries).map(([path, contents]) => [path, bytesOf(contents)]);
   return zipSync(Object.fromEntries(packed), options);
@@ -46,20 +59,24 @@ export function paprikaEntry(fields: object): Uint8Array {
 
 export function opened(...files: Contents[]): Promise<RecipeImport> {
   return openImport(
-    files.map((file, at) => ({ ...sourceOfBytes(bytesOf(file)), name: `file${at + 1}` })),
+    files.map((file, at) => ({
+      ...sourceOfBytes(bytesOf(file)),
+      name: NAMES.get(Object(file)) ?? `file${at + 1}`,
+    })),
   );
 }
 
 export async function read(
   ...files: Contents[]
-): Promise<{ recipes: ImportedRecipe[]; problems: ImportProblem[] }> {
+): Promise<{ recipes: ImportedRecipe[]; problems: ImportProblem[]; leftOut: ImportProblem[] }> {
   const recipes: ImportedRecipe[] = [];
   const problems: ImportProblem[] = [];
-  for await (const { recipe, problem } of (await opened(...files)).items()) {
+  const { items, leftOut } = await opened(...files);
+  for await (const { recipe, problem } of items()) {
     if (recipe) recipes.push(recipe);
     else problems.push(problem);
   }
-  return { recipes, problems };
+  return { recipes, problems, leftOut };
 }
 
 /** Each recipe with its lines as text, headings marked "#", and its photos as their marks or addresses. */
@@ -73,7 +90,12 @@ export async function outlines(file: Contents): Promise<object[]> {
     steps: texts(content?.steps),
     photos: await Promise.all(
       photos.map(async (photo) =>
-        photo.kind === 'link' ? photo.url : (await photo.load()).bytes[3],
+        photo.kind === 'link'
+          ? photo.url
+          : photo.load().then(
+              ({ bytes }) => bytes[3],
+              () => 'missing',
+            ),
       ),
     ),
   }));

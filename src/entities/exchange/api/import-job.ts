@@ -1,4 +1,4 @@
-import type { ReportLine } from '@cooking/core/exchange';
+import type { ImportProblem, ReportLine } from '@cooking/core/exchange';
 import { deviceTable, type DeviceTable } from '@/modules/device-store';
 import { deviceMediaStore } from '@/modules/media-store';
 import { isStorageFull } from '@/shared/storage-full';
@@ -8,6 +8,7 @@ export type ImportJob = {
   files: { name: string; path: string; address?: string; contentType?: string }[];
   /** Null until it has been started. */
   total: number | null;
+  leftOut?: ImportProblem[];
 };
 
 type ReportPart = { key: string; lines: ReportLine[] };

@@ -1,39 +1,79 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/shared/components';
-import { corners, space, useColors } from '@/shared/design';
+import { AppText, Button, Chip, ChipWrap, Sheet } from '@/shared/components';
+import { space } from '@/shared/design';
 import { useText } from '@/shared/i18n';
 
-const APPS = ['Paprika', 'RecipeSage', 'Mealie', 'Tandoor', 'Nextcloud'] as const;
+type App = [name: string, files: string, way?: 'zipFolder' | 'notBackup'];
 
-export function FileGuide(): ReactElement {
+const APPS: App[] = [
+  ['Broccoli', '.broccoli-archive · .broccoli'],
+  ['Chowdown', '.zip', 'zipFolder'],
+  ['CookBook', '.zip (YAML) · .yml'],
+  ['Cooklang', '.zip · .cook', 'zipFolder'],
+  ['Cookmate', '.mcb · .xml'],
+  ['Copy Me That', '.zip (HTML, YAML, TXT)'],
+  ['Crouton', '.zip · .crumb'],
+  ['Domestica', '.json'],
+  ['Gourmet', '.grmt · .xml'],
+  ['Living Cookbook', '.fdxz · .fdx', 'notBackup'],
+  ['MasterCook', '.mz2 · .mx2 · .mxp'],
+  ['Meal-Master', '.mmf · .txt'],
+  ['Mealie', '.zip · .json', 'notBackup'],
+  ['Mela', '.melarecipes · .melarecipe'],
+  ['My Recipe Box', '.rtk · .csv'],
+  ['Nextcloud Cookbook', '.zip', 'zipFolder'],
+  ['Paprika', '.paprikarecipes'],
+  ['Pepperplate', '.zip · .txt'],
+  ['Plan to Eat', '.zip · .csv · .txt'],
+  ['Recipe Keeper', '.zip'],
+  ['RecipeSage', '.json (JSON-LD)'],
+  ['Saffron', '.zip · .txt'],
+  ['Tandoor', '.zip (Default)'],
+];
+
+export function FileGuide({ onChooseFiles }: { onChooseFiles: () => void }): ReactElement {
   const t = useText();
-  const colors = useColors();
-  const rows = [
-    ...APPS.map((app) => [app, t(`exchange.from${app}`)]),
-    [t('exchange.elsewhere'), t('exchange.fromElsewhere')],
-  ];
+  const [open, setOpen] = useState<App | null>(null);
   return (
-    <View
-      style={{
-        gap: space.md,
-        padding: space.lg,
-        borderRadius: corners.card,
-        borderWidth: 1,
-        borderColor: colors.border,
-      }}
-    >
-      <AppText role="heading" variant="strong">
-        {t('exchange.whichFile')}
-      </AppText>
-      {rows.map(([name, file]) => (
-        <View key={name}>
-          <AppText variant="label">{name}</AppText>
-          <AppText variant="small" color="secondary">
-            {file}
+    <>
+      <View style={{ gap: space.xs }}>
+        <AppText role="heading" variant="strong">
+          {t('exchange.apps')}
+        </AppText>
+        <AppText variant="small" color="secondary">
+          {t('exchange.appsHint')}
+        </AppText>
+        <ChipWrap>
+          {APPS.map((app) => (
+            <Chip key={app[0]} label={app[0]} onPress={() => setOpen(app)} />
+          ))}
+        </ChipWrap>
+      </View>
+      <View style={{ gap: space.xs }}>
+        <AppText role="heading" variant="strong">
+          {t('exchange.elsewhere')}
+        </AppText>
+        <AppText variant="small" color="secondary">
+          {t('exchange.elsewhereHint')}
+        </AppText>
+      </View>
+      {open && (
+        <Sheet title={open[0]} onClose={() => setOpen(null)}>
+          <AppText color="secondary">
+            {t(`exchange.${open[2] ?? 'exportAs'}`, { app: open[0] })}
           </AppText>
-        </View>
-      ))}
-    </View>
+          <AppText variant="strong" align="center">{`\u2066${open[1]}\u2069`}</AppText>
+          <Button
+            icon="folder-open-outline"
+            label={t('exchange.chooseFiles')}
+            onPress={() => {
+              setOpen(null);
+              onChooseFiles();
+            }}
+          />
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -63,7 +63,7 @@ export function SourceForm({ typed, error, onChange, onRead }: SourceFormProps):
               onPress={chooseFiles}
             />
             {fault && <ErrorText>{fault}</ErrorText>}
-            <FileGuide />
+            <FileGuide onChooseFiles={chooseFiles} />
           </>
         )}
         {way === 'address' && (

@@ -12,6 +12,7 @@ import {
 } from '@/shared/components';
 import { space } from '@/shared/design';
 import { useText } from '@/shared/i18n';
+import { LeftOut } from '../components/left-out';
 import { Preview } from '../components/preview';
 import { Report } from '../components/report';
 import { RunActions } from '../components/run-actions';
@@ -55,6 +56,7 @@ export function ImportScreen(): ReactElement {
           </ScreenFooter>
         </>
       )}
+      {'job' in state && <LeftOut problems={state.job.leftOut} />}
       {state.phase === 'preview' && (
         <Preview
           preview={state}

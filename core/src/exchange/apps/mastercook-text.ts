@@ -1,0 +1,78 @@
+// MasterCook's .mxp and text exports: a head, ingredients in columns, directions, and then notes.
+import { type Fields, heading, paragraphs, type Reader } from './fields';
+import { piecesFrom, ruledTitle, unwrapped, withContinuations } from './text-layout';
+
+const START = /^[ \t]*[*{] *Exported +from +MasterCook.*$/gim;
+const COLUMNS_RULE = /^[ \t]*-{6,} +-{8,} +-{10,}.*\n?/m;
+const END_RULE = /^[ \t]*(?:- ){8,}.*/m;
+const IN_COLUMNS = /^[ \d/.-]{8} {2}.{12} {2}\S/;
+const QUOTED_FIELD = /^([A-Z][\w ]{0,30}(?:\([^()\n]*\))?): *\n +"([^]*?)"[ \t]*$/gm;
+const NUTRITION = /^Per serving.*(?:\n.+)*/im;
+
+function ingredientOf(line: string): string {
+  const text = line.trim();
+  return heading(ruledTitle(text)) || text.replace(/(?<=\S) +-- +/, ', ').replace(/\s+/g, ' ');
+}
+
+/** The list ends at a blank line, unless the columns go on below it. */
+function endOfIngredients(lines: string[]): number {
+  const goesOn = (at: number): boolean => {
+    const next = lines.slice(at, at + 4).find((line) => line.trim()) ?? '';
+    return IN_COLUMNS.test(next);
+  };
+  const end = lines.findIndex((line, at) => !line.trim() && !goesOn(at));
+  return end < 0 ? lines.length : end;
+}
+
+function fieldsOf(text: string): Fields | 'damaged' {
+  const [head = '', body] = text.split(COLUMNS_RULE);
+  if (body === undefined) return 'damaged';
+  const stated = (pattern: RegExp): string => pattern.exec(head)?.[1]?.trim() ?? '';
+  const [main = '', ...afterRule] = body.split(END_RULE);
+  const lines = main.split('\n');
+  const end = endOfIngredients(lines);
+  const quoted = new Map<string, string>();
+  const directions = lines
+    .slice(end)
+    .join('\n')
+    .replace(QUOTED_FIELD, (_, label: string, value: string) => {
+      quoted.set(label, value);
+      return '';
+    });
+  const take = (label: RegExp): string => {
+    const [key = '', value = ''] = [...quoted].find(([name]) => label.test(name)) ?? [];
+    quoted.delete(key);
+    return value;
+  };
+  const [steps = '', ratings = ''] = directions.split(/^Ratings +:/m);
+  const rating = /^[^\n]*?(\d+)\s*$/.exec(ratings)?.[1];
+  const tail = afterRule.join('').replace(/^Nutr\. Assoc\. :.*(?:\n[ \d]+$)*|^_{5,}[^]*/gm, '');
+  return {
+    title: stated(/\n\s*(?!Recipe By)(\S.*)/),
+    author: stated(/^Recipe By *:(.*)/m),
+    servings: stated(/^Serving Size *: *(\d+)/m),
+    prepTime: stated(/Preparation Time *: *([\d:]+)/),
+    categories: stated(/^Categories *:([^]*?)^ *Amount +Measure/m).split(/\s{2,}|\n/),
+    ingredients: withContinuations(lines.slice(0, end).map(ingredientOf).filter(Boolean)),
+    steps: unwrapped(steps),
+    description: take(/^Description/),
+    source: take(/^Source/),
+    url: take(/^S\((?:Internet|URL|Web)/i),
+    cuisines: [take(/^Cuisine/)],
+    yield: take(/^Yield/),
+    cookTime: take(/^T\((?:Cook|Bak)/i),
+    totalTime: take(/^Start to Finish/),
+    rating: rating && `${rating}/10`,
+    nutrition: NUTRITION.exec(tail)?.[0],
+    note: paragraphs([
+      ...unwrapped(tail.replace(NUTRITION, '').replace(/^NOTES *: */m, '')),
+      ...[...quoted].map(([label, value]) => `${label.replace(/^\w\((.*)\)/, '$1')}: ${value}`),
+      rating ? '' : ratings.trim(),
+    ]),
+  };
+}
+
+export const readMasterCookText: Reader = ({ text }) => {
+  const pieces = COLUMNS_RULE.test(text) ? piecesFrom(text, START) : [];
+  return pieces.length > 0 ? pieces.map((piece) => ({ read: () => fieldsOf(piece) })) : null;
+};
