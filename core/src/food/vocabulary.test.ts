@@ -11,7 +11,9 @@ import {
   NOT_VEGETARIAN,
   readLineFoods,
   traitSet,
+  type Trait,
 } from '.';
+import { EQUIPMENT } from './data/equipment';
 import { phraseKeys } from './word-forms';
 import { HARMLESS_WORDS, PARTS } from './words';
 
@@ -21,8 +23,8 @@ const names = foods.flatMap(({ id, names: translated }) =>
 );
 
 describe('the vocabulary', () => {
-  it('has at least 1,000 foods with ids of their own, in every group', () => {
-    expect(foods.length).toBeGreaterThanOrEqual(1000);
+  it('has at least 1,500 foods with ids of their own, in every group', () => {
+    expect(foods.length).toBeGreaterThanOrEqual(1500);
     expect(foods.filter((food) => foodById(food.id) !== food)).toEqual([]);
     expect(foods.filter(({ id }) => !/^[a-z]+(-[a-z]+)*$/.test(id))).toEqual([]);
     expect(new Set(foods.map(({ group }) => group))).toEqual(new Set(FOOD_GROUPS));
@@ -66,6 +68,18 @@ describe('the vocabulary', () => {
     ).toEqual([]);
   });
 
+  it('reads every piece of equipment as no food', () => {
+    const asFood = LANGUAGES.flatMap((code) =>
+      EQUIPMENT[code].split(/,\s+/).filter((tool) => readLineFoods(tool, code).foods.length > 0),
+    );
+    expect(asFood).toEqual([]);
+  });
+
+  it('takes the everyday word for mushrooms as all of them', () => {
+    const words = { en: 'mushrooms', es: 'champiñones', fr: 'champignons', ar: 'فطر' };
+    for (const code of LANGUAGES) expect(foodNamed(words[code], code)).toBe('mushroom');
+  });
+
   it('counts all meat and seafood as not vegetarian', () => {
     const flesh = foods.filter(({ group }) => group === 'meat' || group === 'seafood');
     expect(flesh.filter(({ id }) => !(foodTraits(id).certain & traitSet(NOT_VEGETARIAN)))).toEqual(
@@ -87,4 +101,50 @@ describe('the vocabulary', () => {
     expect(foodName('moon-cheese', 'fr')).toBe('moon cheese');
     expect(foodTraits('moon-cheese').possible & traitSet(['gluten'])).not.toBe(0);
   });
+});
+
+/** Names that always have a trait, that have it in some brands, and that a cook would not doubt. */
+const FACTS: [Trait, always: string, sometimes: string, never: string][] = [
+  [
+    'peanuts',
+    "Snickers, Reese's cups, PB, satay, suya spice",
+    "M&M's, chilli crisp, massaman paste, trail mix",
+    'chocolate chips, vegetable oil, bread, Twix, sunflower seed butter',
+  ],
+  [
+    'tree-nuts',
+    'Toblerone, Ferrero Rocher, baklava, muhammara, kaju',
+    'korma paste, granola, plant milk, biscotti, red pesto',
+    'dark chocolate, breadcrumbs, stock, spices, Oreos, corn nuts, red curry paste',
+  ],
+  [
+    'gluten',
+    'KitKat, Bisquick, Weetabix, maida, breading',
+    'oats, chicken bouillon, snags, cream of mushroom soup',
+    'baking powder, tamari, chicken broth, corn tortillas, brown rice pasta, mustard, rice bran',
+  ],
+  [
+    'dairy',
+    'Cool Whip, khoya, ranch seasoning, Mars bar',
+    'dark chocolate, burger buns, margarine',
+    'sourdough, pizza dough, filo, marinara, pumpkin butter, butter leaf lettuce',
+  ],
+  ['egg', 'Miracle Whip, spaetzle, royal icing', 'fresh pasta, gnocchi', 'spaghetti, baguette'],
+  ['fish', 'anglerfish, tarama, Hondashi', 'green curry paste, kimchi', 'sriracha, kombu dashi'],
+  ['meat', 'bangers, picanha, gigot', 'broth, refried beans', 'tempeh bacon, no-chicken broth'],
+  ['rennet', 'parmesan, Morbier', 'Manchego', 'cheese, cheddar, mozzarella, feta'],
+];
+
+it.each(FACTS)('knows which foods have %s', (trait, ...lists) => {
+  const bit = traitSet([trait]);
+  const frequency = (name: string): string => {
+    const line = readLineFoods(name, 'en');
+    if (!line.understood || line.foods.length === 0) return 'unknown';
+    if (line.foods.some(({ certain }) => certain & bit)) return 'always';
+    return line.foods.some(({ possible }) => possible & bit) ? 'sometimes' : 'never';
+  };
+  const wrong = ['always', 'sometimes', 'never'].flatMap((expected, at) =>
+    (lists[at] ?? '').split(', ').filter((name) => frequency(name) !== expected),
+  );
+  expect(wrong).toEqual([]);
 });

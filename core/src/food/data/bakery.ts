@@ -35,9 +35,10 @@ simit, kaak | simit | simit | سميط | is:bread of:sesame
 tortilla, wrap | tortilla | tortilla, wrap | تورتيلا, تورتيا, خبز تورتيلا | any:flour,corn
 flour tortilla, wheat tortilla, tortilla wrap, burrito wrap | tortilla de harina, tortilla de trigo | tortilla de blé | تورتيلا القمح | is:tortilla of:flour
 corn tortilla, taco shell, tostada, hard taco shell, tostada shell | tortilla de maíz | tortilla de maïs | تورتيلا الذرة | is:tortilla of:corn
+grain-free tortilla, almond flour tortilla, cassava tortilla, cassava flour tortilla, coconut wrap | tortilla de yuca | tortilla de manioc | تورتيلا الكسافا | is:tortilla may:almond,coconut,cassava
 injera | injera | injera | إنجيرا | of:teff may:wheat
 cornbread, corn bread | pan de maíz | pain de maïs | خبز الذرة | of:cornmeal may:flour,egg,milk,honey
-breadcrumbs, breadcrumb, bread crumb, breaded, crumbed | pan rallado, pan molido, pan rayado, empanizador, empanado | chapelure, panure | بقسماط, فتات الخبز, قرشلة | of:bread
+breadcrumbs, breadcrumb, bread crumb, breaded, crumbed, breading, cracker meal, coating mix, fish fry mix | pan rallado, pan molido, pan rayado, empanizador, empanado | chapelure, panure | بقسماط, فتات الخبز, قرشلة | of:bread
 panko | panko | panko | بانكو | is:breadcrumbs
 seasoned breadcrumbs, seasoned bread crumb, Italian breadcrumb, Italian bread crumb, Italian style breadcrumb, Italian style bread crumb, Italian seasoned breadcrumb, Italian seasoned bread crumb, Shake n Bake | pan rallado sazonado | chapelure assaisonnée | بقسماط متبل | is:breadcrumbs may:cheese,soybean,sesame
 crouton | picatoste, crutón | croûton | كروتون | of:bread may:milk
@@ -63,8 +64,8 @@ bread dough | masa de pan | pâte à pain | عجينة خبز | is:dough
 dumpling, wonton, gyoza, pierogi, potsticker, pot sticker, dim sum, momo, mandu, pelmeni, perogy, perogies, empanada, won ton | empanadilla, empanada | gyoza | دمبلنغ, شيش برك | of:flour may:meat,shrimp,egg,milk,soybean,sesame
 batter, tempura | rebozado, tempura | pâte à frire, pâte à beignet | خليط القلي | of:flour may:egg,milk,beer
 pancake, crêpe, blini, pancake mix, pancake batter, pikelet, hotcake, crepe | tortita, crepe, panqueque, crepa, hot cake, filloa | crêpe, pancake, blini, pâte à crêpe | بان كيك, كريب | of:flour may:egg,milk
-waffle | gofre | gaufre | وافل | of:flour may:egg,milk
-cake, sponge cake, cupcake, muffin | bizcocho, pastel, tarta, magdalena | gâteau, génoise, cake | كيك, كعكة, كعك | of:flour may:egg,butter,soybean
+waffle, waffle mix | gofre | gaufre | وافل | of:flour may:egg,milk
+cake, sponge cake, cupcake, muffin, shortcake | bizcocho, pastel, tarta, magdalena | gâteau, génoise, cake | كيك, كعكة, كعك | of:flour may:egg,butter,soybean
 brownie | brownie | brownie | براوني, براونيز | is:cake of:chocolate may:nut
 gingerbread | pan de jengibre | pain d'épices, pain d'épice | خبز الزنجبيل | is:cake may:honey
 angel food cake, angel cake, chiffon cake | pastel de ángel | gâteau des anges | كيكة الملاك | is:cake of:egg
@@ -93,4 +94,8 @@ spring roll, egg roll, lumpia | rollito de primavera | nem, rouleau de printemps
 tamale | tamal | tamal | تامالي | of:cornmeal may:lard,meat,cheese
 pakora, bhaji, onion bhaji, bhajia | pakora | pakora | باكورا | of:chickpea-flour may:wheat,onion
 croquette, arancini | croqueta | croquette | كروكيت | of:breadcrumbs may:milk,egg,meat,fish
+cauliflower crust, cauliflower pizza crust, cauliflower pizza base | masa de coliflor | pâte de chou-fleur | عجينة القرنبيط | of:cauliflower may:cheese,egg,almond
+almond cracker, almond flour cracker | galleta salada de almendra | cracker aux amandes | مقرمشات اللوز | of:almond
+buckwheat galette, galette de sarrasin | crepe de sarraceno | galette de sarrasin, galette de blé noir | كريب الحنطة السوداء | of:buckwheat may:wheat,egg,milk
+strudel, turnover | strudel | chausson aux pommes, strudel | شترودل | of:flour may:butter,nut,egg
 `;

@@ -1,8 +1,8 @@
 export const BAKING = `
-flour, all-purpose flour, plain flour, white flour, wheat flour, AP flour, maida, APF, Wondra, cream flour, unbleached flour | harina, harina de trigo, harina común, harina todo uso | farine, farine de blé, farine de froment, farine tout usage, farine ménagère | دقيق, طحين, دقيق قمح, طحين قمح | of:wheat staple
+flour, all-purpose flour, plain flour, white flour, wheat flour, AP flour, maida, APF, Wondra, cream flour, unbleached flour, flour blend, flour mix | harina, harina de trigo, harina común, harina todo uso | farine, farine de blé, farine de froment, farine tout usage, farine ménagère | دقيق, طحين, دقيق قمح, طحين قمح | of:wheat staple
 bread flour, strong flour, strong white flour, high-gluten flour | harina de fuerza, harina panadera | farine de gruau, farine à pain | دقيق خبز, طحين خبز | is:flour
 cake flour, pastry flour | harina de repostería, harina floja | farine à pâtisserie | دقيق كيك, دقيق حلويات, طحين كيك, طحين حلويات | is:flour
-self-raising flour, self-rising flour, SR flour | harina leudante, harina con levadura | farine à gâteaux, farine avec levure | دقيق ذاتي التخمير | is:flour
+self-raising flour, self-rising flour, SR flour, self raising, self rising | harina leudante, harina con levadura | farine à gâteaux, farine avec levure | دقيق ذاتي التخمير | is:flour
 wholemeal flour, whole wheat flour, wholewheat flour, wholegrain flour, graham flour, chapati flour, atta, white whole wheat flour, whole meal flour, WW flour, whole grain flour | harina integral, harina de trigo integral | farine complète, farine intégrale, farine bise, farine de blé entier | دقيق أسمر, دقيق بر, دقيق قمح كامل, طحين أسمر, طحين بر, طحين قمح كامل | is:flour
 pasta flour, pizza flour, OO flour, doppio zero, tipo flour | harina para pizza | farine à pizza | دقيق بيتزا | is:flour
 spelt flour | harina de espelta | farine d'épeautre | دقيق العلس | is:flour of:spelt
@@ -11,7 +11,7 @@ rye flour | harina de centeno | farine de seigle | دقيق الجاودار | o
 barley flour | harina de cebada | farine d'orge | دقيق شعير, طحين شعير | of:barley
 oat flour | harina de avena | farine d'avoine | دقيق شوفان, طحين شوفان | of:oats
 rice flour, glutinous rice flour, sweet rice flour, sticky rice flour, mochiko | harina de arroz | farine de riz, crème de riz | دقيق أرز, دقيق رز, طحين أرز, طحين رز | of:rice
-chickpea flour, gram flour, garbanzo flour, besan, garbanzo bean flour, chana flour, chick pea flour | harina de garbanzo | farine de pois chiche | دقيق حمص, طحين حمص | of:chickpea
+chickpea flour, gram flour, garbanzo flour, besan, garbanzo bean flour, chana flour, chick pea flour, sattu | harina de garbanzo | farine de pois chiche | دقيق حمص, طحين حمص | of:chickpea
 buckwheat flour | harina de trigo sarraceno | farine de sarrasin, farine de blé noir | دقيق الحنطة السوداء | of:buckwheat
 coconut flour | harina de coco | farine de coco | دقيق جوز الهند, طحين جوز الهند | of:coconut
 chestnut flour | harina de castaña | farine de châtaigne | دقيق الكستناء | of:chestnut
@@ -24,13 +24,13 @@ tapioca, tapioca starch, tapioca flour, cassava flour, sago, tapioca pearl, boba
 arrowroot, arrowroot flour, arrowroot powder, arrowroot starch | arrurruz | arrow-root | أروروت | is:starch
 wheat starch | almidón de trigo | amidon de blé | نشا القمح | is:starch of:wheat
 sweet potato starch, kuzu, kudzu | almidón de boniato | fécule de patate douce | نشا البطاطا الحلوة | is:starch
-sugar, granulated sugar, white sugar, cane sugar, granulated white sugar, beet sugar | azúcar | sucre, sucre semoule, sucre en poudre | سكر | staple
+sugar, granulated sugar, white sugar, cane sugar, granulated white sugar, beet sugar, evaporated cane juice, cane juice, rock sugar, mishri | azúcar | sucre, sucre semoule, sucre en poudre | سكر | staple
 caster sugar, castor sugar, superfine sugar, caster | azúcar extrafino | sucre extra-fin | سكر ناعم | is:sugar staple
 icing sugar, powdered sugar, confectioners sugar, confectioner's sugar, icing mixture, confectioner sugar, confectionery sugar | azúcar glas, azúcar glass, azúcar glasé, azúcar impalpable, azúcar en polvo, azúcar flor, azúcar pulverizada, azúcar lustre | sucre glace, sucre à glacer | سكر بودرة, سكر مطحون | is:sugar
 brown sugar, muscovado, Sucanat, rapadura, muscavado | azúcar moreno, azúcar morena, azúcar mascabado, azúcar rubia | cassonade, sucre roux, sucre brun, vergeoise, cassonnade, muscovado | سكر بني, سكر أسمر | is:sugar
 demerara sugar, demerara, turbinado, raw sugar | azúcar demerara | sucre demerara | سكر خام | is:sugar
 palm sugar, jaggery, piloncillo, gur, gula melaka, panela sugar | panela, piloncillo, chancaca, papelón | sucre de palme | سكر النخيل | is:sugar
-coconut sugar | azúcar de coco | sucre de coco | سكر جوز الهند | is:sugar of:coconut
+coconut sugar, coconut palm sugar, coconut blossom sugar | azúcar de coco | sucre de coco | سكر جوز الهند | is:sugar of:coconut
 vanilla sugar | azúcar avainillado, azúcar de vainilla | sucre vanillé, sucre vanilliné | سكر فانيليا | is:sugar of:vanilla
 pearl sugar, sanding sugar, sparkling sugar, nib sugar | azúcar perlado | sucre perlé, sucre en grains | سكر لؤلؤي | is:sugar
 jam sugar, preserving sugar, gelling sugar | azúcar gelificante | sucre gélifiant | سكر المربى | is:sugar of:pectin
@@ -38,20 +38,20 @@ cinnamon sugar | azúcar con canela | sucre à la cannelle | سكر القرفة
 maple sugar | azúcar de arce | sucre d'érable | سكر القيقب | is:sugar
 date sugar | azúcar de dátil | sucre de datte | سكر التمر | is:sugar of:date
 sweetener, stevia, erythritol, xylitol, sucralose, Splenda, monk fruit, allulose, monkfruit, Swerve, Truvia, Lakanto, Sukrin, Canderel, saccharin, aspartame, maltitol, sorbitol, isomalt, sugar substitute, sugar replacement, sugar alternative | edulcorante, estevia, eritritol, endulzante, sacarina, xilitol, sucralosa, stevia, alulosa | édulcorant, stévia, érythritol, xylitol, aspartame | محلي صناعي, ستيفيا
-syrup, simple syrup, sugar syrup, pancake syrup, cane syrup, sorghum syrup, yacon syrup, gomme syrup | almíbar, jarabe, sirope | sirop | قطر, شيرة, شربات, شراب
+syrup, simple syrup, sugar syrup, pancake syrup, cane syrup, sorghum syrup, yacon syrup, gomme syrup, Rooh Afza, rose syrup | almíbar, jarabe, sirope | sirop | قطر, شيرة, شربات, شراب
 maple syrup, maple | sirope de arce, jarabe de arce, miel de maple | sirop d'érable | شراب القيقب | is:syrup
 golden syrup | sirope dorado | sirop doré | شراب ذهبي | is:syrup
 corn syrup, Karo | jarabe de maíz, miel de maíz | sirop de maïs | شراب الذرة | is:syrup of:corn
 glucose, dextrose, invert sugar, fructose, maltose, maltodextrin, trimoline, glucose syrup | glucosa, azúcar invertido, fructosa, dextrosa | glucose, fructose, sucre inverti | جلوكوز, غلوكوز, عسل جلوكوز | is:syrup
 agave syrup, agave, agave nectar | agave, miel de agave | agave | أغاف | is:syrup
 rice syrup, brown rice syrup | sirope de arroz | sirop de riz | شراب الأرز | is:syrup of:rice
-date syrup, date molasses, silan | sirope de dátil | sirop de datte | دبس تمر, عسل تمر | is:syrup of:date
+date syrup, date molasses, silan, date honey, date caramel | sirope de dátil | sirop de datte | دبس تمر, عسل تمر | is:syrup of:date
 molasses, treacle, blackstrap | melaza, miel de caña | mélasse | دبس, عسل أسود | is:syrup
 grenadine | granadina | grenadine | غرينادين | is:syrup may:carmine
 orgeat | jarabe de almendra | orgeat | شراب اللوز | is:syrup of:almond
 coconut nectar, coconut syrup | sirope de coco | sirop de coco | شراب جوز الهند | is:syrup of:coconut
 malt, malt extract, malt syrup, barley malt, malt powder, diastatic malt, malted barley, malt flour | malta | malt | مالت | of:barley
-yeast, baker's yeast | levadura, levadura de panadería, levadura de panadero | levure, levure boulangère, levure de boulanger, levure de boulangerie | خميرة
+yeast, baker's yeast, cake yeast, pizza yeast, easy blend yeast | levadura, levadura de panadería, levadura de panadero | levure, levure boulangère, levure de boulanger, levure de boulangerie | خميرة
 nutritional yeast, nooch, yeast flakes | levadura nutricional | levure nutritionnelle, levure alimentaire | خميرة غذائية
 brewer's yeast | levadura de cerveza | levure de bière, levure maltée | خميرة بيرة | may:barley
 sourdough starter, starter, levain, sourdough discard, poolish, biga, preferment, tangzhong | masa madre, prefermento | levain, poolish | خميرة طبيعية | of:flour
@@ -62,10 +62,10 @@ citric acid | ácido cítrico | acide citrique | ملح ليمون, حمض ال�
 sulphite, sulfite, sodium metabisulphite, potassium metabisulphite, Campden tablet | sulfito | sulfite | كبريتيت | has:sulphites
 gelatine, gelatin, Knox | gelatina, grenetina, cola de pescado | gélatine | جيلاتين | has:gelatine may:pork,beef,fish
 agar, agar-agar, China grass, kanten | agar, agar-agar | agar-agar | أغار, أجار
-pectin | pectina | pectine | بكتين
+pectin, Sure-Jell, Certo | pectina | pectine | بكتين
 xanthan gum, xanthan, xantham gum | goma xantana, xantana | gomme xanthane, gomme de xanthane | صمغ الزانثان
 guar gum | goma guar | gomme de guar | صمغ الغوار
-gum arabic | goma arábiga | gomme arabique | صمغ عربي
+gum arabic, gond, acacia gum | goma arábiga | gomme arabique | صمغ عربي
 lecithin | lecitina | lécithine | ليسيثين | may:soybean,egg
 rennet | cuajo | présure | منفحة | has:rennet
 glycerine, glycerin | glicerina | glycérine | جلسرين
@@ -81,7 +81,7 @@ orange blossom water, orange flower water, orange blossom | agua de azahar, azah
 cocoa, cocoa powder, cacao, cacao powder | cacao | cacao | كاكاو
 cocoa nib, cacao nib | nib de cacao | grué de cacao | حبيبات الكاكاو | of:cocoa
 cocoa butter, cacao butter | manteca de cacao | beurre de cacao | زبدة الكاكاو | of:cocoa
-carob | algarroba | caroube | خروب
+carob, carob chip | algarroba | caroube | خروب
 chocolate, couverture, choc, cooking chocolate, chocolat, choco | chocolate | chocolat | شوكولاتة, شوكولا, شيكولاتة, شوكولاته, شكولاتة | of:cocoa may:milk,soybean
 dark chocolate, bittersweet chocolate, semisweet chocolate, semi-sweet chocolate, plain chocolate, bitter chocolate, dark choc | chocolate negro, chocolate amargo, chocolate fondant, chocolate de cobertura, chocolate semiamargo | chocolat noir, chocolat pâtissier, chocolat à cuire, chocolat dessert, chocolat mi-sucré | شوكولاتة داكنة, شوكولاتة سوداء, شوكولاتة خام | is:chocolate
 unsweetened chocolate, baking chocolate, cacao paste, cocoa mass, cacao mass | pasta de cacao | pâte de cacao, masse de cacao | كتلة الكاكاو | is:dark-chocolate
@@ -143,4 +143,6 @@ rum extract, rum essence, rum flavoring, brandy extract | esencia de ron | arôm
 maple extract, maple flavoring | esencia de arce | arôme d'érable | نكهة القيقب | may:alcohol
 butter extract, butter flavoring, cake batter extract | esencia de mantequilla | arôme de beurre | نكهة الزبدة | may:milk
 kewra, kewra water, screwpine water | agua de kewra | eau de kewra | ماء الكادي
+baking chip, cinnamon chip, yogurt chip, caramel chip | chispa para hornear | pépite à pâtisserie | رقائق الخبز المحلاة | of:sugar may:milk,soybean
+shellac, confectioner's glaze | goma laca | gomme-laque | شيلاك | has:insect
 `;

@@ -5,11 +5,11 @@ chicken stock cube, chicken bouillon, chicken base, chicken bouillon cube, chick
 beef stock, beef broth, beef consommé, beef bone broth, au jus | caldo de res, caldo de ternera | bouillon de bœuf, fond de bœuf | مرق بقري, مرق لحم بقري | is:stock of:beef
 beef stock cube, beef bouillon, beef base, beef bouillon cube, beef stock powder, beef stock pot, Oxo, Bovril | pastilla de caldo de carne, cubito de carne | cube de bouillon de bœuf | مكعب مرق لحم | is:beef-stock,stock-cube may:milk
 meat stock, meat broth, bone broth, brown stock | caldo de carne, caldo de huesos, caldo de cocido | bouillon de viande, fond brun | مرق لحم, مرق عظام | is:stock of:meat
-veal stock, veal broth, demi-glace | fondo de ternera | fond de veau, bouillon de veau | مرق عجل | is:stock of:veal
+veal stock, veal broth, demi-glace, glace de viande | fondo de ternera | fond de veau, bouillon de veau, glace de viande, demi-glace | مرق عجل | is:stock of:veal
 lamb stock, lamb broth | caldo de cordero | bouillon d'agneau, fond d'agneau | مرق ضأن | is:stock of:lamb
 turkey stock, turkey broth | caldo de pavo | bouillon de dinde | مرق ديك رومي | is:stock of:turkey
 fish stock, fish broth, seafood stock, seafood broth | caldo de pescado, fumet de pescado, fumet, pastilla de caldo de pescado | fumet de poisson, bouillon de poisson, fumet | مرق سمك | is:stock of:fish may:shellfish
-vegetable stock, vegetable broth, veggie broth, veggie stock, veg broth, veg stock | caldo de verdura, caldo vegetal | bouillon de légume | مرق خضار, مرق خضروات | is:stock
+vegetable stock, vegetable broth, veggie broth, veggie stock, veg broth, veg stock, no-chicken broth, no-chicken base, no-chicken bouillon, chicken style stock, chicken style broth, no-beef broth | caldo de verdura, caldo vegetal | bouillon de légume | مرق خضار, مرق خضروات | is:stock
 vegetable stock cube, vegetable bouillon, vegetable bouillon cube, vegetable base, vegetable stock powder, vegetable stock pot, veggie bouillon, veggie stock cube, veggie bouillon cube, veg bouillon, veg stock cube, veg bouillon cube, vegetable cube, vegetable granules, Vegeta | pastilla de caldo de verdura, pastilla de verdura, cubito de verdura, cubito de caldo de verdura | cube de bouillon de légume, cube de légume | مكعب مرق خضار, مكعب خضار | is:vegetable-stock,stock-cube
 mushroom stock, mushroom broth, mushroom bouillon | caldo de setas | bouillon de champignon | مرق الفطر | is:vegetable-stock of:mushroom
 dashi, Hondashi, dashi powder | dashi | dashi | داشي | is:stock of:kombu,bonito-flakes
@@ -28,7 +28,7 @@ onion soup, onion soup mix, French onion soup, French onion soup mix, soup mix |
 chowder, clam chowder | crema de almejas | chaudrée | شاودر | is:soup may:clam,fish,milk,wheat,bacon
 sauce | salsa | sauce | صلصة, صوص | any:meat,fish,wheat,milk,egg,soybean,mustard-seed,sesame,tomato,chilli,onion,garlic
 marinade | marinada, adobo | marinade | تتبيلة | may:sauce
-gravy, gravy granules, Bisto, gravy mix, gravy powder, brown gravy | salsa de carne, gravy | jus de viande, sauce au jus | صلصة اللحم, جريفي | may:stock,wheat,milk,soybean
+gravy, gravy granules, Bisto, gravy mix, gravy powder, brown gravy, jus | salsa de carne, gravy | jus de viande, sauce au jus | صلصة اللحم, جريفي | may:stock,wheat,milk,soybean
 tomato sauce | salsa de tomate, tomate frito, sofrito | sauce tomate | صلصة طماطم, صلصة بندورة, صوص طماطم, صوص بندورة | is:sauce of:tomato may:onion,garlic,celery
 marinara, pasta sauce, pizza sauce, spaghetti sauce, arrabbiata, arrabiata, pomodoro sauce, Napoletana sauce, Prego, Dolmio, sugo, tomato basil sauce | salsa marinara, salsa para pizza, salsa napolitana | sauce marinara, sauce pizza, sauce napolitaine | صلصة بيتزا, صوص بيتزا | is:tomato-sauce
 Bolognese, ragù, meat sauce | boloñesa | bolognaise | بولونيز | is:sauce of:meat,tomato may:celery,milk,wine,wheat
@@ -71,7 +71,7 @@ horseradish sauce, prepared horseradish, creamed horseradish, horseradish cream 
 tartar sauce, tartare sauce, remoulade, gribiche | salsa tártara | sauce tartare, rémoulade, gribiche, sauce gribiche | صلصة تارتار | is:sauce of:mayonnaise may:anchovy,milk
 tzatziki, raita, cacik, tsatsiki | tzatziki | tzatziki | تزاتزيكي | is:sauce of:yogurt,cucumber
 aioli, garlic sauce, toum | alioli | aïoli | ثومية | is:sauce of:garlic may:mayonnaise,milk
-dipping sauce, dip | salsa para mojar | trempette | تغميسة | is:sauce any:sauce,peanut
+dipping sauce | salsa para mojar | trempette | تغميسة | is:sauce any:sauce,peanut
 browning sauce, Kitchen Bouquet, Gravy Master, gravy browning | colorante de caramelo | arôme Patrelle | صلصة التحمير | is:sauce may:celery,barley
 vodka sauce, rosa sauce | salsa al vodka | sauce rosée | صلصة وردية | is:sauce of:tomato,cream may:parmesan,vodka
 puttanesca | puttanesca | puttanesca | بوتانيسكا | is:sauce of:tomato,olive may:anchovy
@@ -146,9 +146,9 @@ black olive | aceituna negra, oliva negra | olive noire | زيتون أسود | 
 green olive | aceituna verde, oliva verde | olive verte | زيتون أخضر | is:olive
 tapenade | tapenade, olivada | tapenade | تابيناد | of:olive,caper may:anchovy
 caper, caperberry, caper berry | alcaparra | câpre | قبار, كبر
-pickle, gherkin, cornichon, dill pickle, pickled cucumber, bread and butter pickle, bread and butter chip, pickle chip | pepinillo, encurtido | cornichon | مخلل, خيار مخلل, مخلل خيار, طرشي, كبيس | may:cucumber,mustard-seed,sulphite
+pickle, gherkin, cornichon, dill pickle, pickled cucumber, bread and butter pickle, bread and butter chip, pickle chip, hamburger dill pickle, hamburger pickle | pepinillo, encurtido | cornichon | مخلل, خيار مخلل, مخلل خيار, طرشي, كبيس | may:cucumber,mustard-seed,sulphite
 giardiniera, pickled vegetable, torshi, escabeche | encurtidos variados, escabeche | pickles de légumes | مخلل مشكل | is:pickle may:celery,cauliflower,carrot
-relish, pickle relish | relish | relish | ريليش | may:pickle
+relish, pickle relish, hot dog relish, chow chow | relish | relish | ريليش | may:pickle
 piccalilli, Branston pickle, Branston, sweet pickle chutney | piccalilli | piccalilli | بيكاليلي | is:relish may:wheat,barley
 chutney | chutney | chutney | تشاتني, عمبة | may:fruit,mustard-seed,sulphite any:peanut
 mango chutney, Major Grey's chutney | chutney de mango | chutney de mangue | تشاتني المانجو | is:chutney of:mango
@@ -177,12 +177,12 @@ apple jelly, mint jelly, quince jelly, crab apple jelly | jalea de manzana | gel
 guava paste, goiabada, guava jelly | pasta de guayaba, ate de guayaba | pâte de goyave | عجينة الجوافة | is:jam of:guava
 lemon curd, lime curd, orange curd, fruit curd, passion fruit curd, passionfruit curd | crema de limón | crème de citron, lemon curd | كريمة الليمون | of:lemon,egg,butter
 mincemeat | picadillo de frutas | mincemeat | حشوة الفواكه المجففة | of:dried-fruit may:suet,nut,brandy,butter
-chilli con carne, chilli bean, chilli with beans, canned chilli, can chilli, can of chilli, leftover chilli, prepared chilli, homemade chilli | chili con carne | chili con carne | تشيلي كون كارني | may:beef,kidney-bean,chilli,wheat,soybean,tomato
+chilli con carne, chilli bean, chilli with beans, canned chilli, can chilli, can of chilli, leftover chilli, prepared chilli, homemade chilli, ranch style beans | chili con carne | chili con carne | تشيلي كون كارني | may:beef,kidney-bean,chilli,wheat,soybean,tomato
 ratatouille | pisto | ratatouille | راتاتوي | of:tomato,zucchini may:eggplant,onion,garlic,bell-pepper
 tomato with chillies, Rotel, Ro-Tel | tomate con chile | tomate au piment | طماطم بالفلفل الحار | of:tomato,chilli
 recaito, green seasoning | recaíto | épis haïtien | ريكايتو | of:cilantro,onion,garlic may:celery
 ssamjang, chunjang, tianmianjiang, sweet bean sauce, yellow bean sauce, taucu | ssamjang | ssamjang | سامجانغ | of:soybean may:wheat,sesame
-curry roux, Japanese curry roux, Golden Curry, curry block | roux de curry | roux de curry | مكعبات الكاري | of:curry-powder,flour may:milk,soybean,meat,peanut,honey
+curry roux, Japanese curry roux, Golden Curry | roux de curry | roux de curry | مكعبات الكاري | of:curry-powder,flour may:milk,soybean,meat,peanut,honey
 Vegenaise, veganaise, aquafaba mayo, aquafaba mayonnaise | veganesa | véganaise | فيجانيز | may:soybean,mustard-seed
 muhammara | muhammara | mouhammara | محمرة حلبية, محمرة الجوز | of:walnut,red-pepper may:breadcrumbs
 skordalia | skordalia | skordalia | سكورداليا | of:garlic may:almond,walnut,bread,potato
@@ -201,4 +201,6 @@ caponata | caponata | caponata | كابوناتا | of:eggplant,tomato may:celer
 kaya, coconut jam | mermelada de coco | confiture de coco | مربى جوز الهند | of:coconut,egg
 mostarda | mostarda | mostarda | موستاردا | of:fruit,mustard-seed
 aspic | áspic | aspic | أسبيك | of:gelatine may:meat
+chickpea miso | miso de garbanzo | miso de pois chiche | ميسو الحمص | of:chickpea,rice
+creamy dip, French onion dip, onion dip, spinach dip, artichoke dip | dip cremoso | trempette crémeuse | تغميسة كريمية | of:milk may:mayonnaise,wheat
 `;

@@ -1,7 +1,7 @@
 export const DAIRY = `
-egg, hen's egg, chicken egg, egg wash, eggwash, hardboiled egg | huevo, blanquillo, huevo de gallina | œuf, œuf de poule | بيض | has:egg
+egg, hen's egg, chicken egg, egg wash, eggwash, hardboiled egg | huevo, blanquillo, huevo de gallina, huevito | œuf, œuf de poule | بيض | has:egg
 egg yolk, yolk | yema, yema de huevo | jaune d'œuf | صفار, صفار بيض | is:egg
-egg white | clara, clara de huevo | blanc d'œuf | بياض بيض, بياض | is:egg
+egg white, albumen, albumin | clara, clara de huevo | blanc d'œuf | بياض بيض, بياض | is:egg
 quail egg, quail's egg | huevo de codorniz | œuf de caille | بيض سمان | is:egg
 duck egg | huevo de pato | œuf de cane | بيض بط | is:egg
 liquid egg, Egg Beaters, egg powder, powdered egg | huevo líquido, huevina | œuf liquide | بيض سائل | is:egg
@@ -19,7 +19,7 @@ evaporated milk, evap milk, Carnation milk | leche evaporada, leche ideal | lait
 malted milk, Ovaltine, Horlicks, Milo, malted milk powder | leche malteada | lait malté | حليب الشعير | of:milk,barley
 buttermilk, butter milk, chaas, ayran, laban | suero de mantequilla, suero de leche, mazada | babeurre, lait ribot, lait fermenté, lait de beurre | لبن رائب, لبن رايب, مخيض, عيران | of:milk
 kefir | kéfir | kéfir | كفير | of:milk
-whey, whey protein, casein | lactosuero | lactosérum, petit-lait | مصل اللبن, شرش | of:milk
+whey, whey protein, casein, whey isolate, caseinate | lactosuero | lactosérum, petit-lait | مصل اللبن, شرش | of:milk
 butter, sweet cream butter, buttered, makhan, Lurpak, beurre noisette, beurre, buttering | mantequilla | beurre, beurrer, beurré | زبدة, زبد | of:milk
 unsalted butter, sweet butter | mantequilla sin sal | beurre doux | زبدة غير مملحة | is:butter
 salted butter | mantequilla salada, mantequilla con sal | beurre demi-sel, beurre salé | زبدة مملحة | is:butter
@@ -43,19 +43,19 @@ parmesan, Parmigiano, Parmigiano-Reggiano, parm, Reggiano, Parmesean, parmigiana
 Grana Padano, grana | grana padano | grana padano | غرانا بادانو | is:cheese of:rennet,egg
 pecorino, pecorino Romano, Romano cheese, Romano, Locatelli, fiore sardo | pecorino | pecorino | بيكورينو | is:cheese of:rennet
 cheddar, Red Leicester, Colby, tasty cheese, Double Gloucester, Cheshire cheese, Colby Jack, Dubliner, Longhorn cheese | cheddar | cheddar | شيدر, تشيدر | is:cheese
-mozzarella, buffalo mozzarella, bocconcini, fior di latte, mozz, mozzerella, mozarella, string cheese, ciliegine, pizza cheese | mozzarella, mozarela, muzzarella | mozzarella | موزاريلا, موتزاريلا, موزريلا | is:cheese
+mozzarella, buffalo mozzarella, bocconcini, fior di latte, mozz, mozzerella, mozarella, string cheese, ciliegine, pizza cheese, mozzarella ball, mozzarella pearl | mozzarella, mozarela, muzzarella | mozzarella | موزاريلا, موتزاريلا, موزريلا | is:cheese
 burrata, stracciatella | burrata | burrata | بوراتا | is:cheese
 ricotta, ricotta salata | requesón, ricota | ricotta, brousse | ريكوتا | is:cheese
 mascarpone | mascarpone | mascarpone | ماسكاربوني, ماسكربون | is:cheese
 paneer, chenna, chhena, panir | paneer | paneer | بانير | is:cheese
-cream cheese, Philadelphia, Boursin, Neufchâtel, soft cheese, Philly cheese, creamcheese | queso crema, queso de untar, queso para untar, queso Philadelphia, queso untable | fromage à tartiner, fromage à la crème, Saint-Môret, Philadelphia, Kiri, Boursin, St Môret | جبن كريمي, جبن كريم, كيري | is:cheese
+cream cheese, Philadelphia, Boursin, Neufchâtel, soft cheese, Philly cheese, creamcheese | queso crema, queso de untar, queso para untar, queso Philadelphia, queso untable | fromage à tartiner, fromage à la crème, Saint-Môret, Philadelphia, Kiri, Boursin, St Môret, Carré Frais | جبن كريمي, جبن كريم, كيري | is:cheese
 cottage cheese, farmer cheese, curd cheese | queso cottage | cottage | جبن قريش, قريش | is:cheese
 quark, fromage blanc, fromage frais | quark, queso batido | fromage blanc, fromage frais, séré, faisselle, petit-suisse | كوارك | is:cheese
 feta | feta | feta | فيتا | is:cheese
 halloumi | halloumi | halloumi | حلوم, حلومي | is:cheese
 akkawi, Nabulsi | akkawi | akkawi | جبن عكاوي, جبن نابلسي, عكاوي | is:cheese
 queso fresco, queso blanco | queso fresco, queso blanco, queso panela, queso de Burgos | queso fresco | جبن أبيض, جبن بيضاء | is:cheese
-Cotija | cotija | cotija | كوتيخا | is:cheese
+Cotija, cojita | cotija | cotija | كوتيخا | is:cheese
 Oaxaca cheese | queso Oaxaca, quesillo | fromage Oaxaca | جبن واهاكا | is:cheese
 goat's cheese, goat cheese, goat's milk cheese, goat milk cheese, chèvre, chevre, goats cheese | queso de cabra, rulo de cabra, queso de chiva | fromage de chèvre, chèvre, bûche de chèvre, crottin, chabichou, rocamadour | جبن ماعز | is:cheese
 blue cheese, bleu cheese, Cambozola, Maytag, Danish blue, Cashel Blue, Saint Agur | queso azul, cabrales, valdeón | fromage bleu, bleu, fourme d'Ambert, bleu d'Auvergne | جبن أزرق, جبن زرقاء | is:cheese
@@ -80,25 +80,26 @@ Asiago | asiago | asiago | أسياغو | is:cheese
 Monterey Jack, Jack cheese, pepper Jack | Monterey Jack | Monterey Jack | مونتيري جاك | is:cheese
 Havarti | havarti | havarti | هافارتي | is:cheese
 Munster, Muenster | munster | munster, maroilles | مونستر | is:cheese
-Cantal, tomme | cantal | cantal, tomme | كانتال | is:cheese
+Cantal, tomme | cantal | cantal, tomme, tome fraîche | كانتال | is:cheese
 kashkaval, kasseri, kefalotyri | kashkaval | kachkaval | قشقوان, جبن رومي | is:cheese
-processed cheese, American cheese, Velveeta, Kraft singles, Cheez Whiz, Laughing Cow, Dairylea, Amul cheese | quesito, queso fundido, tranchete, queso amarillo | fromage fondu, Vache qui rit | جبن مطبوخ, جبن مثلثات | is:cheese
+processed cheese, American cheese, Velveeta, Kraft singles, Cheez Whiz, Laughing Cow, Dairylea, Amul cheese | quesito, queso fundido, tranchete, queso amarillo | fromage fondu, Vache qui rit, cancoillotte | جبن مطبوخ, جبن مثلثات | is:cheese
 plant milk, plant-based milk, non-dairy milk, nondairy milk, vegan milk, dairy-free milk, milk alternative, milk substitute, mylk | leche vegetal, bebida vegetal | lait végétal, boisson végétale, lait végétal nature | حليب نباتي | any:soybean,nut,oats
 soy milk, soya milk, soymilk | leche de soja, leche de soya, bebida de soja, bebida de soya | lait de soja | حليب صويا | is:plant-milk of:soybean
-almond milk, almondmilk, Almond Breeze | leche de almendra, bebida de almendra | lait d'amande | حليب لوز | is:plant-milk of:almond
+almond milk, almondmilk, Almond Breeze, almond creamer, almond cream, almond milk creamer | leche de almendra, bebida de almendra | lait d'amande | حليب لوز | is:plant-milk of:almond
 cashew milk, cashew cream, cashewmilk | leche de anacardo | lait de cajou | حليب كاجو | is:plant-milk of:cashew
 nut milk, hazelnut milk, macadamia milk, walnut milk | leche de avellana | lait de noisette | حليب مكسرات, حليب بندق | is:plant-milk of:nut
-oat milk, oat cream, oatmilk, Oatly, oat creamer | leche de avena, bebida de avena | lait d'avoine, crème d'avoine | حليب شوفان | is:plant-milk of:oats
+oat milk, oat cream, oatmilk, Oatly, oat creamer, oat milk creamer | leche de avena, bebida de avena | lait d'avoine, crème d'avoine | حليب شوفان | is:plant-milk of:oats
 rice milk | leche de arroz, bebida de arroz | lait de riz | حليب أرز | is:plant-milk of:rice
 coconut milk | leche de coco | lait de coco, lait de noix de coco | حليب جوز الهند, لبن جوز الهند | is:plant-milk of:coconut
-coconut cream, cream of coconut, creamed coconut, coconut whipped cream, whipped coconut cream, coconut whip, Coco Lopez, coconut whipping cream | crema de coco, nata de coco | crème de coco | كريمة جوز الهند | of:coconut
-soy cream, soya cream, Tofutti | nata de soja | crème de soja, crème soja | كريمة الصويا | of:soybean
+coconut cream, cream of coconut, creamed coconut, coconut whipped cream, whipped coconut cream, coconut whip, Coco Lopez, coconut whipping cream, coconut creamer, coconut milk creamer | crema de coco, nata de coco | crème de coco | كريمة جوز الهند | of:coconut
+soy cream, soya cream, Tofutti, soy creamer, soy milk creamer | nata de soja | crème de soja, crème soja | كريمة الصويا | of:soybean
 plant cream | nata vegetal | crème végétale | كريمة نباتية | may:plant-milk,milk
 soy yogurt, soya yogurt, soya yoghurt | yogur de soja | yaourt de soja, yaourt au soja | زبادي الصويا | of:soybean
 coconut yogurt, coconut yoghurt, coconut milk yogurt, coconut milk yoghurt | yogur de coco | yaourt de coco | زبادي جوز الهند | of:coconut
 coconut milk powder | leche de coco en polvo | lait de coco en poudre | مسحوق حليب جوز الهند | of:coconut may:milk
 hemp milk | leche de cáñamo | lait de chanvre | حليب القنب | is:plant-milk of:hemp-seed
 pea milk, flax milk, quinoa milk | leche de guisante | lait de pois | حليب البازلاء | is:plant-milk
+seed milk, sunflower milk, sesame milk, tiger nut milk, banana milk | leche de semillas | lait de graines | حليب البذور | is:plant-milk may:sesame
 nut cheese, cashew cheese, almond cheese, cashew parmesan, almond ricotta, cashew ricotta, cashew cream cheese, cashew sour cream, cashew queso | queso de anacardo | fromage de cajou | جبن الكاجو | of:nut may:soybean
 sheep's cheese, sheep cheese, sheep's milk cheese, sheep milk cheese | queso de oveja | fromage de brebis | جبن غنم | is:cheese
 Vacherin, Mont d'Or | vacherin | mont-d'or | فاشران | is:cheese of:rennet
@@ -126,8 +127,10 @@ khoya, khoa, mawa | khoya | khoya | خويا | of:milk
 lassi | lassi | lassi | لاسي | of:yogurt
 milkshake, milk shake | malteada | lait frappé | ميلك شيك | of:milk
 pimento cheese, beer cheese, cheese spread, queso dip, cheese dip, nacho cheese | dip de queso | tartinade au fromage | تغميسة الجبن | of:cheese may:mayonnaise,wheat
-plant cheese, Daiya, Violife, Chao, Sheese, cheeze | queso vegetal | fromage végétal, fauxmage | جبن نباتي خالص | may:nut,soybean
+plant cheese, Daiya, Violife, Chao, Sheese, cheeze, veggie cheese | queso vegetal | fromage végétal, fauxmage | جبن نباتي خالص | may:nut,soybean
 almond yogurt, almond yoghurt, almond milk yogurt, cashew yogurt, cashew yoghurt, Kite Hill | yogur de almendra | yaourt d'amande | زبادي اللوز | of:nut
 oat yogurt, oat yoghurt, oatgurt | yogur de avena | yaourt d'avoine | زبادي الشوفان | of:oats
 coconut condensed milk, condensed coconut milk | leche condensada de coco | lait de coco concentré | حليب جوز الهند المكثف | of:coconut,sugar
+cheese fondue | fondue de queso | fondue savoyarde, fondue au fromage | فوندو الجبن | of:cheese may:wine,wheat,rennet
+tofu cheese, tofu ricotta, tofu feta, soy cheese, tofu cream cheese, tofu sour cream | queso de tofu | fromage de soja | جبن الصويا | of:soybean may:nut
 `;

@@ -43,7 +43,7 @@ Marsala | marsala | marsala | مارسالا | is:wine
 Madeira | madeira | madère | ماديرا | is:wine
 vermouth, Lillet, Noilly Prat, Dubonnet, Cinzano, Punt e Mes | vermut, vermú | vermouth | فيرموث | is:wine
 rice wine, Shaoxing, Shaoxing wine, Chinese cooking wine, Shaohsing, Shao Hsing, huangjiu, michiu | vino de arroz | vin de riz, alcool de riz | نبيذ الأرز | is:alcohol of:rice may:wheat
-sake | sake | saké | ساكي | is:alcohol of:rice
+sake, sake kasu, sake lees | sake | saké | ساكي | is:alcohol of:rice
 mirin | mirin | mirin | ميرين | is:alcohol of:rice
 beer, lager, ale, pilsner, IPA, pale ale, hefeweizen, witbier, Budweiser, Heineken, weissbier | cerveza | bière | بيرة, جعة | is:alcohol of:barley
 stout, Guinness, porter | cerveza negra | bière brune | بيرة سوداء | is:beer

@@ -1,6 +1,6 @@
 export const FRUIT = `
 fruit | fruta | fruit | فاكهة, فواكه
-apple, Granny Smith, Bramley, Golden Delicious, Honeycrisp, Braeburn, Pink Lady, McIntosh, Jonagold, Cox apple, pippin, Cortland, crab apple, crabapple | manzana | pomme, reinette | تفاح | is:fruit
+apple, Granny Smith, Bramley, Golden Delicious, Honeycrisp, Braeburn, Pink Lady, McIntosh, Jonagold, Cox apple, pippin, Cortland, crab apple, crabapple, honey crisp apple, apple chip | manzana | pomme, reinette | تفاح | is:fruit
 pear, Bosc, Bartlett, Anjou, Comice, nashi, Asian pear | pera | poire | كمثرى, إجاص, إنجاص | is:fruit
 quince | membrillo | coing | سفرجل | is:fruit
 citrus | cítrico | agrume | حمضيات | is:fruit
@@ -23,7 +23,7 @@ yuzu | yuzu | yuzu | يوزو | is:citrus
 citron | cidra | cédrat | أترج | is:citrus
 bergamot | bergamota | bergamote | برغموت | is:citrus
 calamansi, calamondin, kalamansi | calamansi | calamansi | كالامانسي | is:citrus
-berry | baya, fruto rojo, fruto del bosque | baie, fruit rouge, fruit des bois | توت | is:fruit
+berry, berry mix, berry medley, berry blend | baya, fruto rojo, fruto del bosque | baie, fruit rouge, fruit des bois | توت | is:fruit
 strawberry | fresa, frutilla, fresón | fraise | فراولة, فريز | is:berry
 raspberry | frambuesa | framboise | توت العليق, توت أحمر | is:berry
 blueberry, bilberry, huckleberry | arándano | myrtille, bleuet | توت أزرق, بلوبيري | is:berry
@@ -77,7 +77,7 @@ avocado, Hass, avo | aguacate, palta | avocat | أفوكادو | is:fruit
 coconut, cocoa-nut, cocoanut, nariyal | coco | noix de coco, coco | جوز الهند | is:fruit
 tamarind, tamarind paste, tamarind concentrate, imli | tamarindo, pasta de tamarindo | tamarin, pâte de tamarin | تمر هندي | is:fruit
 date, Medjool, date paste, Deglet Noor, khajur, Medjoul | dátil, pasta de dátil | datte, pâte de datte | تمر, تمور, بلح, رطب, عجوة, معجون تمر, عجينة تمر | is:fruit
-dried fruit | fruta deshidratada, fruta seca | fruit séché | فواكه مجففة | is:fruit may:sulphite
+dried fruit, dried fruit mix | fruta deshidratada, fruta seca | fruit séché | فواكه مجففة | is:fruit may:sulphite
 raisin, sultana, golden raisin, kishmish | pasa, uva pasa, pasa de uva, pasita | raisin sec | زبيب | is:dried-fruit of:grape
 currant | pasa de Corinto | raisin de Corinthe | كشمش | is:dried-fruit of:grape
 prune | ciruela pasa, ciruela seca | pruneau | قراصيا, برقوق مجفف | is:dried-fruit of:plum
@@ -102,4 +102,6 @@ sapodilla, chikoo, mamey, sapote | zapote, mamey | sapotille | سابوتا | is
 naranjilla, lulo | naranjilla | naranjilla | لولو | is:fruit
 medlar | níspero europeo | nèfle commune | مشملة | is:fruit
 fruit cocktail, fruit salad | macedonia de frutas, cóctel de frutas | salade de fruits | سلطة فواكه | is:fruit any:fruit
+dry fruits, fruit and nut | mezcla de frutas y frutos secos | mélange de fruits secs | ياميش | may:nut,raisin
+fruit butter, pumpkin butter, pear butter, plum butter, lekvar | cabello de ángel | beurre de fruit | زبدة الفاكهة | of:sugar any:fruit
 `;

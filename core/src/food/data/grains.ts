@@ -5,7 +5,7 @@ farro, emmer, einkorn, kamut | farro | petit épeautre | فارو | is:wheat
 bulgur, bulghur, bulgar, cracked wheat, burghul, dalia, burgul | bulgur | boulgour, boulghour | برغل, جريش | is:wheat
 freekeh | freekeh | frikeh | فريكة, فريك | is:wheat
 triticale | triticale | triticale | تريتيكال | is:wheat
-semolina, semolina flour, semola, sooji, rava, farina, Cream of Wheat, suji, rawa, semolina rimacinata | sémola | semoule, semoule de blé | سميد, دقيق سميد | of:wheat
+semolina, semolina flour, semola, sooji, rava, farina, Cream of Wheat, suji, rawa, semolina rimacinata, Malt-O-Meal | sémola | semoule, semoule de blé | سميد, دقيق سميد | of:wheat
 couscous | cuscús | couscous | كسكس, كسكسي | of:wheat
 pearl couscous, Israeli couscous, giant couscous, fregola | cuscús perlado | couscous perlé | مفتول, مغربية | is:couscous
 wheat germ, wheatgerm | germen de trigo | germe de blé | جنين القمح | of:wheat
@@ -33,7 +33,7 @@ cornmeal, corn meal, maize flour, maize meal, mealie meal, makki atta, masa de a
 polenta, grits | polenta, sémola de maíz | polenta | بولينتا | is:cornmeal
 masa harina, masa, masarepa, Maseca | masa de maíz, masa harina | masa harina | ماسا هارينا | is:cornmeal
 hominy, posole | maíz pozolero, mote | hominy | هوميني | of:corn
-rice | arroz | riz | أرز, رز
+rice, cream of rice, rice blend | arroz | riz | أرز, رز
 basmati rice, basmati | basmati | basmati | بسمتي | is:rice
 jasmine rice | arroz jazmín | riz jasmin, riz thaï | أرز الياسمين | is:rice
 brown rice | arroz integral | riz complet | أرز بني, أرز أسمر | is:rice
@@ -54,7 +54,7 @@ tagliatelle | tallarín, tagliatelle | tagliatelle | تالياتيلي | is:pas
 fettuccine, fettuccini, fettucine | fettuccine | fettuccine | فيتوتشيني, فوتشيني | is:pasta
 pappardelle | pappardelle | pappardelle | بابارديل | is:pasta may:egg
 angel hair, capellini | capellini | cheveux d'ange | كابيليني | is:pasta
-vermicelli | fideo fino | vermicelle | شعيرية, شعرية | is:pasta
+vermicelli, seviyan, semiya | fideo fino | vermicelle | شعيرية, شعرية | is:pasta
 penne, ziti, penne rigate, mostaccioli | penne | penne | بيني | is:pasta
 rigatoni, paccheri | rigatoni | rigatoni | ريغاتوني | is:pasta
 macaroni, elbow macaroni, ditalini, maccheroni, elbow pasta, elbows | macarrón, codito | macaroni, coquillette | معكرونة أكواع | is:pasta
@@ -68,13 +68,14 @@ cannelloni, manicotti | canelón | cannelloni | كانيلوني | is:pasta may:
 egg pasta | pasta al huevo | pâtes aux œufs | معكرونة البيض | is:pasta of:egg
 ravioli, tortellini, tortelloni, agnolotti, cappelletti, mezzelune | ravioli, tortellini | ravioli, raviole, tortellini | رافيولي | is:pasta may:egg,cheese,meat any:nut,seafood
 gnocchi | ñoqui | gnocchi | نيوكي | is:pasta of:potato may:milk,egg
-legume pasta, lentil pasta, chickpea pasta | pasta de lentejas | pâtes de lentilles | معكرونة العدس | is:pasta may:lentil,chickpea not:gluten
+legume pasta, lentil pasta, chickpea pasta, chickpea rotini, chickpea penne, chickpea spaghetti, lentil penne, lentil rotini, lentil spaghetti, edamame pasta | pasta de lentejas | pâtes de lentilles | معكرونة العدس | is:pasta not:gluten may:lentil,chickpea,soybean
 fresh pasta, fresh lasagne, fresh lasagna, fresh spaghetti, fresh linguine | pasta fresca | pâtes fraîches | معكرونة طازجة | is:pasta may:egg
 campanelle, casarecce, trofie, strozzapreti, radiatori, garganelli, gigli, malloreddus, pipe rigate, lumache, rotelle, wagon wheel pasta, cellentani, tortiglioni, mezze maniche | pasta corta, tiburones, lacitos | pâtes courtes, papillons | معكرونة قصيرة | is:pasta
 mafaldine, mafalde, pici, bigoli, perciatelli, tonnarelli, trenette | pasta larga | pâtes longues | معكرونة طويلة | is:pasta
 tagliolini, taglierini, tajarin | tagliolini | tagliolini | تاليوليني | is:pasta may:egg
 soup pasta, stelline, acini di pepe, anelli, tubetti, tubettini, ditali, alphabet pasta, fideo, fideos | pasta para sopa, estrellitas, fideuá | pâtes à potage, crozet | معكرونة الشوربة | is:pasta
 spaetzle, spätzle, nokedli, galuska | spaetzle | spaetzle | شبيتزل | is:pasta of:egg may:milk
+rice pasta, brown rice pasta, corn pasta, quinoa pasta, rice spaghetti, brown rice spaghetti, brown rice penne, corn spaghetti, cassava pasta | pasta de arroz, pasta de maíz | pâtes de riz, pâtes de maïs | معكرونة الأرز | is:pasta may:rice,corn not:gluten
 noodle | fideo | nouille | نودلز | any:wheat
 egg noodle, lo mein noodle, chow mein noodle, Hokkien noodle, wonton noodle, chow mein, lo mein, Hakka noodle | fideo de huevo, fideo al huevo | nouille aux œufs | نودلز البيض | is:noodle of:wheat,egg
 ramen, instant noodle, Maggi noodle, ramyun, ramyeon, Indomie | ramen | ramen | رامن, إندومي | is:noodle of:wheat may:egg
@@ -94,4 +95,6 @@ trahana, tarhana | trahana | trahana | ترخانة | of:wheat,yogurt
 tabbouleh, tabouli, tabouleh | tabulé | taboulé | تبولة | of:wheat,parsley
 macaroni cheese, mac and cheese, macaroni and cheese, mac n cheese, Kraft Dinner | macarrones con queso | macaroni au fromage | معكرونة بالجبن | of:macaroni,cheese
 sushi, maki | sushi | sushi | سوشي | may:fish,shellfish,soy-sauce,sesame,egg,rice
+rice bran, corn bran | salvado de arroz | son de riz | نخالة الأرز | may:rice,corn
+boxed dinner, Hamburger Helper, Tuna Helper, Pasta Roni | pasta instantánea | pâtes instantanées | معكرونة سريعة التحضير | of:pasta may:milk,soybean,egg,meat
 `;

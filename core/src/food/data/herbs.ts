@@ -39,7 +39,7 @@ rose petal, rosebud, dried rose | pétalo de rosa | pétale de rose | بتلات
 edible flower, nasturtium, viola, marigold, pansy, pansies, cornflower, calendula | flor comestible | fleur comestible, capucine | زهور صالحة للأكل | is:herb
 bouquet garni | ramillete de hierbas | bouquet garni | باقة أعشاب | is:herb of:thyme,bay-leaf,parsley may:celery,leek
 herbes de Provence, herbs de Provence | hierbas provenzales | herbes de Provence | أعشاب بروفانس | is:herb of:thyme,rosemary,oregano
-Italian seasoning, Italian herb, Italian herb seasoning, Italian herb mix, Italian herb blend | hierbas italianas | herbes italiennes | أعشاب إيطالية | is:herb of:oregano,basil,thyme
+Italian seasoning, Italian herb, Italian herb seasoning, Italian herb mix, Italian herb blend, pasta seasoning | hierbas italianas | herbes italiennes | أعشاب إيطالية | is:herb of:oregano,basil,thyme
 Vietnamese mint, rau ram, laksa leaf, Vietnamese coriander | cilantro vietnamita | coriandre vietnamienne | كزبرة فيتنامية | is:herb
 mitsuba | mitsuba | mitsuba | ميتسوبا | is:herb
 hoja santa, huacatay, papalo | hoja santa, huacatay, pápalo | hoja santa | هوخا سانتا | is:herb

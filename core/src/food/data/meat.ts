@@ -1,5 +1,5 @@
 export const MEAT = `
-meat, gosht, stew meat | carne | viande | لحم, لحوم | has:meat any:pork
+meat, gosht, stew meat, tenderloin, burnt ends, rib tips | carne, solomillo, pechuga, espinazo | viande, paupiette, jarret | لحم, لحوم | has:meat any:pork
 ground meat, minced meat, mince, keema, qeema, kheema, meatloaf mix | carne picada, carne molida | viande hachée | لحم مفروم | is:meat any:pork,beef
 beef, Wagyu, Angus, Kobe beef | ternera, res, vacuno, buey, carne de vaca, carne de res, añojo | bœuf | لحم بقري, لحم بقر, بقري | is:meat
 ground beef, minced beef, beef mince, ground chuck, hamburger meat, ground round, ground sirloin, hamburger mince, minced steak, steak mince | ternera picada, carne picada de ternera, carne molida de res | bœuf haché, steak haché | لحم بقري مفروم, لحم بقر مفروم | is:beef,ground-meat
@@ -9,7 +9,7 @@ ribeye, rib eye, prime rib, T-bone, porterhouse, Scotch fillet, tomahawk, Delmon
 flank steak, skirt steak, hanger steak, flat iron steak, flap steak, bavette, London broil, onglet | arrachera, entraña | bavette, onglet, hampe | ستيك الخاصرة | is:steak
 beef tenderloin, beef fillet, fillet of beef, fillet steak, filet mignon, eye fillet, chateaubriand, tournedos | solomillo de ternera, lomo fino | filet de bœuf, tournedos, chateaubriand | فيليه بقري | is:beef
 brisket | pecho de res | poitrine de bœuf | بريسكت | is:beef
-chuck, chuck roast, stewing beef, stewing steak, braising beef, braising steak, beef stew meat, pot roast, gravy beef, blade roast, blade steak, stew beef, featherblade | aguja de ternera, morcillo, diezmillo | paleron, macreuse, rôti de palette, basse côte | كتف بقري | is:beef
+chuck, chuck roast, stewing beef, stewing steak, braising beef, braising steak, beef stew meat, pot roast, gravy beef, blade roast, blade steak, stew beef, featherblade, oyster blade | aguja de ternera, morcillo, diezmillo | paleron, macreuse, rôti de palette, basse côte | كتف بقري | is:beef
 short rib, flanken, galbi, kalbi, Jacob's ladder, beef rib | asado de tira, costilla de res, costilla de ternera | plat de côtes | ضلوع قصيرة | is:beef
 oxtail | rabo de toro | queue de bœuf | عكاوي بقري, ذيل البقر | is:beef
 corned beef, salt beef | carne en conserva | corned-beef | بلوبيف | is:beef
@@ -31,7 +31,7 @@ lamb shank | jarrete de cordero | souris d'agneau | موزة ضأن, موزات 
 goat meat, goat, kid goat | cabrito, chivo | chevreau, cabri | لحم ماعز, لحم جدي, لحم تيس | is:meat
 camel meat | carne de camello | viande de chameau | لحم جمل, لحم إبل, لحم حاشي | is:meat
 horse meat | carne de caballo | viande de cheval | لحم حصان | is:meat
-pork, pig, suckling pig, porchetta, lechon, porkchop | cerdo, puerco, chancho, cochinillo, lechón, secreto ibérico, presa ibérica, magro de cerdo | porc, cochon, porcelet | لحم خنزير, خنزير | is:meat has:pork
+pork, pig, suckling pig, porchetta, lechon, porkchop, hog | cerdo, puerco, chancho, cochinillo, lechón, secreto ibérico, presa ibérica, magro de cerdo, morro de cerdo, oreja de cerdo | porc, cochon, porcelet | لحم خنزير, خنزير | is:meat has:pork
 ground pork, minced pork, pork mince | cerdo picado, carne picada de cerdo, carne molida de cerdo | porc haché | لحم خنزير مفروم | is:pork,ground-meat
 pork belly, belly pork | panceta | poitrine de porc | بطن الخنزير | is:pork
 pork chop | chuleta de cerdo | côte de porc | ريش الخنزير | is:pork
@@ -47,11 +47,11 @@ ham, gammon, tasso, Black Forest ham, hamhock | jamón, jamón York, jamón de Y
 prosciutto, Parma ham, serrano ham, Iberico ham, prosciutto di Parma, speck, jamón ibérico, jamon serrano, culatello, proscuitto, proscuito, country ham | jamón serrano, jamón ibérico, paleta ibérica | jambon cru, jambon de Parme, jambon de Bayonne, jambon sec | بروشوتو | is:ham
 ham hock | codillo | jambonneau | كراع الخنزير | is:ham
 coppa, capicola, capocollo, gabagool, capicollo, lonza | cabecero de lomo, lomo embuchado | coppa | كابيكولا | is:pork
-sausage, sausage meat, sausagemeat, snag, banger, breakfast link, breakfast sausage, wurst, salsiccia, boerewors | salchicha, embutido | saucisse, chair à saucisse | نقانق, سجق, مقانق | is:meat may:wheat,sulphite any:pork,milk,soybean,mustard-seed
+sausage, sausage meat, sausagemeat, snag, banger, breakfast link, breakfast sausage, wurst, salsiccia, boerewors, hot link | salchicha, embutido | saucisse, chair à saucisse | نقانق, سجق, مقانق | is:meat may:wheat,sulphite any:pork,milk,soybean,mustard-seed
 pork sausage, Italian sausage, chipolata, bratwurst, brat, Cumberland sausage, Toulouse sausage, weisswurst, knockwurst, cotechino, luganega, loukaniko, longanisa, longaniza | longaniza, butifarra, botillo | chipolata, saucisse de Toulouse, saucisse de Morteau, saucisse de Montbéliard, crépinette, diot | نقانق الخنزير | is:sausage of:pork
 beef sausage, sujuk, sucuk, soujouk | salchicha de res | saucisse de bœuf | سجق بقري, نقانق بقري | is:sausage of:beef
 chicken sausage | salchicha de pollo | saucisse de poulet, saucisse de volaille | نقانق دجاج | is:sausage of:chicken
-chorizo, chouriço, linguiça | chorizo, chistorra | chorizo | تشوريزو | is:sausage of:pork,paprika may:milk
+chorizo, chouriço, linguiça | chorizo, chistorra, choricito | chorizo | تشوريزو | is:sausage of:pork,paprika may:milk
 nduja | sobrasada | soubressade | ندويا | is:sausage of:pork,chilli
 kielbasa, andouille, kabanos, kabana, cabanossi, kransky, rookworst, falukorv, Polish sausage | kielbasa | andouille, andouillette | كيلباسا | is:sausage of:pork
 merguez | merguez | merguez | مرقاز | is:sausage may:lamb,beef
@@ -68,14 +68,14 @@ beef bacon | beicon de ternera | bacon de bœuf | بيكون بقري | is:meat 
 cold cuts, charcuterie, deli meat, lunch meat, lunchmeat, cured meat | fiambre | charcuterie | لحوم باردة | is:meat may:sausage
 meatball, kofta, kofte, kefta, köfte, frikadelle, rissole | albóndiga | boulette de viande, kefta, fricadelle | كفتة, كرات اللحم | is:meat may:pork,beef,breadcrumbs,egg,milk
 burger, hamburger, patty, burger patty | hamburguesa | burger, hamburger | برغر, برجر, همبرغر | is:meat may:beef,breadcrumbs,egg
-pâté, terrine, liverwurst, rillettes, braunschweiger, head cheese | paté | pâté, rillettes, cretons, mousse de foie | باتيه | is:meat may:pork,liver,milk,egg,wheat,nut,alcohol
+pâté, terrine, liverwurst, rillettes, braunschweiger, head cheese, liver spread | paté | pâté, rillettes, cretons, mousse de foie | باتيه | is:meat may:pork,liver,milk,egg,wheat,nut,alcohol
 poultry, fowl | ave | volaille | دواجن | is:meat
 chicken, hen, poussin, capon, Cornish hen, Cornish game hen, broiler chicken, fryer chicken, rotisserie chicken, chook, murgh, spatchcock chicken, cockerel, rooster | pollo, gallina, picantón, pularda | poulet, poule, coq, chapon, coquelet, poularde | دجاج, فراخ, فروج, فرخة | is:poultry
 chicken breast, chicken tender, chicken cutlet, chicken tenderloin, chicken fillet, chicken supreme | pechuga de pollo, suprema de pollo | blanc de poulet, filet de poulet, escalope de poulet, aiguillette de poulet, poitrine de poulet, suprême de poulet | صدر دجاج, صدر فراخ, صدور دجاج, صدور فراخ | is:chicken
 chicken thigh | contramuslo de pollo | haut de cuisse de poulet | فخذ دجاج, أفخاذ دجاج, أوراك دجاج | is:chicken
 chicken leg, chicken drumstick, drumstick, chicken Maryland, leg quarter | muslo de pollo, pierna de pollo, jamoncito de pollo | cuisse de poulet, pilon de poulet | دبوس دجاج, دبابيس دجاج | is:chicken
 chicken wing, wingette, drumette, buffalo wing | alita de pollo, ala de pollo | aile de poulet | أجنحة دجاج, جوانح دجاج | is:chicken
-fried chicken, chicken nugget, popcorn chicken, crispy chicken, frozen chicken tender, frozen chicken strip | pollo frito, nugget de pollo | poulet frit, nugget de poulet | دجاج مقلي, ناجتس | is:chicken may:breadcrumbs
+fried chicken, chicken nugget, popcorn chicken, crispy chicken, frozen chicken tender, frozen chicken strip, chicken finger, chicken goujon | pollo frito, nugget de pollo | poulet frit, nugget de poulet | دجاج مقلي, ناجتس | is:chicken may:breadcrumbs
 ground chicken, minced chicken, chicken mince | pollo picado | poulet haché | دجاج مفروم | is:chicken,ground-meat
 turkey | pavo, guajolote | dinde | ديك رومي, حبش | is:poultry
 ground turkey, minced turkey, turkey mince | pavo picado | dinde hachée | ديك رومي مفروم | is:turkey,ground-meat

@@ -1,7 +1,7 @@
 export const NUTS = `
 nut, tree nut, mixed nuts, nutmeat | fruto seco | fruit à coque, fruit sec, noix mélangées, oléagineux | مكسرات | has:tree-nuts any:peanut
 peanut, groundnut, monkey nut, goober, moongphali, beer nut | cacahuete, maní, cacahuate | cacahuète, arachide, cacahouète, pinotte | فول سوداني, سوداني, فستق عبيد, فستق سوداني, كاوكاو | is:nut has:peanuts not:tree-nuts
-almond, Marcona, badam | almendra, almendra marcona | amande | لوز | is:nut
+almond, Marcona, badam | almendra, almendra marcona, almendrita | amande | لوز | is:nut
 walnut, akhrot, black walnut | nuez, nuez de Castilla | noix, cerneau de noix, noix de Grenoble | جوز, عين جمل | is:nut
 pecan | pacana, nuez pecana, nuez pecán | noix de pécan, pécan | بيكان, جوز البيكان | is:nut
 hazelnut, filbert, cobnut | avellana | noisette | بندق | is:nut
@@ -17,17 +17,17 @@ hickory nut, pili nut, beechnut, shea nut | nuez de nogal americano | noix de ca
 chironji, charoli | chironji | chironji | شيرونجي | is:nut
 ginkgo nut, ginkgo | nuez de ginkgo | noix de ginkgo | جوز الجنكة | is:nut
 nut flour, hazelnut flour, hazelnut meal, pecan flour, pecan meal, walnut flour, walnut meal, cashew flour, cashew meal, pistachio flour, nut meal | harina de avellana | farine de noisette | دقيق البندق | of:nut
-nut butter, hazelnut butter, walnut butter, macadamia butter, pecan butter, nut paste, hazelnut paste, walnut paste | crema de frutos secos, pasta de avellana | purée d'oléagineux, pâte de noisette, purée de noisette, beurre de noisette | زبدة المكسرات | of:nut
+nut butter, hazelnut butter, walnut butter, macadamia butter, pecan butter, nut paste, hazelnut paste, walnut paste, pecan paste | crema de frutos secos, pasta de avellana | purée d'oléagineux, pâte de noisette, purée de noisette, beurre de noisette | زبدة المكسرات | of:nut
 peanut butter, PB, peanutbutter, Skippy, Jif, peanut paste, groundnut paste | crema de cacahuete, crema de maní, crema de cacahuate, mantequilla de cacahuete, mantequilla de maní, mantequilla de cacahuate, pasta de cacahuete, pasta de maní, pasta de cacahuate, manteca de maní | beurre de cacahuète, pâte de cacahuète, beurre d'arachide, pâte d'arachide, beurre de cacahouète, beurre de pinotte, Dakatine, purée de cacahuète | زبدة الفول السوداني | of:peanut
 almond butter | crema de almendra, mantequilla de almendra | purée d'amande, beurre d'amande | زبدة اللوز | of:almond
-cashew butter | crema de anacardo | purée de cajou, beurre de cajou | زبدة الكاجو | of:cashew
+cashew butter, cashew paste | crema de anacardo | purée de cajou, beurre de cajou | زبدة الكاجو | of:cashew
 pistachio paste, pistachio cream, pistachio butter | pasta de pistacho, crema de pistacho | pâte de pistache, crème de pistache | زبدة الفستق, معجون الفستق, كريمة الفستق | of:pistachio may:milk,soybean
-chestnut purée | crema de castaña | crème de marron | هريس الكستناء | of:chestnut
+chestnut purée, chestnut spread, chestnut cream | crema de castaña | crème de marron | هريس الكستناء | of:chestnut
 desiccated coconut, shredded coconut, flaked coconut, coconut flake, coconut chip, copra, dessicated coconut | coco rallado | noix de coco râpée, coco râpé | جوز هند مبشور | is:coconut may:sulphite
 tiger nut | chufa | souchet | حب العزيز
 mixed seeds, seed mix | mezcla de semillas | mélange de graines | بذور مشكلة | may:sesame,sunflower-seed,pumpkin-seed,flaxseed,pine-nut
 sesame, sesame seed, benne, gingelly, til seed | sésamo, ajonjolí | sésame | سمسم, جلجلان | has:sesame
-tahini, tahina, sesame paste, tahini paste, tehina, tahin, sesame butter | tahini, tahín, pasta de sésamo, tahina | tahini, tahin, purée de sésame, crème de sésame, pâte de sésame, tahiné, beurre de sésame | طحينة, طحينية | of:sesame
+tahini, tahina, sesame paste, tahini paste, tehina, tahin, sesame butter, tahini butter | tahini, tahín, pasta de sésamo, tahina | tahini, tahin, purée de sésame, crème de sésame, pâte de sésame, tahiné, beurre de sésame | طحينة, طحينية | of:sesame
 sunflower seed, sunflower kernel | pipa de girasol, semilla de girasol, pipas, semilla de maravilla | graine de tournesol | بذور دوار الشمس, بذور عباد الشمس
 sunflower seed butter, sunflower butter, SunButter, sun butter | crema de girasol | beurre de tournesol | زبدة دوار الشمس | of:sunflower-seed
 pumpkin seed, pepita | pipa de calabaza, semilla de calabaza, pepita de calabaza | graine de courge | بذور اليقطين, بذور القرع
@@ -44,4 +44,5 @@ seed butter, pumpkin seed butter | crema de semillas | purée de graines | زب�
 soy nut, soy butter, soy nut butter, Wowbutter | soja tostada | soja grillé | صويا محمصة | of:soybean
 gomasio, gomashio | gomasio | gomasio | غوماسيو | of:sesame,salt
 LSA | mezcla LSA | mélange LSA | خليط الكتان واللوز | of:flaxseed,sunflower-seed,almond
+thandai | thandai | thandai | تانداي | of:nut may:milk,poppy-seed
 `;

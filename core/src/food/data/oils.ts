@@ -33,7 +33,7 @@ garlic oil, garlic infused oil | aceite de ajo | huile à l'ail | زيت الث�
 baking spray, Baker's Joy, cake release | espray desmoldante | spray de démoulage | بخاخ القوالب | may:flour,soybean
 shortening | grasa para repostería | graisse à pâtisserie | دهن الخبز | may:soybean
 vegetable shortening, Crisco, vegetable fat, vegetable ghee, Trex, Copha, vanaspati, dalda | manteca vegetal, grasa vegetal | graisse végétale, Végétaline | سمن نباتي | is:shortening
-lard, pork fat, pork dripping, pork grease, bacon fat, bacon dripping, bacon grease | manteca de cerdo | saindoux | شحم خنزير, دهن خنزير | of:pork
+lard, pork fat, pork dripping, pork grease, bacon fat, bacon dripping, bacon grease | manteca de cerdo, unto | saindoux | شحم خنزير, دهن خنزير | of:pork
 animal fat | manteca | graisse animale | دهن حيواني | may:lard,butter,beef
 suet, tallow, beef dripping, beef fat, beef suet, beef tallow | sebo | suif, graisse de bœuf | شحم | of:beef may:wheat
 vegetable suet | sebo vegetal | suif végétal | شحم نباتي | may:wheat
@@ -48,7 +48,7 @@ red wine vinegar | vinagre de vino tinto | vinaigre de vin rouge | خل أحمر
 white wine vinegar | vinagre de vino blanco | vinaigre de vin blanc | خل العنب الأبيض | is:wine-vinegar
 sherry vinegar, sherry wine vinegar | vinagre de Jerez | vinaigre de Xérès | خل الشيري | is:wine-vinegar
 herb vinegar, tarragon vinegar | vinagre de estragón | vinaigre à l'estragon | خل الطرخون | is:wine-vinegar
-balsamic vinegar, balsamic, balsamic glaze, balsamic reduction, aceto balsamico, saba, vincotto | vinagre balsámico, vinagre de Módena, aceto balsámico, reducción de balsámico | vinaigre balsamique, balsamique, crème de balsamique, crème balsamique | خل بلسمي, بلسميك | is:vinegar of:grape may:sulphite
+balsamic vinegar, balsamic, balsamic glaze, balsamic reduction, aceto balsamico, saba, vincotto | vinagre balsámico, vinagre de Módena, aceto balsámico, reducción de balsámico, aceto | vinaigre balsamique, balsamique, crème de balsamique, crème balsamique | خل بلسمي, بلسميك | is:vinegar of:grape may:sulphite
 cider vinegar, apple cider vinegar, apple vinegar, ACV | vinagre de manzana, vinagre de sidra | vinaigre de cidre | خل تفاح | is:vinegar of:apple may:sulphite
 rice vinegar, rice wine vinegar, sushi vinegar | vinagre de arroz | vinaigre de riz | خل أرز | is:vinegar of:rice
 malt vinegar | vinagre de malta | vinaigre de malt | خل الشعير | is:vinegar of:barley
@@ -57,4 +57,5 @@ fruit vinegar, raspberry vinegar, ume vinegar, plum vinegar, date vinegar | vina
 coconut vinegar, cane vinegar, palm vinegar | vinagre de coco, vinagre de caña | vinaigre de coco | خل جوز الهند | is:vinegar
 verjuice, verjus | agraz | verjus | حصرم | of:grape may:sulphite
 meat dripping, drippings, pan dripping | pringue | graisse de rôti | دهن الشواء | of:meat
+cooking fat, fat of choice | grasa para cocinar | corps gras | دهن الطبخ | any:butter,lard
 `;

@@ -1,6 +1,6 @@
 export const PULSES = `
 legume, pulses | legumbre | légumineuse, légume sec | بقوليات | any:soybean,lupin
-bean | alubia, frijol, judía, poroto, habichuela | haricot | فاصوليا, فاصولياء | is:legume
+bean, bean mix, bean medley | alubia, frijol, judía, poroto, habichuela, frijolito | haricot | فاصوليا, فاصولياء | is:legume
 white bean, cannellini, navy bean, haricot bean, great northern bean, Tarbais, gigantes, gigante bean, cannelini, cannellini bean, cannelloni bean, white kidney bean | alubia blanca, judía blanca, frijol blanco, fabe, faba | haricot blanc, lingot, mogette, coco de Paimpol | فاصوليا بيضاء | is:bean
 kidney bean, red bean, rajma | alubia roja, judía roja, frijol rojo | haricot rouge | فاصوليا حمراء | is:bean
 black bean, turtle bean | frijol negro, alubia negra, caraota | haricot noir | فاصوليا سوداء | is:bean
@@ -15,7 +15,7 @@ fava bean, broad bean, fava, ful medames, foul medames | haba | fève, gourgane 
 refried beans | frijoles refritos | haricots frits | فاصوليا مقلية | is:bean may:lard
 baked beans | alubias con tomate | haricots à la tomate | فاصوليا مخبوزة | is:bean of:tomato may:pork,wheat,mustard-seed
 pigeon pea, toor dal, tuvar dal, arhar dal, toovar dal, tur dal, toor, gungo pea | gandul | pois d'Angole | بسلة هندية | is:legume
-chickpea, chick pea, garbanzo, garbanzo bean, chana, chana dal, kabuli chana, chole, ceci, Bengal gram, channa, dalia dal, roasted gram | garbanzo | pois chiche | حمص | is:legume
+chickpea, chick pea, garbanzo, garbanzo bean, chana, chana dal, kabuli chana, chole, ceci, Bengal gram, channa, dalia dal, roasted gram, kala chana | garbanzo | pois chiche | حمص | is:legume
 lentil, dal, dhal, lentil flour, daal, dahl | lenteja | lentille | عدس | is:legume
 red lentil, masoor | lenteja roja | lentille corail, lentille rouge | عدس أحمر, عدس أصفر | is:lentil
 green lentil, Puy lentil, brown lentil, French lentil | lenteja verde, lenteja pardina | lentille verte, lentille du Puy | عدس أخضر, عدس بني | is:lentil
@@ -31,11 +31,12 @@ silken tofu | tofu sedoso | tofu soyeux | توفو حريري | is:tofu
 smoked tofu, marinated tofu, baked tofu | tofu ahumado | tofu fumé | توفو مدخن | is:tofu may:soy-sauce,sesame
 fried tofu, tofu puff, aburaage, inari | tofu frito | tofu frit | توفو مقلي | is:tofu may:soy-sauce
 tempeh | tempeh | tempeh | تمبيه | of:soybean may:barley
-soy protein, TVP, textured vegetable protein, textured soy protein, soy mince, soy curl, soy chunk, soya mince, soya curl, soya chunk, soya granules, meal maker, soyrizo, soy chorizo, soy crumbles, soya nugget | soja texturizada, carne de soja | protéine de soja | بروتين الصويا | of:soybean may:wheat
+soy protein, TVP, textured vegetable protein, textured soy protein, soy mince, soy curl, soy chunk, soya mince, soya curl, soya chunk, soya granules, meal maker, soyrizo, soy chorizo, soy crumbles, soya nugget, soy nugget | soja texturizada, carne de soja | protéine de soja | بروتين الصويا | of:soybean may:wheat
 meat substitute, Quorn, Quorn mince, veggie burger, veggie sausage, veggie mince, vegetable burger, vegetable sausage, vegetable mince | carne vegetal | steak végétal, haché végétal | بديل اللحم | may:soybean,wheat any:egg,milk,nut
 plant mince, Beyond Meat, Beyond Beef, Beyond Burger, Beyond Sausage, Impossible Burger, Impossible Beef, Impossible meat, Gardein, Tofurky, Field Roast, mock meat, mock duck, mock chicken, chick'n, veggie crumbles, meatless crumbles, veggie dog, facon | carne vegana, Heura | simili-carne, viande végétale | لحم نباتي خالص | is:meat-substitute
 mycoprotein | micoproteína | mycoprotéine | بروتين فطري | is:meat-substitute may:egg,milk
 bean burger, black bean burger, lentil burger | hamburguesa de legumbres | galette végétale | برغر البقول | is:meat-substitute of:legume may:egg,nut
+plant bacon, tempeh bacon, coconut bacon, mushroom bacon, tofu bacon, eggplant bacon, veggie bacon | beicon vegetal | lardon végétal, lardons végétaux | بيكون نباتي خالص | is:meat-substitute
 aquafaba, chickpea water, chickpea liquid, chickpea brine | aquafaba | aquafaba | ماء الحمص | of:chickpea
 hummus, houmous, hommus, humus, hoummos | hummus, humus | houmous, hoummous, hummus | حمص بطحينة, حمص بالطحينة | of:chickpea,tahini may:garlic
 falafel | falafel | falafel | فلافل, طعمية | may:chickpea,fava-bean,wheat,sesame

@@ -31,7 +31,7 @@ pike, perch, zander, walleye, pickerel, pikeperch | lucio, perca, lucioperca | b
 salmon, sockeye, coho, chinook, king salmon | salmón | saumon | سلمون, سالمون | is:fish
 smoked salmon, lox, gravlax, gravadlax, gravad lax, nova lox | salmón ahumado | saumon fumé, gravlax | سلمون مدخن | is:salmon
 trout, Arctic char, steelhead | trucha | truite, omble, omble chevalier | تروتة, سلمون مرقط | is:fish
-tuna, ahi, albacore, yellowfin, bluefin, skipjack, tunafish, maguro, sashimi tuna | atún, bonito, ventresca, bonito del norte, mojama, melva | thon, germon | تونة, تونا, تن | is:fish
+tuna, ahi, albacore, yellowfin, bluefin, skipjack, tunafish, maguro, sashimi tuna | atún, bonito, ventresca, bonito del norte, mojama, melva, solomillo de atún | thon, germon | تونة, تونا, تن | is:fish
 swordfish | pez espada, emperador | espadon | أبو سيف | is:fish
 mahi-mahi, mahi, dolphinfish, mahimahi | lampuga | coryphène | ماهي ماهي | is:fish
 kingfish, yellowtail, hamachi, amberjack, cobia, wahoo, seer fish, surmai, king mackerel | pez limón, medregal | sériole | كنعد | is:fish
@@ -61,7 +61,7 @@ shellfish | marisco | fruits de mer | محاريات | is:seafood any:crustacean
 crustacean | crustáceo | crustacé | قشريات | is:shellfish has:crustaceans
 mollusc, mollusk | molusco | mollusque, coquillage | رخويات | is:shellfish has:molluscs
 jellyfish | medusa | méduse | قنديل البحر | is:seafood
-shrimp, prawn, king prawn, tiger prawn, jhinga, shrimps, krill, ebi | gamba, camarón, langostino, gambón, quisquilla, carabinero | crevette, gambas | روبيان, جمبري, قريدس, ربيان, قمرون | is:crustacean
+shrimp, prawn, king prawn, tiger prawn, jhinga, shrimps, krill, ebi | gamba, camarón, langostino, gambón, quisquilla, carabinero, gambita | crevette, gambas | روبيان, جمبري, قريدس, ربيان, قمرون | is:crustacean
 dried shrimp | camarón seco | crevette séchée | روبيان مجفف | is:shrimp
 crab, crabmeat, Dungeness, king crab, snow crab, blue crab, soft-shell crab | cangrejo, jaiba, centollo, buey de mar, nécora, centolla, txangurro | crabe, tourteau, araignée de mer, étrille | سلطعون, كابوريا, سرطان البحر, قبقب | is:crustacean
 lobster, Moreton Bay bug, Balmain bug | langosta, bogavante | homard, langouste | كركند, استاكوزا | is:crustacean
@@ -74,11 +74,11 @@ clam, littleneck, quahog, cherrystone, vongole, pipi, geoduck, steamer clam | al
 razor clam | navaja | couteau de mer | محار السكين | is:clam
 cockle | berberecho | coques | أم الخلول | is:mollusc
 oyster | ostra, ostión | huître | محار | is:mollusc
-scallop, sea scallop, bay scallop | vieira, zamburiña | Saint-Jacques, noix de Saint-Jacques, noix de St-Jacques, coquille Saint-Jacques, coquille St-Jacques, pétoncle | إسكالوب بحري, سكالوب | is:mollusc
-squid, calamari | calamar, chipirón, pota, puntillita, raba | calamar, calmar, encornet, supion, chipiron | حبار, كاليماري | is:mollusc
+scallop, sea scallop, bay scallop | vieira, zamburiña | Saint-Jacques, noix de Saint-Jacques, noix de St-Jacques, coquille Saint-Jacques, coquille St-Jacques, pétoncle, St-Jacques | إسكالوب بحري, سكالوب | is:mollusc
+squid, calamari | calamar, chipirón, pota, puntillita, raba, chopito | calamar, calmar, encornet, supion, chipiron | حبار, كاليماري | is:mollusc
 squid ink | tinta de calamar | encre de seiche | حبر الحبار | is:mollusc of:squid
 cuttlefish | sepia, jibia, choco | seiche | سبيط | is:mollusc
-octopus | pulpo | poulpe, pieuvre | أخطبوط | is:mollusc
+octopus | pulpo, pulpito | poulpe, pieuvre | أخطبوط | is:mollusc
 snail, escargot | caracol | escargot | حلزون | is:mollusc
 whelk, conch, winkle, periwinkle, limpet, scungilli | bígaro, lapa, cañaílla | bulot, bigorneau, lambi | حلزون البحر | is:mollusc
 abalone | abulón | ormeau | أذن البحر | is:mollusc

@@ -1,5 +1,5 @@
 export const SPICES = `
-salt, sea salt, kosher salt, table salt, rock salt, namak, pickling salt, canning salt, Celtic salt, sel gris, sendha namak | sal, sal gorda | sel, gros sel | ملح | staple
+salt, sea salt, kosher salt, table salt, rock salt, namak, pickling salt, canning salt, Celtic salt, sel gris, sendha namak, ice cream salt | sal, sal gorda | sel, gros sel | ملح | staple
 flaky salt, flaky sea salt, fleur de sel, Maldon | flor de sal, sal en escamas | fleur de sel | رقائق الملح | is:salt staple
 smoked salt | sal ahumada | sel fumé | ملح مدخن | is:salt
 black salt, kala namak | sal negra | sel noir | ملح أسود
@@ -32,7 +32,7 @@ chipotle, morita | chipotle | chipotle | شيبوتلي | is:chilli
 ancho, pasilla | chile ancho, pasilla | piment ancho | فلفل أنشو | is:chilli
 guajillo, chile de árbol, árbol | guajillo, chile de árbol | guajillo | غواخيو | is:chilli
 cascabel, mulato, chiltepin, pequín, piquin, puya chilli, New Mexico chilli, ají panca | chile cascabel, chile mulato, chile piquín, chiltepín, ají panca | piment cascabel | فلفل كاسكابيل | is:chilli
-ñora | ñora, pimiento choricero | ñora | فلفل نيورا | is:spice of:bell-pepper
+ñora | ñora, pimiento choricero, carne de pimiento choricero | ñora | فلفل نيورا | is:spice of:bell-pepper
 cumin, jeera, zeera, jira, shahi jeera | comino | cumin | كمون | is:spice
 coriander seed, ground coriander, coriander powder, dhania powder, dhaniya powder, dhana | semilla de cilantro, cilantro molido, coriandro | graine de coriandre, coriandre moulue, coriandre en poudre | كزبرة يابسة, كزبرة جافة, كزبرة ناشفة, كزبرة مطحونة, بذور الكزبرة | is:spice
 fennel seed, ground fennel, fennel pollen, saunf | semilla de hinojo | graine de fenouil | بذور الشمر | is:spice
@@ -44,9 +44,9 @@ nigella, kalonji, black onion seed, black cumin, onion seed | neguilla, comino n
 fenugreek, methi, kasuri methi, kasoori methi, kasturi methi | fenogreco, alholva | fenugrec | حلبة | is:spice
 ajwain, carom, carom seed, omam | ajowan | ajowan | نانخة | is:spice
 anise, aniseed, anise seed | anís, matalahúva | anis | يانسون, ينسون | is:spice
-star anise | anís estrellado | badiane, anis étoilé | يانسون نجمي, نجمة يانسون | is:spice
+star anise, chakra phool | anís estrellado | badiane, anis étoilé | يانسون نجمي, نجمة يانسون | is:spice
 cardamom, cardamon, elaichi, elachi | cardamomo | cardamome | هيل, هال, حبهان | is:spice
-cinnamon, cassia, dalchini, cinamon, cinammon, canela | canela | cannelle, canelle | قرفة, دارسين | is:spice
+cinnamon, cassia, dalchini, cinamon, cinammon, canela, cassia bark, cinnamon bark | canela | cannelle, canelle | قرفة, دارسين | is:spice
 clove, laung, lavang | clavo, clavo de olor | clou de girofle, girofle | قرنفل, كبش قرنفل | is:spice
 nutmeg, jaiphal | nuez moscada | noix de muscade, muscade, noix muscade | جوزة الطيب, جوز الطيب | is:spice
 mace, javitri | macis | macis | قشرة جوزة الطيب | is:spice
@@ -77,7 +77,7 @@ mixed spice, pumpkin spice, pumpkin pie spice, apple pie spice, gingerbread spic
 ras el hanout, ras al hanout | ras el hanout | ras el hanout, raz el hanout | رأس الحانوت | is:spice of:cumin,cinnamon,ginger,coriander-seed
 baharat, seven spice | baharat | baharat | سبع بهارات, بهارات مشكلة, بهارات سبعة | is:spice of:allspice,cinnamon,clove,cumin
 kabsa spice, biryani spice, biryani masala | especias para kabsa | épices kabsa | بهارات كبسة, بهارات برياني, بهارات مندي, بهارات شاورما | is:spice of:cardamom,cinnamon,cumin
-poultry seasoning, steak seasoning, fish seasoning, chicken seasoning, seafood seasoning, crab boil | especias para pollo | épices pour poulet | بهارات دجاج, بهارات لحم, بهارات سمك | is:spice may:celery,mustard-seed,onion,garlic
+poultry seasoning, steak seasoning, fish seasoning, chicken seasoning, seafood seasoning, crab boil, sausage seasoning, Italian sausage seasoning, burger seasoning, hamburger seasoning, chicken style seasoning | especias para pollo | épices pour poulet | بهارات دجاج, بهارات لحم, بهارات سمك | is:spice may:celery,mustard-seed,onion,garlic
 za'atar, zaatar, zatar | zaatar | zaatar | زعتر | is:spice of:thyme,sumac,sesame may:wheat
 dukkah, dukka | dukkah | dukkah | دقة | is:spice of:sesame may:nut,wheat
 berbere | berbere | berbéré | بربري | is:spice of:chilli,fenugreek
@@ -90,7 +90,7 @@ shichimi togarashi, togarashi, shichimi | shichimi | shichimi | توغاراشي
 furikake | furikake | furikake | فوريكاكي | is:spice of:sesame,nori may:fish,egg,soy-sauce,milk,shrimp
 Tajín | Tajín | Tajín | تاخين | is:spice of:chilli,lime
 lemon pepper | pimienta con limón | poivre citronné | فلفل ليموني | is:spice of:black-pepper,lemon
-long pepper, cubeb, pippali, timut pepper, grains of Selim, pepperberry | pimienta larga | poivre long, poivre de Timut | دار فلفل, كبابة | is:spice
+long pepper, cubeb, pippali, timut pepper, grains of Selim, pepperberry, kabab chini | pimienta larga | poivre long, poivre de Timut | دار فلفل, كبابة | is:spice
 dill seed | semilla de eneldo | graine d'aneth | بذور الشبت | is:spice
 anardana | anardana | anardana | أناردانا | is:spice of:pomegranate
 kokum, kudampuli, gamboge | kokum | kokum | كوكوم | is:spice
@@ -104,6 +104,7 @@ suya spice, suya, yaji | especias suya | épices suya, kankankan | بهارات 
 mitmita | mitmita | mitmita | ميتميتا | is:spice of:chilli
 khmeli suneli | khmeli suneli | khmeli suneli | خميلي سونيلي | is:spice of:fenugreek,coriander-seed may:celery
 everything bagel seasoning, everything seasoning, everything but the bagel seasoning, bagel seasoning, everything bagel spice | sazonador para bagel | assaisonnement pour bagel | بهارات البيغل | is:spice of:sesame,poppy-seed,garlic,onion
+tadka, tarka, chhonk | tadka | tadka | تادكا | is:spice may:ghee,mustard-seed,cumin,asafoetida
 onion salt | sal de cebolla | sel à l'oignon | ملح البصل | of:salt,onion
 chicken salt | sal de pollo | sel de poulet | ملح الدجاج | of:salt may:chicken,wheat,onion,garlic
 meat tenderizer, meat tenderiser, papain | ablandador de carne | attendrisseur | مطري اللحم

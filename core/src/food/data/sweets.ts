@@ -13,7 +13,7 @@ Tim Tam, TimTam, Penguin biscuit, chocolate biscuit, chocolate cookie, chocolate
 chocolate chip cookie, Chips Ahoy | galleta con chispas de chocolate | cookie aux pépites de chocolat | كوكيز الشوكولاتة | is:biscuit of:chocolate may:butter,egg,nut
 peanut butter cookie, Nutter Butter | galleta de cacahuete | biscuit à la cacahuète | بسكويت الفول السوداني | is:biscuit of:peanut may:butter,egg
 vanilla wafer, Nilla wafer, Nilla | galleta de vainilla | gaufrette à la vanille | ويفر فانيليا | is:biscuit may:milk,egg
-sugar cookie, butter cookie, butter biscuit, Chessmen, custard cream, animal cracker, Teddy Grahams | pasta de té | galette bretonne, langue de chat | بسكويت الزبدة | is:biscuit may:butter,egg
+sugar cookie, butter cookie, butter biscuit, Chessmen, custard cream, animal cracker, Teddy Grahams, Scotch Finger, Butternut Snap | pasta de té | galette bretonne, langue de chat | بسكويت الزبدة | is:biscuit may:butter,egg
 Hobnob, oat biscuit, oatmeal cookie, Anzac biscuit, oatcake, flapjack | galleta de avena | biscuit à l'avoine | بسكويت الشوفان | is:biscuit of:oats may:butter,egg
 Jaffa cake | Jaffa cake | Pim's | كيك جافا | is:biscuit of:egg,chocolate,orange
 biscotti, cantucci, cantuccini | carquiñol | croquant aux amandes | بيسكوتي | is:biscuit of:egg may:nut,butter
@@ -39,7 +39,7 @@ peanut butter cup, Reese's, Reeses, Reese's cup, Reese's peanut butter cup, PB c
 candy, sweets, candies, lollies, sweeties | golosina, chuche | bonbon, friandise, confiserie | حلوى, سكاكر | of:sugar any:gelatine,carmine,milk,nut,wheat,soybean,egg
 gummy candy, gummies, gummy bear, gummy worm, gumdrop, jelly baby, wine gum, Haribo, fruit pastille, Starburst | gominola, gomita | bonbon gélifié, fraise Tagada | حلوى جيلاتينية, هاريبو | is:candy may:gelatine,carmine,wheat
 jelly bean, jellybean, Skittles, Nerds, Sour Patch Kids, Swedish Fish | caramelo de goma | dragibus | جيلي بينز, سكيتلز | is:candy may:carmine,gelatine
-hard candy, boiled sweet, lollipop, Jolly Rancher, Life Savers, Red Hots, Pop Rocks, rock candy | caramelo duro, piruleta | sucette, berlingot | مصاصة | is:candy
+hard candy, boiled sweet, lollipop, Jolly Rancher, Life Savers, Red Hots, Pop Rocks, rock candy, Minties | caramelo duro, piruleta | sucette, berlingot | مصاصة | is:candy
 candy cane, peppermint candy, peppermint stick, starlight mint | bastón de caramelo | sucre d'orge | عصا الحلوى | is:candy of:mint
 candy corn | caramelo de maíz | bonbon maïs | حلوى الذرة | is:candy may:gelatine,honey,egg,sesame
 candy floss, cotton candy, fairy floss, candyfloss | algodón de azúcar | barbe à papa | غزل البنات | is:candy
@@ -64,12 +64,12 @@ chocolate ice cream | helado de chocolate | glace au chocolat | آيس كريم 
 sorbet | sorbete | sorbet | سوربيه | may:fruit,egg
 pudding, flan | flan, pudin | flan | بودينغ, مهلبية | may:milk,egg any:wheat
 instant pudding, instant pudding mix, vanilla pudding, chocolate pudding, Angel Delight, vanilla pudding mix, chocolate pudding mix | pudin instantáneo | crème dessert, pouding | بودينغ سريع | is:pudding
-Doritos, cheese puff, Cheetos, Wotsits, Twisties | Doritos, gusanitos | Doritos | دوريتوس | of:corn may:cheese,wheat,soybean
+Doritos, cheese puff, Cheetos, Wotsits, Twisties, Takis, Bugles, Funyuns, Cheezels | Doritos, gusanitos | Doritos | دوريتوس | of:corn may:cheese,wheat,soybean
 sherbet | sorbete de leche | sorbet au lait | شربات مثلج | may:milk,egg,fruit,gelatine
 butterscotch, butterscotch chip, butterscotch sauce, butterscotch morsel | butterscotch | butterscotch | باترسكوتش | of:sugar,butter may:soybean,barley
 peanut butter chip, peanut butter morsel, PB chip | chispa de cacahuete | pépite de cacahuète | رقائق زبدة الفول السوداني | of:peanut may:milk,soybean
 chocolate bar, candy bar, fun size bar | chocolatina | barre chocolatée | لوح شوكولاتة | is:chocolate
-chocolate button, Hershey's Kiss, Hershey's Kisses, Hershey Kiss, chocolate kiss, Hershey bar, Hershey's bar, Cadbury Flake, Flake bar, Twirl bar, Aero bar, Galaxy bar, Milka, Freddo, Cadbury Dairy Milk, Dairy Milk bar | botón de chocolate, Milka | palet de chocolat, Milka | أزرار الشوكولاتة, جالكسي | is:chocolate may:milk
+chocolate button, Hershey's Kiss, Hershey's Kisses, Hershey Kiss, chocolate kiss, Hershey bar, Hershey's bar, Cadbury Flake, Flake bar, Twirl bar, Aero bar, Galaxy bar, Milka, Freddo, Cadbury Dairy Milk, Dairy Milk bar, Wispa, Minstrels, Jaffas, Raisinets, Revels | botón de chocolate, Milka | palet de chocolat, Milka | أزرار الشوكولاتة, جالكسي | is:chocolate may:milk,wheat
 Snickers, Snickers bar | Snickers | Snickers | سنيكرز | of:milk-chocolate,peanut,caramel may:egg
 Mars bar, Milky Way, Three Musketeers, Musketeers | barrita Mars, Milky Way | barre Mars, Milky Way | مارس, ميلكي واي | of:milk-chocolate may:egg,barley
 Twix | Twix | Twix | تويكس | of:milk-chocolate,flour,caramel
@@ -123,4 +123,8 @@ mousse | mousse | mousse | موس | may:egg,cream,gelatine,chocolate
 panna cotta | panna cotta | panna cotta | بانا كوتا | of:cream may:gelatine
 tiramisu | tiramisu | tiramisu | تيراميسو | of:mascarpone,ladyfinger,coffee may:alcohol
 calisson | calisson | calisson | كاليسون | of:almond,candied-fruit may:egg
+corn nut, toasted corn snack | kikos, maíz tostado | maïs soufflé grillé | ذرة محمصة | of:corn
+nut chocolate, Turtles, Whatchamacallit, Quality Street, Fruit and Nut bar, Whole Nut, Topic bar, Nutrageous | chocolate con almendras, chocolate con avellanas | chocolat aux noisettes, chocolat aux amandes | شوكولاتة بالمكسرات | of:nut,chocolate
+Lion bar, Boost bar, Double Decker, Coffee Crisp, Chokito | barrita Lion | barre Lion | لايون | of:milk-chocolate may:wheat,peanut,egg
+coconut ice cream, nice cream, banana nice cream, coconut milk ice cream | helado vegetal | glace végétale | آيس كريم جوز الهند | may:coconut,banana,milk,nut,soybean
 `;

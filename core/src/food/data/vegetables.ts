@@ -1,23 +1,23 @@
 export const VEGETABLES = `
-vegetable, veg, veggie, crudités, mixed veg, sabzi, stir-fry mix | verdura, hortaliza, vegetales, menestra | légume, crudités, macédoine | خضار, خضروات, خضراوات | any:celery
+vegetable, veg, veggie, crudités, mixed veg, sabzi, stir-fry mix, vegetable blend, vegetable medley, vegetable mix, veggie mix, veggie blend | verdura, hortaliza, vegetales, menestra | légume, crudités, macédoine | خضار, خضروات, خضراوات | any:celery
 onion, yellow onion, white onion, brown onion, Spanish onion, sweet onion, Vidalia onion, pyaz, pyaaz, Vidalia, Walla Walla, kanda | cebolla | oignon, ognon | بصل | is:vegetable
 red onion, purple onion | cebolla morada, cebolla roja | oignon rouge | بصل أحمر, بصلة حمراء | is:onion
 pearl onion, baby onion, button onion, pickling onion, cocktail onion, cipollini | cebollita, cebolla perla | oignon grelot | بصل قاورما | is:onion
 spring onion, scallion, green onion, salad onion, Welsh onion, negi | cebolleta, cebolla de verdeo, cebolla verde, cebolla larga, cebolla china, cebolla tierna, cebollín, cebolla cambray, cebolla de cambray, cebollita china, calçot | oignon nouveau, oignon vert, cébette, ciboule, échalote verte, oignon frais | بصل أخضر | is:onion
 shallot, eschalot, banana shallot, eschallot, echalion, French shallot | chalota, chalote, echalote, escalonia | échalote, échalotte, échalote française, échalion | شالوت, كراث أندلسي | is:onion
-garlic, garlic clove, lehsun, lahsun | ajo | ail | ثوم, توم | is:vegetable
+garlic, garlic clove, lehsun, lahsun | ajo, ajito | ail | ثوم, توم | is:vegetable
 black garlic | ajo negro | ail noir | ثوم أسود | is:garlic
 wild garlic, ramp, ramson | ajo silvestre, ajo de oso | ail des ours | ثوم بري | is:garlic
 green garlic, garlic scape | ajete, ajo tierno | aillet | ثوم أخضر | is:garlic
 leek | puerro, poro, ajo porro | poireau | كراث, كرات أخضر | is:vegetable
 ginger, ginger root, gingerroot, adrak | jengibre, kion | gingembre | زنجبيل, جنزبيل, سكنجبير | is:vegetable
 galangal | galanga | galanga | خولنجان | is:vegetable
-tomato, plum tomato, Roma tomato, beefsteak tomato, beef tomato, vine tomato, San Marzano tomato, tamatar, San Marzano, Campari tomato, truss tomato, Roma | tomate, jitomate, tomate pera, tomate de pera, tomate perita | tomate, tomate cœur de bœuf, tomate grappe | طماطم, بندورة, طماطة, مطيشة, قوطة | is:vegetable
+tomato, plum tomato, Roma tomato, beefsteak tomato, beef tomato, vine tomato, San Marzano tomato, tamatar, San Marzano, Campari tomato, truss tomato, Roma, steak tomato | tomate, jitomate, tomate pera, tomate de pera, tomate perita | tomate, tomate cœur de bœuf, tomate grappe | طماطم, بندورة, طماطة, مطيشة, قوطة | is:vegetable
 cherry tomato, grape tomato, Sungold, baby plum tomato | tomate cherry, tomate cereza, tomatito | tomate cerise | طماطم كرزية, طماطم شيري, بندورة كرزية | is:tomato
 canned tomato, tinned tomato | tomate en lata, tomate en conserva, tomate triturado | tomate en conserve, tomate en boîte, tomate concassée | طماطم معلبة | is:tomato
 sun-dried tomato, sundried tomato, sun-blushed tomato, sunblush tomato, dried tomato | tomate seco, tomate deshidratado | tomate séchée, tomate confite | طماطم مجففة | is:tomato may:sulphite
 tomatillo | tomatillo, miltomate | tomatille | توماتيو | is:vegetable
-potato, spud, russet, Yukon Gold, Maris Piper, King Edward, aloo, tater, tattie, Desiree, Kipfler, Sebago, Idaho potato, Charlotte potato, Rooster potato | patata, papa | pomme de terre, patate, bintje, ratte, pdt | بطاطس, بطاطا | is:vegetable
+potato, spud, russet, Yukon Gold, Maris Piper, King Edward, aloo, tater, tattie, Desiree, Kipfler, Sebago, Idaho potato, Charlotte potato, Rooster potato, butter potato, butter gold potato | patata, papa | pomme de terre, patate, bintje, ratte, pdt | بطاطس, بطاطا | is:vegetable
 new potato, baby potato, salad potato, fingerling, Jersey Royal, creamer potato, chat potato | patata nueva, papa criolla, papita cambray | pomme de terre nouvelle, pomme de terre grenaille, grelot | بطاطس بيبي | is:potato
 sweet potato, kumara, sweetpotato, shakarkandi | boniato, batata, camote | patate douce | بطاطا حلوة, بطاطس حلوة | is:vegetable
 yam, nagaimo, suran | ñame | igname | يام | is:vegetable
@@ -43,7 +43,7 @@ lotus root | raíz de loto | racine de lotus | جذر اللوتس | is:vegetabl
 burdock, gobo | bardana | bardane | أرقطيون | is:vegetable
 water chestnut | castaña de agua | châtaigne d'eau | كستناء الماء | is:vegetable
 bamboo shoot | brote de bambú | pousse de bambou | براعم الخيزران | is:vegetable
-heart of palm, palm heart | palmito | cœur de palmier | قلب النخيل, جمار | is:vegetable
+heart of palm, palm heart, Palmini, hearts of palm pasta, heart of palm noodle | palmito | cœur de palmier | قلب النخيل, جمار | is:vegetable
 artichoke, globe artichoke | alcachofa, alcaucil | artichaut | خرشوف, أرضي شوكي | is:vegetable
 cardoon | cardo | cardon | خرشوف بري | is:vegetable
 asparagus | espárrago | asperge | هليون | is:vegetable
@@ -68,7 +68,7 @@ piquillo pepper, piquillo, Peppadew | pimiento del piquillo, piquillo | piquillo
 chilli, chilli pepper, hot pepper, hot red pepper, hot green pepper, Fresno pepper, Fresno, hari mirch, mirchi, mirch, chilly, chillie, chilie, finger chilli, cherry pepper, Hatch chilli, Hatch, wax pepper | chile, guindilla, ají, pimiento picante, ají picante | piment, piment fort | فلفل حار, فلفل حريف, فلفل أخضر حار, فلفل أحمر حار, فليفلة حارة | is:vegetable
 jalapeño, jalepeno, jalapeno pepper, halapeno | jalapeño, cuaresmeño | jalapeño | هالبينو, هالابينو | is:chilli
 serrano chilli, serrano | chile serrano | piment serrano | فلفل سيرانو | is:chilli
-habanero, Scotch bonnet | habanero | habanero, piment antillais | هابانيرو | is:chilli
+habanero, Scotch bonnet, goat pepper | habanero | habanero, piment antillais | هابانيرو | is:chilli
 poblano, Anaheim | poblano | poblano | بوبلانو | is:chilli
 bird's eye chilli, bird chilli, bird eye chilli, Thai chilli | chile ojo de pájaro | piment oiseau | فلفل تايلندي | is:chilli
 Padrón pepper, shishito | pimiento de Padrón | piment de Padrón | فلفل بادرون | is:chilli
@@ -96,17 +96,17 @@ collard greens, collard, spring greens | berza | chou cavalier | كرنب ورق
 broccoli, calabrese | brócoli, brécol | brocoli | بروكلي, بروكولي | is:vegetable
 broccolini, Tenderstem, gai lan | bimi | broccolini | بروكليني | is:broccoli
 broccoli rabe, broccoli raab, rapini, turnip greens | grelo | brocoli-rave | أوراق اللفت | is:vegetable
-cauliflower, cauliflower rice, gobi, phool gobi, cauli | coliflor | chou-fleur | قرنبيط, قنبيط, زهرة | is:vegetable
+cauliflower, cauliflower rice, gobi, phool gobi, cauli, riced cauliflower, cauli rice | coliflor | chou-fleur | قرنبيط, قنبيط, زهرة | is:vegetable
 romanesco | romanesco | romanesco, chou romanesco | رومانيسكو | is:cauliflower
 spinach, palak, saag | espinaca | épinard | سبانخ | is:vegetable
 chard, Swiss chard, rainbow chard, silverbeet | acelga | blette, bette | سلق | is:vegetable
 mustard greens, mustard leaf, mizuna | hoja de mostaza | feuille de moutarde | أوراق الخردل | is:vegetable has:mustard
-salad leaves, salad leaf, salad greens, salad mix, green salad, mixed salad, leaf salad, greens, mesclun, spring mix | mezclum, ensalada verde | salade verte, salade, mesclun | خضار ورقية, سلطة خضراء | is:vegetable
-lettuce, iceberg, butter lettuce, Bibb lettuce, Boston lettuce, butterhead, oak leaf lettuce, lollo rosso | lechuga | laitue, batavia, feuille de chêne | خس | is:salad-leaves
+salad leaves, salad leaf, salad greens, salad mix, green salad, mixed salad, leaf salad, greens, mesclun, spring mix, salad blend, power greens | mezclum, ensalada verde | salade verte, salade, mesclun | خضار ورقية, سلطة خضراء | is:vegetable
+lettuce, iceberg, butter lettuce, Bibb lettuce, Boston lettuce, butterhead, oak leaf lettuce, lollo rosso, butter leaf lettuce, butter leaf, lettuce wrap, lettuce cup | lechuga | laitue, batavia, feuille de chêne | خس | is:salad-leaves
 romaine, cos, Little Gem, gem lettuce, Baby Gem | lechuga romana, cogollo | romaine, sucrine | خس روماني | is:lettuce
 arugula, rocket, rucola, roquette | rúcula, arúgula, rúgula | roquette | جرجير, روكا | is:salad-leaves
 watercress, cress | berro | cresson | جرجير الماء, رشاد | is:salad-leaves
-lamb's lettuce, mâche, corn salad | canónigo | mâche | خس النعجة | is:salad-leaves
+lamb's lettuce, mâche, corn salad, lamb lettuce | canónigo | mâche | خس النعجة | is:salad-leaves
 endive, chicory, Belgian endive, witloof, witlof | endibia, endivia | endive, chicon | أنديف | is:vegetable
 escarole, frisée | escarola | scarole, frisée | هندباء مجعدة | is:salad-leaves
 radicchio, Treviso, tardivo, puntarelle | radicchio, achicoria | trévise | راديكيو | is:salad-leaves
@@ -117,7 +117,7 @@ nettle | ortiga | ortie | قراص | is:vegetable
 molokhia, mulukhiyah, jute leaf | molokhia | corète | ملوخية | is:vegetable
 mallow | malva | mauve | خبيزة | is:vegetable
 vine leaf, grape leaf | hoja de parra | feuille de vigne | ورق عنب, ورق دوالي, أوراق العنب | is:vegetable
-nopal, nopales, cactus | nopal | nopal | ألواح الصبار | is:vegetable
+nopal, nopales, cactus | nopal, nopalito | nopal | ألواح الصبار | is:vegetable
 samphire, sea bean | salicornia | salicorne | ساليكورنيا | is:vegetable
 rhubarb | ruibarbo | rhubarbe | راوند | is:vegetable
 mirepoix, soffritto | mirepoix | mirepoix | ميربوا | is:vegetable of:onion,carrot,celery
@@ -143,8 +143,8 @@ kombu, kelp | kombu | kombu | كومبو | is:seaweed
 wakame | wakame | wakamé | واكامي | is:seaweed
 salad | ensalada | salade composée | سلطة | any:vegetable
 coleslaw, slaw, cole slaw | ensalada de col | coleslaw, salade de chou | كول سلو | of:cabbage may:mayonnaise,milk
-mashed potato, mash | puré de patata, puré de papa | purée de pomme de terre | بطاطس بوريه | of:potato may:butter
-French fries, fries, oven chips, hash brown, tater tot, hashbrown, potato gem, waffle fries, rösti | patata frita, papa frita | frites | بطاطس مقلية, بطاطا مقلية | of:potato may:wheat
+mashed potato, potato mash, leftover mash | puré de patata, puré de papa | purée de pomme de terre | بطاطس بوريه | of:potato may:butter
+French fries, fries, oven chips, hash brown, tater tot, hashbrown, potato gem, waffle fries, rösti, steak fries, tots, sweet potato fries | patata frita, papa frita | frites | بطاطس مقلية, بطاطا مقلية | of:potato may:wheat
 fried onion, crispy onion, French fried onion, fried shallot, crispy shallot | cebolla frita, cebolla crujiente | oignon frit | بصل مقلي, بصل مقرمش | of:onion may:wheat
 banana leaf | hoja de plátano | feuille de bananier | ورق الموز
 onion ring | aro de cebolla | beignet d'oignon | حلقات البصل | is:onion may:batter
@@ -164,6 +164,7 @@ bitter leaf, ugu, waterleaf, cassava leaf, ndolé | hoja de yuca | ndolé, feuil
 chrysanthemum greens, shungiku, tong ho | hoja de crisantemo | chrysanthème comestible | أوراق الأقحوان | is:vegetable
 beet greens, beetroot leaf, beet top | hoja de remolacha | fane de betterave | أوراق الشمندر | is:vegetable of:beetroot
 banana blossom, banana flower | flor de plátano | fleur de bananier | زهرة الموز | is:vegetable
+vegetable noodle, veggie noodle, squash noodle, carrot noodle, cucumber noodle, veggie spiral | espirales de verdura | nouille de légume | نودلز الخضار | is:vegetable
 corn husk | hoja de maíz, hoja de tamal | feuille de maïs | قشر الذرة
 aloe vera | aloe vera, sábila | aloe vera | ألوفيرا
 potato salad | ensaladilla, ensaladilla rusa, ensalada de patata | salade de pommes de terre, salade piémontaise | سلطة بطاطس | of:potato may:mayonnaise,milk,celery,bacon,tuna
@@ -173,4 +174,5 @@ Greek salad | ensalada griega | salade grecque | سلطة يونانية | of:fe
 fattoush | fattoush | fattoush | فتوش | of:pita,tomato,cucumber
 dolma, dolmades, stuffed vine leaf, stuffed grape leaf | dolma | dolma, feuille de vigne farcie | دولمة, يبرق | of:vine-leaf,rice may:meat,pine-nut
 instant mashed potato, potato flake, instant potato | copos de patata | flocons de pomme de terre, purée Mousline | رقائق البطاطس المجففة | of:potato may:milk,sulphite
+vegetable crisp, vegetable chip, veggie chip, kale chip, sweet potato chip, beet chip | chip de verdura | chips de légume | رقائق الخضار | of:vegetable
 `;

@@ -22,7 +22,7 @@ brun brune blond blonde roux gris grise aromatique mer Guérande canne
 moulu moulue battu battue ramolli ramollie refroidi refroidie cuit cuite fendu fendue finement
 fraîchement grossièrement légèrement pommade poudre purée
 
-jus peau écorce pulpe pépin noyau racine fleur pousse extrait arôme cerneau
+jus peau écorce pulpe pépin noyau racine fleur pousse extrait arôme
 
 couleur supplémentaire commerce beau belle lamelles
 

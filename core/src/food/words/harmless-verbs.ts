@@ -17,7 +17,7 @@ finish flake flatten flip fluff fold follow forage form froth fry garnish gather
 griddle grill grind guess halve handle hang happen harden harvest hate heap heat help hollow hope hull
 hydrate import improve include incorporate increase indicate infuse insert instruct intend juice julienne keep
 knead label ladle last layer learn level lift lighten like limit line link liquefy list loosen love
-lower macerate massage match matter measure melt mention microwave mill mind miss moisten
+lower macerate mash massage match matter measure melt mention microwave mill mind miss moisten
 muddle need note notice offer omit open order overcook pack package parboil pare pat peel pick pierce
 pinch pipe pit place plan plate pluck poach poke portion post pound pour prefer preheat prep
 prepare present press prevent prick process produce promise proof prove provide pull pulverize

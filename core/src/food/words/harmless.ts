@@ -28,7 +28,7 @@ export const HARMLESS_WORDS: Translated = {
 export const FALSE_FRIENDS: Translated = {
   en: 'bar bleu coco col con glace lima lin mate mora pain pan papa pasa pay res rape ron sable sal',
   es: 'te mate come',
-  fr: 'mais fondant',
+  fr: 'mais rôti fondant',
   ar: 'حب',
 };
 
@@ -54,7 +54,8 @@ export const IDIOMS: Translated = {
     Arm and Hammer, Clabber Girl, Simple Mills, Primal Kitchen, Follow Your Heart, So Delicious,
     Marks and Spencer, Taste of Home, Cup for Cup, measure for measure, heart healthy,
     fat separator, visible fat, skimmed of fat, trimmed of fat, drained of fat, percent fat,
-    high fat, higher fat, lower fat, less fat, smoke point, smoking point`,
+    high fat, higher fat, lower fat, less fat, smoke point, smoking point,
+    until crisp, till crisp, crisp tender, tender crisp`,
   es: `cucharada de postre, cuchara de café, cucharada de sopa, taza de té de, vaso de yogur de,
     medida de yogur de, para el relleno, para la masa, para la salsa, tamaño de una nuez,
     cucharadita de café de, punto de nieve, materia grasa, punto de sal, tamaño de un huevo,

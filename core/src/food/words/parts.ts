@@ -8,6 +8,7 @@ export const PARTS: { of: string[]; words: string }[] = [
     words: `back belly blade bone breast butt carcass cheek chop claw collar cutlet
   dripping drumette escalope fat feet filet fillet foot joint knuckle leg loin medallion neck rack
   rib saddle shank shin shoulder tail tenderloin tentacle thigh wing casing eye flank heart hock rump
+  drum frame hindquarter forequarter wingtip
   ala alita carcasa carrillera chuleta contramuslo costilla cola espina falda filete grasa lomo muslo
   paleta paletilla pata pechuga pierna solomillo
   aiguillette aile arete carcasse collier cote cotelette cuisse echine epaule gras graisse jarret os
@@ -25,6 +26,7 @@ export const PARTS: { of: string[]; words: string }[] = [
   },
   { of: ['fruit', 'tomato', 'squash', 'seafood'], words: 'chair' },
   { of: ['seafood', 'egg', 'nut', 'pasta'], words: 'shell concha coquille' },
+  { of: ['nut'], words: 'cerneau' },
   { of: ['garlic', 'shallot'], words: 'clove' },
   { of: ['egg', 'spring-onion', 'leek'], words: 'whites' },
   { of: ['meat', 'coffee'], words: 'roast round link' },
