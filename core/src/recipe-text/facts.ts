@@ -1,8 +1,9 @@
 import { tokenize } from '../ingredient';
 import { recipeContentSchema, type RecipeContent } from '../recipe';
 import { fold } from '../text';
+import { DINERS } from '../words';
 import { findDurations, readMinutes } from './durations';
-import { DINERS, readYield, yieldAmount, type RecipeYield } from './yield';
+import { readYield, yieldAmount, type RecipeYield } from './yield';
 
 /** What a line such as "Serves 4" or "Prep: 10 min" says about the whole recipe. */
 export type Fact =

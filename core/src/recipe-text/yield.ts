@@ -14,8 +14,6 @@ import { RECIPE_LIMITS, type RecipeContent } from '../recipe';
 import { fitsLength } from '../text';
 import { DINERS } from '../words';
 
-export { DINERS };
-
 export type RecipeYield = Pick<RecipeContent, 'servings' | 'yieldText'>;
 
 const LEAD_INS = wordSet(
