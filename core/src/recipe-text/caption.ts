@@ -14,6 +14,10 @@ const SENTENCE_END = /(?<=[\p{L})]{2}[.!?؟]|\d[.!?])\s+(?=[\p{Lu}ء-ي])/u;
 const STEP_NUMBER = /(^|\s)((?:step |paso |[ée]tape )?(\d{1,2})[.):])\s?(?=\p{L})/giu;
 /** The words after which a number goes on with the same ingredient. */
 const JOINING = /(?:^|\s)(?:to|or|and|x|about|plus|of|into|in|a|o|y|de|en|ou|et|à|for|para|pour)$/i;
+const GROUP_TITLE = / (?=(?:For|Para|Pour) [^:\d]{1,30}:)/gu;
+const AFTER_AMOUNT = /\p{N}[^.!?]{1,60}$/u;
+/** A video's chapters and its author's links, but not an ingredient that links to a shop. */
+const ASIDE = /^\d{1,2}:\d\d(?::\d\d)? |^[^\p{N}•▪*-]*https?:\/\//u;
 const LONGEST_TITLE_WORDS = 4;
 
 type Part = { section: Section; title: string; text: string };
@@ -35,7 +39,9 @@ function partsOf(line: string, section: Section): Part[] {
     for (const last of words.slice(at, at + LONGEST_TITLE_WORDS).reverse()) {
       const end = last.index + last[0].length;
       const title = line.slice(index, end);
-      const found = /[^\p{L}\p{M}'’ ]/u.test(title) ? null : readSectionTitle(title);
+      const found = /[^\p{L}\p{M}'’ ]/u.test(title)
+        ? null
+        : readSectionTitle(title, open.section === 'ingredients');
       const after = line.slice(end, end + 40);
       // "Preparation: 10 min" is a fact.
       if (!found || found.rest || !isSetOff(title, after) || /^\W{0,3}\d+ ?(?:min|h\b)/.test(after))
@@ -52,14 +58,28 @@ function partsOf(line: string, section: Section): Part[] {
 
 /** Inside a sentence an emoji is a decoration, and before a capital or a number a line break. */
 function piecesOf(text: string, section: Section): string[] {
-  const marked = text.replace(EMOJI_RUN, (run, at: number) => {
-    const goesOn =
-      section !== 'ingredients' &&
-      /^\p{Ll}/u.test(text.slice(at + run.length, at + run.length + 1));
-    return goesOn ? ' ' : '\n';
-  });
+  const endsItem = (at: number): boolean =>
+    section === 'ingredients' ||
+    (section === 'about' && AFTER_AMOUNT.test(text.slice(Math.max(0, at - 60), at)));
+  const marked = text
+    .replace(EMOJI_RUN, (run, at: number) =>
+      !endsItem(at) && /\p{Ll}/u.test(text.charAt(at + run.length)) ? ' ' : '\n',
+    )
+    .replace(GROUP_TITLE, '\n')
+    // "250 g pasta Bake for 30 min" has only a capital where its list ends.
+    .replace(
+      / (?=(\p{Lu}\p{Ll}+) [\p{Ll}\p{N}])/gu,
+      (space, word: string, at: number, all: string) =>
+        section !== 'steps' &&
+        startsWithVerb(word) &&
+        /\p{N}.*\p{Ll}$/u.test(all.slice(Math.max(0, at - 60), at))
+          ? '\n'
+          : space,
+    );
   // A dash inside a sentence is no bullet.
-  const hasBullets = section === 'ingredients' || /^\s*[-–—*]/.test(text) || /[•▪◦‣●■|]/.test(text);
+  const hasBullets =
+    section === 'ingredients' ||
+    /^\s*[-–—*]|[•▪◦‣●■|]|\p{L} [-–] ?\p{N}.*\p{L} [-–] ?\p{N}/u.test(text.slice(0, 500));
   return marked
     .split(/\n|\s{2,}/)
     .flatMap((piece) => (hasBullets ? ` ${piece}`.split(BULLETS) : piece))
@@ -123,7 +143,7 @@ const LINES_OF: Record<Section, (text: string) => string[]> = {
   notes: (text) => piecesOf(text, 'notes'),
 };
 
-export type Caption = { text: string; hashtags: string[] };
+export type Caption = { text: string; hashtags: string[]; asides: string };
 
 /** The caption as a recipe is typed: a title, an ingredient or a step on each line. */
 export function unfoldCaption(caption: string): Caption {
@@ -134,19 +154,23 @@ export function unfoldCaption(caption: string): Caption {
     .replace(KEYCAP, ' $1. ')
     .split(/\r\n?|\n/);
   let section: Section = 'about';
-  const unfolded = lines.map((line) =>
-    partsOf(line.trim(), section)
-      .flatMap((part) => {
-        section = part.section;
-        // An author who gave each item a line of its own has already said where they end.
-        const isOwnLine = lines.length > 3 && !part.title && line.length < 80;
-        const plain = part.text.replace(EMOJI_RUN, ' ').trim();
-        const own = isOwnLine ? [plain] : LINES_OF[section](part.text);
-        return [part.title, ...own].filter(Boolean);
-      })
-      .join('\n'),
-  );
-  return { text: unfolded.join('\n'), hashtags };
+  const isAside = (line: string): boolean =>
+    lines.length > 3 && line.length < 200 && ASIDE.test(line);
+  const unfolded = lines
+    .filter((line) => !isAside(line))
+    .map((line) =>
+      partsOf(line.trim(), section)
+        .flatMap((part) => {
+          section = part.section;
+          // An author who gave each item a line of its own has already said where they end.
+          const isOwnLine = lines.length > 3 && !part.title && line.length < 80;
+          const plain = part.text.replace(EMOJI_RUN, ' ').trim();
+          const own = isOwnLine ? [plain] : LINES_OF[section](part.text);
+          return [part.title, ...own].filter(Boolean);
+        })
+        .join('\n'),
+    );
+  return { text: unfolded.join('\n'), hashtags, asides: lines.filter(isAside).join('\n') };
 }
 
 /** Whether pasted text is a caption that lost its line breaks. */

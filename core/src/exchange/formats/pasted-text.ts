@@ -3,7 +3,7 @@ import { parseIngredient } from '../../ingredient';
 import { RECIPE_LIMITS, type RecipeContent } from '../../recipe';
 import { findRecipeTexts, isFoldedCaption, readRecipeText, unfoldCaption } from '../../recipe-text';
 import { type Draft, type DraftLine, draftWith } from '../draft';
-import { splitAt } from '../fit-limits';
+import { joinPresent } from '../plain-text';
 import { IMPORT_LIMITS, refusal } from '../problem';
 
 function isEvidentIngredient({ text }: DraftLine): boolean {
@@ -20,7 +20,6 @@ export function statedFacts(
 }
 
 const LIST_TITLE = /^\P{L}{0,9}(?:ingr[eé]dient|(?:ال)?(?:مكونات|مقادير))/imu;
-const LONGEST_CAPTION_TITLE = 80;
 
 function draftOf(content: RecipeContent, address: string): Draft {
   const { title, description, ingredients, steps, source, ...facts } = content;
@@ -40,18 +39,22 @@ function isRecipe({ ingredients }: RecipeContent, text: string): boolean {
   return ingredients.length > 0 && (LIST_TITLE.test(text) || ingredients.some(isEvidentIngredient));
 }
 
-/** A caption that holds no recipe is kept whole, as the description. `title` is its video's, if any. */
-export function captionDraft(caption: string, title: string): Draft {
-  const { text, hashtags } = unfoldCaption(caption);
-  const recipe = readRecipeText(title && !text.startsWith(title) ? `${title}\n\n${text}` : text);
-  // A caption's links lead to its author's shop and other videos, so none is its source.
-  if (isRecipe(recipe, text))
-    return { ...draftOf({ ...recipe, source: null }, ''), tags: hashtags };
-  const [firstLine = ''] = text.trim().split('\n');
-  return draftWith({
-    title: title || splitAt(firstLine, LONGEST_CAPTION_TITLE)[0],
-    description: caption.trim(),
-  });
+/** The recipes in a caption, if any. `title` is its video's, which names a recipe that stands alone. */
+export function captionDrafts(caption: string, title: string): Draft[] {
+  const { text, hashtags, asides } = unfoldCaption(caption);
+  const recipes = findRecipeTexts(text).map(({ read }) => read());
+  return recipes
+    .filter((recipe) => isRecipe(recipe, text))
+    .map((recipe) => {
+      const isRenamed = recipes.length === 1 && title !== '' && title !== recipe.title;
+      const description = joinPresent(
+        [isRenamed ? recipe.title : '', recipe.description, asides],
+        '\n\n',
+      );
+      // A caption's links lead to its author's shop and other videos, so none is its source.
+      const draft = draftOf({ ...recipe, description, source: null }, '');
+      return { ...draft, title: isRenamed ? title : recipe.title, tags: hashtags };
+    });
 }
 
 export type PastedRecipe = { title: string; draft: () => Draft };

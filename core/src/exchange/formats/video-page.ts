@@ -1,10 +1,13 @@
+import { unfoldCaption } from '../../recipe-text';
 import { type Draft, draftWith } from '../draft';
-import { oneLine } from '../plain-text';
+import { splitAt } from '../fit-limits';
+import { linesOf, oneLine } from '../plain-text';
 import type { HtmlElement } from './html';
 import { asText, parseJson } from './json';
-import { captionDraft } from './pasted-text';
+import { captionDrafts } from './pasted-text';
 
 const LONGEST_CAPTION = 20_000;
+const LONGEST_TITLE = 80;
 const SUMMARY_TAGS = ['og:description', 'twitter:description', 'description', 'og:title'];
 
 /** What sites put around a caption in their summaries. The group is the caption. */
@@ -35,11 +38,23 @@ function unwrapped(summary: string): string | undefined {
   return WRAPPERS.map((wrapper) => wrapper.exec(summary)?.[1]).find(Boolean);
 }
 
+function isEvidentRecipe({ ingredients, steps }: Draft): boolean {
+  return steps.length > 0 && ingredients.filter(({ text }) => /\p{N}/u.test(text)).length > 1;
+}
+
+function keptCaption(caption: string, title: string): Draft {
+  const [firstLine = ''] = linesOf(unfoldCaption(caption).text);
+  return draftWith({
+    title: title || splitAt(firstLine, LONGEST_TITLE)[0],
+    description: caption.trim(),
+  });
+}
+
 /**
- * The recipe in a page's caption. A video or a post whose caption holds none still gives its
- * caption, so that it is kept with its picture and link. Any other page gives null.
+ * The recipes in a page's caption. A video or a post whose caption holds none still gives its
+ * caption, so that it is kept with its picture and link. Any other page gives nothing.
  */
-export function captionedDraft(elements: HtmlElement[]): Draft | null {
+export function captionedDrafts(elements: HtmlElement[]): Draft[] {
   const metas = elements.filter(({ tag }) => tag === 'meta').map(({ attributes }) => attributes);
   const meta = (wanted: string): string =>
     metas
@@ -57,9 +72,14 @@ export function captionedDraft(elements: HtmlElement[]): Draft | null {
       Boolean,
     ) ||
     summaries.some(unwrapped);
-  const [caption = ''] = [...whole, ...summaries.map((one) => unwrapped(one) ?? one)].sort(
+  const captions = [...new Set([...whole, ...summaries.map((one) => unwrapped(one) ?? one)])].sort(
     (a, b) => b.length - a.length,
   );
+  // The plain description is often the site's own slogan.
+  const caption =
+    captions.find((one) => one && (one === summaries[0] || one !== meta('description'))) ??
+    captions[0] ??
+    '';
   const stated = meta('og:title').replace(SITE_SUFFIX, '');
   // Some sites give a post no title, and repeat its caption or name its author there.
   const repeatsCaption =
@@ -67,9 +87,11 @@ export function captionedDraft(elements: HtmlElement[]): Draft | null {
   const title =
     repeatsCaption || unwrapped(stated) || /TikTok|Instagram/.test(stated) ? '' : stated;
 
-  const recipe = captionDraft(caption, title);
-  const amounts = recipe.ingredients.filter(({ text }) => /\p{N}/u.test(text));
-  if (!(isPost && caption) && (amounts.length < 2 || recipe.steps.length === 0)) return null;
+  const recipes =
+    captions
+      .map((one) => captionDrafts(one, title).filter((draft) => isPost || isEvidentRecipe(draft)))
+      .find((drafts) => drafts.length > 0) ?? [];
+  if (recipes.length === 0 && isPost && caption) recipes.push(keptCaption(caption, title));
   const cover = meta('og:image') || meta('twitter:image') || quotedIn(scripts, COVER_IN_SCRIPT);
-  return draftWith({ ...recipe, photos: cover ? [{ reference: cover }] : [] });
+  return recipes.map((recipe) => ({ ...recipe, photos: cover ? [{ reference: cover }] : [] }));
 }

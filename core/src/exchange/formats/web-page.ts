@@ -18,7 +18,7 @@ import { visibleRecipes } from './page-lists';
 import { asPaprikaPage } from './paprika-page';
 import { schemaOrgDraft } from './schema-org';
 import { recipesInScript } from './script-data';
-import { captionedDraft } from './video-page';
+import { captionedDrafts } from './video-page';
 
 const CARD_NOTES =
   /(?:^|\s)(?:wprm-recipe|tasty-recipes|mv-create|wpzoom-recipe|recipe)-notes(?:-container)?(?:\s|$)/;
@@ -132,7 +132,7 @@ export function webPageDrafts(html: string, address: string): Draft[] {
   const page = factsOfPage(elements);
 
   const stated = draftsOfPage(root, elements);
-  const drafts = stated.length > 0 ? stated : [captionedDraft(elements) ?? []].flat();
+  const drafts = stated.length > 0 ? stated : captionedDrafts(elements);
   const exported =
     !address && drafts.length === 1 && drafts[0] && asPaprikaPage(drafts[0], elements);
   if (exported) return [exported];

@@ -25,6 +25,8 @@ describe('a caption', () => {
     'Garlic noodles | Ingredients: 200 g noodles, 3 cloves garlic, 2 tbsp soy sauce. Instructions: Boil the noodles. Toss with the garlic and soy sauce.',
     'Garlic noodles  Ingredients - 200 g noodles - 3 cloves garlic - 2 tbsp soy sauce  Steps - Boil the noodles. - Toss with the garlic and soy sauce.',
     'Garlic noodles ✨ • 200 g noodles • 3 cloves garlic • 2 tbsp soy sauce 👉 Boil the noodles. Toss with the garlic and soy sauce.',
+    'Garlic noodles -200 g noodles -3 cloves garlic -2 tbsp soy sauce Boil the noodles. Toss with the garlic and soy sauce.',
+    'Garlic noodles Ingredients 👇 ✅ 200 g noodles ✅ 3 cloves garlic ✅ 2 tbsp soy sauce How to make it: Boil the noodles. Toss with the garlic and soy sauce.',
     'Garlic noodles: 200 g noodles, 3 cloves garlic, 2 tbsp soy sauce. Boil the noodles. Toss with the garlic and soy sauce.',
     'Garlic noodles\n.\n🛒 Ingredients 👇\n🍜 200 g noodles\n🧄 3 cloves garlic\n🥢 2 tbsp soy sauce\n.\n👩‍🍳 Method\n1️⃣ Boil the noodles.\n2️⃣ Toss with the garlic and soy sauce.\n#a #b',
   ])('is read alike pasted and from a page: %j', async (caption) => {
@@ -59,7 +61,11 @@ describe("a video site's page", () => {
     [
       'YouTube',
       metas({ 'og:title': 'Garlic noodles', 'og:description': `${FOLDED.slice(0, 50)}...` }) +
-        inScript({ videoDetails: { shortDescription: `${TYPED}\n\nhttps://shop.example/pans` } }),
+        inScript({
+          videoDetails: {
+            shortDescription: `${TYPED}\n\n00:00 Intro\nMy pans: https://shop.example`,
+          },
+        }),
     ],
     ['TikTok', inScript({ itemInfo: { itemStruct: { id: '1', desc: FOLDED } } })],
     [
@@ -96,6 +102,12 @@ describe("a video site's page", () => {
     expect(await outlines(page(metas(LINKS) + head))).toMatchObject([
       { ...NOODLES, photos: [LINKS['og:image']], source: { url: LINKS['og:url'] } },
     ]);
+  });
+
+  it('gives each recipe of a caption that holds two', async () => {
+    const two = `${TYPED}\n\n${TYPED.replace('Garlic', 'Spicy')}`;
+    const head = metas({ 'og:type': 'video', 'og:title': 'Two dinners', 'og:description': two });
+    expect(await outlines(page(head))).toMatchObject([NOODLES, { title: 'Spicy noodles' }]);
   });
 
   it('is kept by its caption when that holds no recipe, as no other page is', async () => {
