@@ -45,7 +45,7 @@ export function formatAmount(
   { qty, qtyMax = null, unit }: { qty: number; qtyMax?: number | null; unit: UnitId | null },
   language: Language,
 ): string {
-  const fractions = takesFractions(unit);
+  const fractions = takesFractions(unit) || unit === 'lb' || unit === 'oz';
   const ends = (qtyMax === null ? [qty] : [qty, qtyMax]).map((end) => printable(end, fractions));
   const number = ends.map((end) => formatNumber(end, { fractions, language })).join('–');
   const text = unit ? `${number} ${unitName(unit, Math.max(...ends), language)}` : number;

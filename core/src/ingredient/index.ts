@@ -1,5 +1,6 @@
 export { findAmounts, type Amount } from './amounts';
 export { formatAmount, keepNumbersInOrder } from './format';
+export { shoppersAmount } from './kitchen-units';
 export { isHeading, isOptional } from './line-kind';
 export { parseIngredient, type ParsedIngredient } from './parse';
 export { scaleQuantity } from './scale';
@@ -8,7 +9,11 @@ export { isJoined, keyAt, spanOf, tokenize, wordSet, type Token } from './tokens
 export { unitAt } from './unit-spelling';
 export {
   convertAmount,
+  isMeasure,
+  isMetric,
+  isPack,
   isTime,
+  isTouch,
   measuresFood,
   unitDimension,
   type Quantity,

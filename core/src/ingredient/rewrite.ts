@@ -3,6 +3,7 @@ import { fold } from '../text';
 import { agreeingWords } from './counted-nouns';
 import { skipSizes } from './distant-unit';
 import { formatNumber } from './format';
+import { inBetterUnit } from './kitchen-units';
 import type { LineAmount } from './roles';
 import { scaleQuantity, takesFractions } from './scale';
 import { keyAt, spanOf, type Span, type Token } from './tokens';
@@ -92,6 +93,17 @@ function agreementEdits(
   }));
 }
 
+function shownQuantity(job: Rewriting, amount: LineAmount, unit: Quantity['unit']): Quantity {
+  const { times, system } = job;
+  const { qty, qtyMax, unitMatch, linkNext, next, withOunces } = amount;
+  const scaled = scaleQuantity({ qty, qtyMax, unit }, times, system);
+  // A heaped teaspoon is no third of a tablespoon.
+  const isPlainUnit = unitMatch?.first === linkNext && unitMatch.next === next && !withOunces;
+  if (times === 1 || scaled.unit !== unit || !isPlainUnit) return scaled;
+  const exact = { qty: qty * times, qtyMax: qtyMax && qtyMax * times, unit };
+  return inBetterUnit(exact, unitMatch.spelling.language ?? job.language) ?? scaled;
+}
+
 /** The edit that replaces an amount, and then those of the words that agree with it. */
 export function rewriteAmount(
   job: Rewriting,
@@ -105,9 +117,9 @@ export function rewriteAmount(
   const asTyped = edit(textOf(job, first, next));
   if (!measuresFood(unit)) return [asTyped];
 
-  const shown = scaleQuantity({ qty: amount.qty, qtyMax: amount.qtyMax, unit }, times, job.system);
-  const count = shown.qtyMax ?? shown.qty;
   const unitAdjoins = unitMatch !== null && unitMatch.first < next;
+  const shown = shownQuantity(job, amount, unit);
+  const count = shown.qtyMax ?? shown.qty;
   if (shown.unit && shown.unit !== unit) {
     if (!unitAdjoins) return rewriteAmount({ ...job, system: 'original' }, amount, later);
     const name = unitName(shown.unit, count, unitMatch.spelling.language ?? job.language);

@@ -33,6 +33,15 @@ describe('scaling', () => {
     ['400g x 2 tins tomatoes', 2, '400g x 4 tins tomatoes'],
     ['1, 5 kg de patatas', 2, '3 kg de patatas'],
     ['salt to taste', 2, 'salt to taste'],
+    ['½ lb beef', 1.25, '10 oz beef'],
+    ['1 lb beef', 1.75, '1.8 lb beef'],
+    ['1 kg potatoes', 5 / 8, '630 g potatoes'],
+    ['4 tsp sugar', 3, '4 tbsp sugar'],
+    ['4 heaped tsp sugar', 3, '12 heaped tsp sugar'],
+    ['1 tbsp oil', 1 / 3, '1 tsp oil'],
+    ['½ cup milk', 5 / 6, '7 tbsp milk'],
+    ['6 tbsp flour', 4, '1½ cups flour'],
+    ['6 c. à soupe de farine', 4, '24 c. à soupe de farine'],
     ['0.33333334326744 cup butter', 2, '⅔ cup butter'],
   ])('%s × %d', (line, times, text) => {
     expect(show(line, { times })).toMatchObject({ text, notScaled: false });

@@ -99,6 +99,8 @@ function buildTree(script: 'latin' | 'arabic'): SpellingTree {
 export function unitAt(tokens: readonly Token[], first: number): UnitMatch | null {
   let match: UnitMatch | null = null;
   const key = keyAt(tokens, first);
+  // "ºF" folds to the same key as the "of" in "2 of the eggs".
+  if (key === 'of' && tokens[first]?.text === 'of') return null;
   const tree = isArabic(key)
     ? (arabicTree ??= buildTree('arabic'))
     : (latinTree ??= buildTree('latin'));
