@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   currentProgress,
   mainFoods,
+  movedTimes,
   NO_PROGRESS,
   numbered,
   offeredTimers,
@@ -52,6 +53,24 @@ describe('a step, doubled', () => {
     ['Add 100 g / 4 oz sugar.', 'Add 200 g / 8 oz sugar.'],
     ['Beat two eggs with 1 cinnamon stick.', 'Beat 4 eggs with 2 cinnamon sticks.'],
     ['Ajoutez 20 cl de lait.', 'Ajoutez 40 cl de lait.'],
+    ['Beat in 4 eggs, one at a time.', 'Beat in 8 eggs, one at a time.'],
+    ['Whisk in 3 eggs one at a time.', 'Whisk in 6 eggs one at a time.'],
+    ['Add 500 ml stock, a ladle at a time.', 'Add 1000 ml stock, a ladle at a time.'],
+    ['Add ¼ tsp each of salt and pepper.', 'Add ½ tsp each of salt and pepper.'],
+    [
+      'Fry in 2 tbsp oil for 3 minutes on each side.',
+      'Fry in 4 tbsp oil for 3 minutes on each side.',
+    ],
+    ['Add 1 cup rice and stir every 5 minutes.', 'Add 2 cups rice and stir every 5 minutes.'],
+    ['Añade 3 huevos, uno por uno.', 'Añade 6 huevos, uno por uno.'],
+    ['Cuece 200 g de arroz por 15 minutos.', 'Cuece 400 g de arroz por 15 minutos.'],
+    ['Incorporez 3 œufs un par un.', 'Incorporez 6 œufs un par un.'],
+    [
+      'Versez 40 cl de bouillon, une louche à la fois.',
+      'Versez 80 cl de bouillon, une louche à la fois.',
+    ],
+    ['أضيفي 3 بيضات.', 'أضيفي 6 بيضات.'],
+    ['أضيفي 200 غرام دقيق، ملعقة في كل مرة.', 'أضيفي 400 غرام دقيق، ملعقة في كل مرة.'],
   ])('scales the food in "%s"', (typed, text) => {
     expect(showStep(typed, { times: 2 })).toMatchObject({ text, notScaled: false });
   });
@@ -59,8 +78,9 @@ describe('a step, doubled', () => {
   it.each([
     'Bake for 25 minutes at 180°C in a 20 cm tin.',
     'Fold in half the flour and 1/3 of the cheese.',
-    'Use 1 tbsp. oil for each pancake.',
-    'Beat in 1 egg at a time.',
+    'Add the eggs one at a time, then make a sauce.',
+    'Turn 3 times, at gas mark 4.',
+    'Pour into a 2 litre dish.',
     'Cut into 8 pieces.',
     'Grease 12 muffin cups and a 1 tbsp cookie scoop.',
     'Verser la moitié de l’huile.',
@@ -68,7 +88,25 @@ describe('a step, doubled', () => {
     expect(showStep(text, { times: 2 })).toMatchObject({ text, notScaled: false });
   });
 
-  it.each(['Set aside 100 ml for later.', 'Top with 1 slice of ham.'])('marks "%s"', (text) => {
+  it.each([
+    'Set aside 100 ml for later.',
+    'Top with 1 slice of ham.',
+    'Use 1 tbsp. oil for each pancake.',
+    'Add the flour, 1 cup at a time.',
+    'Crack in an egg.',
+    'Squeeze in half a lemon.',
+    'Crush 2/3 cloves of garlic.',
+    'Add a couple of tomatoes.',
+    'Throw in 4 zorbles.',
+    'Mince 2 of the garlic cloves.',
+    'Grate half of an onion.',
+    'Divide into 12 balls.',
+    'Beat the eggs (3).',
+    'Pon 20 g de queso en cada tortilla.',
+    'Mettez 1 c. à soupe de sucre par ramequin.',
+    'ضعي ملعقتين من الحشوة في كل قطعة.',
+    'أضيفي بيضة.',
+  ])('marks "%s"', (text) => {
     expect(showStep(text, { times: 2 })).toMatchObject({ text, notScaled: true });
   });
 });
@@ -107,6 +145,14 @@ it('keeps progress overnight, but not for a week', () => {
   const progress = { times: 2, tickedIds: ['a'], stepId: 'b', changedAt: 0 };
   expect(currentProgress(progress, 86_400_000)).toBe(progress);
   expect(currentProgress(progress, 7 * 86_400_000)).toBe(NO_PROGRESS);
+});
+
+it('forgets the scaler once the recipe’s servings or my usual ones change', () => {
+  const moved = { ...NO_PROGRESS, times: 1.5, movedFrom: { own: 4, usual: null } };
+  expect(movedTimes(moved, { own: 4, usual: null })).toBe(1.5);
+  expect(movedTimes(moved, { own: 4, usual: 2 })).toBeNull();
+  expect(movedTimes(moved, { own: 8, usual: null })).toBeNull();
+  expect(movedTimes({ ...NO_PROGRESS, times: 2 }, { own: 4, usual: null })).toBe(2);
 });
 
 it('offers searches for the foods that are not staples', () => {

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCollections, useKeepCopy } from '@/entities/cookbook';
+import { useCookingProgress } from '@/entities/cooking';
 import { useMyId } from '@/entities/session';
 import { AppText, ChoiceChips, Icon, MenuRow, Sheet, showToast } from '@/shared/components';
 import { corners, space, useColors } from '@/shared/design';
@@ -59,6 +60,7 @@ export function Mine({ view }: { view: RecipeView }): ReactElement {
   const myId = useMyId();
   const mine = useMine(view);
   const { entry, onEdit } = mine;
+  const { forgetTimes } = useCookingProgress(view.recipe.id);
   const [sheet, setSheet] = useState<'servings' | 'log' | 'collections' | null>(null);
   const close = (): void => setSheet(null);
   const names = useCollections().flatMap(({ id, name }) =>
@@ -124,6 +126,7 @@ export function Mine({ view }: { view: RecipeView }): ReactElement {
             value={entry.usualServings}
             onChange={(usualServings) => {
               onEdit({ set: { usualServings } });
+              forgetTimes();
               close();
             }}
           />

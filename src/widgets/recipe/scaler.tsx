@@ -16,7 +16,7 @@ const SYSTEMS: readonly UnitSystem[] = ['original', 'metric', 'us'];
 export function Scaler({ cooking }: { cooking: Cooking }): ReactElement {
   const t = useText();
   const colors = useColors();
-  const { view, progress, scale, setSystem } = cooking;
+  const { view, scale, setTimes, setSystem } = cooking;
   const { servings: base, yieldText, language } = view.recipe;
   const servings = Math.round((base ?? 1) * scale.times);
   const yielded = yieldText && scaleYieldText(yieldText, scale.times, language);
@@ -48,7 +48,7 @@ export function Scaler({ cooking }: { cooking: Cooking }): ReactElement {
           choices={MULTIPLIERS}
           nameOf={(qty) => `×${formatAmount({ qty, unit: null }, 'en')}`}
           value={scale.times}
-          onChange={progress.setTimes}
+          onChange={setTimes}
         />
       ) : (
         <SteppedSlider
@@ -56,7 +56,7 @@ export function Scaler({ cooking }: { cooking: Cooking }): ReactElement {
           least={1}
           most={RECIPE_LIMITS.servings}
           value={servings}
-          onChange={(chosen) => progress.setTimes(chosen / base)}
+          onChange={(chosen) => setTimes(chosen / base)}
         />
       )}
       <Segments

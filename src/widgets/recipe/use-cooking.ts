@@ -1,4 +1,4 @@
-import { offeredTimes } from '@cooking/core/cooking';
+import { movedTimes, offeredTimes } from '@cooking/core/cooking';
 import type { ShowOptions, UnitSystem } from '@cooking/core/ingredient';
 import type { RecipeView } from '@cooking/core/recipe';
 import { useMemo } from 'react';
@@ -10,6 +10,7 @@ export type Cooking = {
   view: RecipeView;
   progress: CookingProgress;
   scale: Required<ShowOptions>;
+  setTimes: (times: number) => void;
   setSystem: (system: UnitSystem) => void;
 };
 
@@ -20,7 +21,14 @@ export function useCooking(view: RecipeView, linkedTimes?: number): Cooking {
   const [system, setSystem] = useUnitSystem();
   const usual = useUsualServings(id);
   const usualTimes = usual && servings ? usual / servings : 1;
-  const times = offeredTimes(servings, progress.times ?? linkedTimes ?? usualTimes);
+  const start = { own: servings, usual };
+  const times = offeredTimes(servings, movedTimes(progress, start) ?? linkedTimes ?? usualTimes);
   const scale = useMemo(() => ({ times, system, language }), [times, system, language]);
-  return { view, progress, scale, setSystem };
+  return {
+    view,
+    progress,
+    scale,
+    setSystem,
+    setTimes: (chosen) => progress.setTimes(chosen, start),
+  };
 }

@@ -1,4 +1,4 @@
-import { currentProgress, NO_PROGRESS, type Progress } from '@cooking/core/cooking';
+import { currentProgress, NO_PROGRESS, type Progress, type Servings } from '@cooking/core/cooking';
 import type { UnitSystem } from '@cooking/core/ingredient';
 import { useQuery } from '@tanstack/react-query';
 import { useMyId } from '@/entities/session';
@@ -30,7 +30,9 @@ function useRow<Value>(
 
 export type CookingProgress = Progress & {
   loaded: boolean;
-  setTimes: (times: number) => void;
+  setTimes: (times: number, movedFrom: Servings) => void;
+  /** Puts the scaler back to where it starts. */
+  forgetTimes: () => void;
   toggleTick: (lineId: string) => void;
   goToStep: (stepId: string) => void;
   /** Clears the ticks and the step. The servings stay. */
@@ -46,7 +48,8 @@ export function useCookingProgress(recipeId: string): CookingProgress {
   return {
     ...(progress ?? NO_PROGRESS),
     loaded: progress !== undefined,
-    setTimes: (times) => change(() => ({ times })),
+    setTimes: (times, movedFrom) => change(() => ({ times, movedFrom })),
+    forgetTimes: () => change(() => ({ times: null })),
     toggleTick: (lineId) =>
       change(({ tickedIds }) => ({
         tickedIds: tickedIds.includes(lineId)
