@@ -40,7 +40,7 @@ export function CollectionFormSheet({
       visibility: collection?.visibility ?? 'private',
     },
   });
-  const { dirtyFields } = formState;
+  const { dirtyFields, isDirty } = formState;
   const { value: audience, onChange } = useController({ control, name: 'visibility' }).field;
 
   const submit = handleSubmit(({ name, visibility }) => {
@@ -60,7 +60,7 @@ export function CollectionFormSheet({
   return (
     <TypingSheet
       title={t(collection ? 'cookbook.editCollection' : 'cookbook.newCollection')}
-      unsaved={dirtyFields.name === true}
+      unsaved={isDirty}
       onClose={onClose}
     >
       <FormField

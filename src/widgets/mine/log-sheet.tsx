@@ -1,9 +1,10 @@
 import { dayText, readCookedDay } from '@cooking/core/cookbook';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Button, DateField, Icon, IconButton, Sheet } from '@/shared/components';
+import { AppText, Button, DateField, Icon, IconButton } from '@/shared/components';
 import { space } from '@/shared/design';
 import { formatDate, useLanguage, useText } from '@/shared/i18n';
+import { TypingSheet } from '@/widgets/typing-sheet';
 import type { MineProps } from './use-mine';
 
 export function LogSheet({
@@ -14,16 +15,18 @@ export function LogSheet({
   const t = useText();
   const language = useLanguage();
   const [day, setDay] = useState(() => dayText(Date.now()));
+  const [settledDay, setSettledDay] = useState(day);
   const [refusedDay, setRefusedDay] = useState<string | null>(null);
 
   function add(): void {
     const time = readCookedDay(day, Date.now());
-    if (time === null) setRefusedDay(day);
-    else onEdit({ add: { cookedAt: [time] } });
+    if (time === null) return setRefusedDay(day);
+    onEdit({ add: { cookedAt: [time] } });
+    setSettledDay(day);
   }
 
   return (
-    <Sheet title={t('cookbook.log')} onClose={onClose}>
+    <TypingSheet title={t('cookbook.log')} unsaved={day !== settledDay} onClose={onClose}>
       <DateField
         label={t('cookbook.cookedOn')}
         placeholder={t('cookbook.cookedOn')}
@@ -49,6 +52,6 @@ export function LogSheet({
             </View>
           ))}
       </View>
-    </Sheet>
+    </TypingSheet>
   );
 }
