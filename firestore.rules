@@ -306,9 +306,20 @@ service cloud.firestore {
     }
 
     match /accounts/{userId}/shopping/{entryId} {
+      function isMapOfAtMost(value, members) {
+        return value is map && value.size() <= members;
+      }
+
+      function isFinishing(finished) {
+        return finished.keys().hasOnly(['at', 'state']) && finished.at is number && isText(finished.state, 64);
+      }
+
       // A tick may arrive after another device has deleted its entry, so only `marks` is required.
       function isValid(entry) {
-        return entry.keys().hasOnly(['v', 'title', 'language', 'text', 'servings', 'times', 'marks'])
+        return entry.keys().hasOnly([
+            'v', 'title', 'language', 'text', 'lineIds', 'recipeVersion', 'servings', 'times',
+            'round', 'picked', 'ticks', 'marks', 'finished'
+          ])
           && entry.v == 1
           && (entry.get('title', null) == null || isText(entry.title, 200))
           && entry.get('language', null) in [null, 'en', 'es', 'fr', 'ar']
@@ -318,8 +329,15 @@ service cloud.firestore {
           && entry.get('times', 1) is number
           && entry.get('times', 1) > 0
           && entry.get('times', 1) <= 1000
+          && entry.get('lineIds', []) is list
+          && entry.get('lineIds', []).size() <= 200
+          && entry.get('recipeVersion', 0) is number
+          && entry.get('round', 0) is int
+          && isMapOfAtMost(entry.get('picked', {}), 5000)
+          && isMapOfAtMost(entry.get('ticks', {}), 5000)
+          && (entry.get('finished', null) == null || isFinishing(entry.finished))
           && entry.marks is map
-          && entry.marks.keys().join(' ').matches('(1?[0-9]{1,2}( |$))*')
+          && entry.marks.keys().join(' ').matches('((1?[0-9]{1,2}|none)( |$))*')
           && entry.marks.values().hasOnly(['needed', 'bought', 'removed']);
       }
 

@@ -4,8 +4,8 @@ import { button, db, expect, makePost, shown, test } from './kit';
 import { commentSheet, openComments } from './kit/comments';
 import { watchListens } from './kit/listeners';
 
-/** The account, the inbox's signal and the cookbook's two, which every screen relies on. */
-const ALWAYS_OPEN = ['accounts', 'collections', 'entries', 'inboxes'];
+/** The account, the inbox's signal, the cookbook's two, and the shopping list. */
+const ALWAYS_OPEN = ['accounts', 'collections', 'entries', 'inboxes', 'shopping'];
 
 test('leaving a screen closes its listeners', async ({ visit }) => {
   const [me, friend] = await makeFriends('Mina', 'Carla');

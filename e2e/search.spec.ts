@@ -183,7 +183,7 @@ test('cooks from the pantry, and keeps to the avoid list everywhere', async ({ v
   await expect(shown(page, 'Missing 2: leek, feta')).toBeVisible();
   await checkScreen(page, 'search-what-can-i-cook');
   await button(page, 'Add what Leek frittata needs to the shopping list').click();
-  await page.getByRole('status').getByRole('button').click();
+  await button(page, 'View list').click();
   await expect(page.getByRole('checkbox', { name: /feta/i })).toBeVisible();
   await button(page, 'Back').click();
 

@@ -6,6 +6,7 @@ const VERBS = new Map<string, () => Promise<Verb>>([
   ['parse', () => import('./recipe-verbs/parse')],
   ['read', () => import('./recipe-verbs/read')],
   ['search', () => import('./recipe-verbs/search')],
+  ['shop', () => import('./recipe-verbs/shop')],
 ]);
 
 // As in `… | head`, where the reader has seen enough.

@@ -2,11 +2,9 @@ import { parseArgs } from 'node:util';
 import { ingredientFoods } from '@cooking/core/food';
 import { parseIngredient, scaleQuantity, showIngredient } from '@cooking/core/ingredient';
 import { LANGUAGES, languageSchema, type Language } from '@cooking/core/language';
-import { RECIPE_LIMITS } from '@cooking/core/recipe';
-import { fitsLength } from '@cooking/core/text';
+import { inputLines } from './input-lines';
 
 const TIMES = { least: 0.001, most: 1000 };
-const LONGEST_LINE = RECIPE_LIMITS.ingredientText;
 
 type Options = { language: Language | null; times: number };
 
@@ -39,32 +37,9 @@ function describe(line: string, { language, times }: Options): string {
   return JSON.stringify({ qty, qtyMax, unit, name, foods, text });
 }
 
-/** The lines of standard input, as many at a time as have arrived. */
-async function* arrivingLines(): AsyncGenerator<string[]> {
-  const decoder = new TextDecoder();
-  let rest = '';
-  for await (const bytes of process.stdin) {
-    const lines = (rest + decoder.decode(bytes, { stream: true })).split(/\r\n|\r(?!$)|\n/);
-    rest = lines.pop() ?? '';
-    yield fitsLength(rest, LONGEST_LINE + 1) ? lines : [...lines, rest];
-  }
-  rest += decoder.decode();
-  if (rest) yield [rest.replace(/\r$/, '')];
-}
-
-function faultOf(line: string): string | null {
-  if (/[\0\ufffd]/.test(line)) return 'is not text in UTF-8';
-  return fitsLength(line, LONGEST_LINE) ? null : `is over the limit of ${LONGEST_LINE} characters`;
-}
-
 export async function run(args: string[]): Promise<void> {
   const options = readOptions(args);
-  let done = 0;
-  for await (const lines of arrivingLines()) {
-    const faulty = lines.find(faultOf);
-    const sound = faulty ? lines.slice(0, lines.indexOf(faulty)) : lines;
-    process.stdout.write(sound.map((line) => `${describe(line.trim(), options)}\n`).join(''));
-    done += sound.length;
-    if (faulty) throw new Error(`Line ${done + 1} ${faultOf(faulty)}.`);
+  for await (const lines of inputLines()) {
+    process.stdout.write(lines.map((line) => `${describe(line, options)}\n`).join(''));
   }
 }

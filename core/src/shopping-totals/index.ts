@@ -1,2 +1,3 @@
-export { removing, type ShoppingItem, shoppingItems } from './items';
 export { type Aisle, aislesOf, shoppingText } from './aisles';
+export { type ShoppingItem, shoppingItems, type SourceLine } from './items';
+export { marking, removing } from './marking';

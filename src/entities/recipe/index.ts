@@ -1,2 +1,2 @@
-export { RECIPE_WISH, recipeKeys, wishRecipeDeleted } from './api/recipe-api';
+export { fetchRecipe, RECIPE_WISH, recipeKeys, wishRecipeDeleted } from './api/recipe-api';
 export * from './hooks/use-recipe';

@@ -1,63 +1,71 @@
 import { DOCUMENT_VERSION } from '@cooking/core/contract';
-import { applyChanges, shoppingEntrySchema } from '@cooking/core/shopping';
+import { shoppingEntrySchema } from '@cooking/core/shopping';
 import type { ShoppingChange, ShoppingEntry } from '@cooking/core/shopping';
-import { collection } from 'firebase/firestore';
-import { firestore, parseSnapshot, readSnapshots } from '@/modules/firebase';
-import { discardWish, useOutbox, wish, type Step } from '@/modules/outbox';
+import { randomUUID } from 'expo-crypto';
+import { collection, onSnapshot } from 'firebase/firestore';
+import { asRefusal, firestore } from '@/modules/firebase';
+import { wish, type Step } from '@/modules/outbox';
 import { translate } from '@/shared/i18n';
-import { queryClient, type Fetched } from '@/shared/query';
-
-export type StoredList = { entries: ShoppingEntry[] };
-
-export const shoppingKeys = { mine: ['shopping'] };
 
 export const SHOPPING_WISH = 'shopping/';
 
 const listPath = (uid: string): string => `accounts/${uid}/shopping`;
 
-export async function fetchShoppingList(uid: string): Promise<StoredList> {
-  const snapshots = await readSnapshots(collection(firestore, listPath(uid)));
-  return { entries: snapshots.map((snapshot) => parseSnapshot(snapshot, shoppingEntrySchema)) };
+export type ListListeners = {
+  onEntries: (entries: ShoppingEntry[]) => void;
+  /** The listener goes on trying. */
+  onUnreachable: () => void;
+  /** The listener has ended. */
+  onError: (error: unknown) => void;
+};
+
+/** One read for each entry to start, and one for each write after that. */
+export function watchShoppingList(uid: string, listeners: ListListeners): () => void {
+  return onSnapshot(
+    collection(firestore, listPath(uid)),
+    { includeMetadataChanges: true },
+    ({ docs, metadata }) => {
+      if (metadata.fromCache) return listeners.onUnreachable();
+      listeners.onEntries(
+        docs.flatMap(
+          (row) => shoppingEntrySchema.safeParse({ ...row.data(), id: row.id }).data ?? [],
+        ),
+      );
+    },
+    (error) => listeners.onError(asRefusal(error)),
+  );
 }
 
-function stepOf(uid: string, change: ShoppingChange): Step {
-  const path = `${listPath(uid)}/${change.id}`;
-  if ('mark' in change) {
-    return {
-      type: 'merge',
-      path,
-      data: { v: DOCUMENT_VERSION, marks: { [change.line]: change.mark } },
-    };
-  }
-  if (!change.entry) return { type: 'delete', path };
-  const { id, ...fields } = change.entry;
-  return { type: 'set', path, data: { v: DOCUMENT_VERSION, ...fields } };
-}
-
-function wishChange(uid: string, change: ShoppingChange): void {
-  const lane = SHOPPING_WISH + change.id;
-  if ('entry' in change) {
-    // The new wish may take an older one's place in line, ahead of ticks that it should wipe.
-    const ticks = [...useOutbox.getState().entries.keys()].filter((key) =>
-      key.startsWith(`${lane}/`),
-    );
-    for (const key of ticks) void discardWish(key);
-  }
-  void wish({
-    key: 'mark' in change ? `${lane}/${change.line}` : lane,
-    lane,
-    value: change,
-    what: translate('shopping.title'),
-    text: 'entry' in change ? change.entry?.text : undefined,
-    steps: [stepOf(uid, change)],
-  });
+function stepOf(uid: string, { id, patch }: ShoppingChange): Step {
+  const path = `${listPath(uid)}/${id}`;
+  if (!patch) return { type: 'delete', path };
+  const { picked = {}, ticks = {}, marks, ...fields } = patch;
+  return {
+    type: 'merge',
+    path,
+    data: {
+      v: DOCUMENT_VERSION,
+      ...fields,
+      // Merging an empty map would erase the stored one.
+      ...(Object.keys(picked).length > 0 && { picked }),
+      ...(Object.keys(ticks).length > 0 && { ticks }),
+      // An installed release 0.1 cannot open a list in which an entry has no marks.
+      marks: { ...marks, none: 'needed' },
+    },
+  };
 }
 
 export function wishShoppingChanges(uid: string, changes: readonly ShoppingChange[]): void {
-  for (const change of changes) wishChange(uid, change);
-  // The outbox forgets old wishes, and the list may next be opened in a shop with no signal.
-  queryClient.setQueryData<Fetched<StoredList>>(shoppingKeys.mine, (stored) => ({
-    entries: applyChanges(stored?.entries ?? [], changes),
-    fetchedAt: stored?.fetchedAt ?? 0,
-  }));
+  for (const change of changes) {
+    const lane = SHOPPING_WISH + change.id;
+    void wish({
+      // A patch names only what it changes, so none may replace another.
+      key: `${lane}/${randomUUID()}`,
+      lane,
+      value: change,
+      what: translate('shopping.title'),
+      text: change.patch?.text,
+      steps: [stepOf(uid, change)],
+    });
+  }
 }

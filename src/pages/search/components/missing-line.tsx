@@ -1,18 +1,16 @@
 import type { MissingIngredient } from '@cooking/core/search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAddToShoppingList } from '@/entities/shopping';
-import { AppText, IconButton } from '@/shared/components';
+import { AppText } from '@/shared/components';
 import { corners, space, useColors } from '@/shared/design';
-import { useLanguage, useText } from '@/shared/i18n';
+import { useText } from '@/shared/i18n';
+import { CartButton } from './cart-button';
 
 type MissingLineProps = { recipe: { id: string; title: string }; missing: MissingIngredient[] };
 
-export function MissingLine({ recipe: { id, title }, missing }: MissingLineProps): ReactElement {
+export function MissingLine({ recipe, missing }: MissingLineProps): ReactElement {
   const t = useText();
   const colors = useColors();
-  const language = useLanguage();
-  const addToList = useAddToShoppingList();
   const names = missing.map(({ name }) => name);
   const hasAll = names.length === 0;
   return (
@@ -38,16 +36,7 @@ export function MissingLine({ recipe: { id, title }, missing }: MissingLineProps
               names: names.join(`${t('search.comma')} `),
             })}
       </AppText>
-      {!hasAll && (
-        <IconButton
-          icon="cart-outline"
-          color="action"
-          label={t('search.shopMissing', { title })}
-          onPress={() =>
-            addToList([{ id, title, language, ingredients: names.map((text) => ({ text })) }])
-          }
-        />
-      )}
+      {!hasAll && <CartButton recipe={recipe} missing={missing} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useResumedImport } from '@/entities/exchange';
 import { useUploads } from '@/entities/publishing';
+import { useKeptShoppingList } from '@/entities/shopping';
 import { CommentsHost } from '@/widgets/comments';
 import { InboxFrame } from '@/widgets/inbox';
 import { TimerFrame } from '@/widgets/timers';
@@ -9,6 +10,7 @@ import { TimerFrame } from '@/widgets/timers';
 export function SignedInLayout(): ReactElement {
   useUploads();
   useResumedImport();
+  useKeptShoppingList();
   return (
     <InboxFrame>
       <TimerFrame>

@@ -11,7 +11,9 @@ import { RecipeChips } from './recipe-chips';
 
 type Row = ShoppingItem | { id: string; heading: string };
 
-export function ItemList({ shopping }: { shopping: Shopping }): ReactElement {
+type ItemListProps = { shopping: Shopping; onOpen: (item: ShoppingItem) => void };
+
+export function ItemList({ shopping, onOpen }: ItemListProps): ReactElement {
   const t = useText();
   const { aisles, bought } = shopping;
   const groups =
@@ -44,11 +46,7 @@ export function ItemList({ shopping }: { shopping: Shopping }): ReactElement {
             {item.heading}
           </AppText>
         ) : (
-          <ItemRow
-            item={item}
-            onToggle={() => shopping.toggle(item)}
-            onRemove={() => shopping.removeItems([item])}
-          />
+          <ItemRow item={item} onToggle={() => shopping.toggle(item)} onOpen={() => onOpen(item)} />
         )
       }
     />

@@ -6,11 +6,12 @@ import { AppText, Icon, IconButton, Tappable } from '@/shared/components';
 import { sizes, space } from '@/shared/design';
 import { useText } from '@/shared/i18n';
 
-type ItemRowProps = { item: ShoppingItem; onToggle: () => void; onRemove: () => void };
+type ItemRowProps = { item: ShoppingItem; onToggle: () => void; onOpen: () => void };
 
-export function ItemRow({ item, onToggle, onRemove }: ItemRowProps): ReactElement {
+export function ItemRow({ item, onToggle, onOpen }: ItemRowProps): ReactElement {
   const t = useText();
-  const { amount, bought, recipes } = item;
+  const { amount, bought, lines } = item;
+  const sources = [...new Set(lines.map(({ title }) => title ?? t('shopping.typed')))];
   const name = upperFirst(item.name);
   const color = bought ? 'secondary' : 'text';
   return (
@@ -45,9 +46,9 @@ export function ItemRow({ item, onToggle, onRemove }: ItemRowProps): ReactElemen
           <AppText color={color} style={bought && { textDecorationLine: 'line-through' }}>
             {name}
           </AppText>
-          {recipes.length > 0 && !bought && (
+          {!bought && (
             <AppText variant="caption" color="secondary" numberOfLines={1}>
-              {recipes.join(' · ')}
+              {sources.join(' · ')}
             </AppText>
           )}
         </View>
@@ -56,11 +57,11 @@ export function ItemRow({ item, onToggle, onRemove }: ItemRowProps): ReactElemen
         </AppText>
       </Tappable>
       <IconButton
-        icon="trash-outline"
+        icon="chevron-down"
         size={18}
         color="secondary"
-        label={t('shopping.removeItem', { name })}
-        onPress={onRemove}
+        label={t('shopping.openItem', { name })}
+        onPress={onOpen}
       />
     </View>
   );

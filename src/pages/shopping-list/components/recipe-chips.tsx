@@ -7,7 +7,7 @@ import { EntrySheet } from './entry-sheet';
 
 export function RecipeChips({ shopping }: { shopping: Shopping }): ReactElement | null {
   const [openId, setOpenId] = useState<string | null>(null);
-  const recipes = shopping.list.data?.filter(({ title }) => title !== null) ?? [];
+  const { recipes } = shopping;
   const open = recipes.find(({ id }) => id === openId);
   if (recipes.length === 0) return null;
   return (

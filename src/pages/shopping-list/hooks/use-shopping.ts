@@ -1,15 +1,17 @@
-import { rescaled, typedEntry, undoing } from '@cooking/core/shopping';
+import { addingTyped, isListed, rescaling, undoing } from '@cooking/core/shopping';
 import type { ShoppingChange, ShoppingEntry } from '@cooking/core/shopping';
-import { aislesOf, removing, shoppingItems } from '@cooking/core/shopping-totals';
+import { aislesOf, marking, removing, shoppingItems } from '@cooking/core/shopping-totals';
 import type { Aisle, ShoppingItem } from '@cooking/core/shopping-totals';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
-import { useShoppingList, type ShoppingList } from '@/entities/shopping';
+import { useChangeShoppingList, useShoppingList, type ShoppingList } from '@/entities/shopping';
 import { showToast } from '@/shared/components';
 import { useLanguage, useText } from '@/shared/i18n';
 
 export type Shopping = {
   list: ShoppingList;
+  recipes: ShoppingEntry[];
+  items: ShoppingItem[];
   aisles: Aisle[];
   bought: ShoppingItem[];
   addTyped: (text: string) => boolean;
@@ -22,28 +24,27 @@ export type Shopping = {
 export function useShopping(): Shopping {
   const t = useText();
   const language = useLanguage();
-  const list = useShoppingList({ refresh: true });
-  const { data: entries, change } = list;
-  const items = useMemo(() => shoppingItems(entries ?? [], language), [entries, language]);
+  const list = useShoppingList();
+  const change = useChangeShoppingList();
+  const listed = useMemo(() => list.data?.filter(isListed) ?? [], [list.data]);
+  const items = useMemo(() => shoppingItems(listed, language), [listed, language]);
 
   function remove(changes: ShoppingChange[]): void {
-    const undo = undoing(entries ?? [], changes);
+    const undo = undoing(list.data ?? [], changes);
     change(changes);
     showToast(t('shopping.removed'), { label: t('common.undo'), onPress: () => change(undo) });
   }
 
   return {
     list,
+    recipes: listed.filter(({ title }) => title !== null),
+    items,
     aisles: aislesOf(items, language, t('shopping.other')),
     bought: items.filter((item) => item.bought),
-    addTyped: (text) => {
-      const entry = typedEntry(randomUUID(), text, language);
-      return change([{ id: entry.id, entry }]);
-    },
-    toggle: ({ places, bought }) =>
-      change(places.map((place) => ({ ...place, mark: bought ? 'needed' : 'bought' }))),
-    scale: (entry, times) => change([{ id: entry.id, entry: rescaled(entry, times) }]),
-    removeItems: (unwanted) => remove(removing(unwanted, items)),
-    removeEntries: (unwanted) => remove(unwanted.map(({ id }) => ({ id, entry: null }))),
+    addTyped: (text) => change([addingTyped(randomUUID(), text, language)]),
+    toggle: (item) => change(marking(item, item.bought ? 'needed' : 'bought')),
+    scale: (entry, times) => change([rescaling(entry, times)]),
+    removeItems: (unwanted) => remove(removing(unwanted, Date.now())),
+    removeEntries: (unwanted) => remove(unwanted.map(({ id }) => ({ id, patch: null }))),
   };
 }

@@ -19,6 +19,12 @@ export const shopping = {
     fr: 'Ajouté à votre liste de courses',
     ar: 'أُضيف إلى قائمة التسوق',
   },
+  alreadyThere: {
+    en: 'Already on your shopping list',
+    es: 'Ya está en tu lista de la compra',
+    fr: 'Déjà dans votre liste de courses',
+    ar: 'موجود في قائمة التسوق',
+  },
   view: { en: 'View list', es: 'Ver lista', fr: 'Voir la liste', ar: 'عرض القائمة' },
   noIngredients: {
     en: 'There are no ingredients to add.',
@@ -77,11 +83,42 @@ export const shopping = {
     fr: 'Vider la liste',
     ar: 'مسح القائمة',
   },
-  removeItem: {
-    en: 'Remove {{name}}',
-    es: 'Quitar {{name}}',
-    fr: 'Retirer {{name}}',
-    ar: 'إزالة {{name}}',
+  openItem: {
+    en: 'Details of {{name}}',
+    es: 'Detalles de {{name}}',
+    fr: 'Détails de l’article {{name}}',
+    ar: 'تفاصيل {{name}}',
+  },
+  typed: { en: 'Added by you', es: 'Añadido por ti', fr: 'Ajouté par vous', ar: 'من إضافتك' },
+  amountNeeded: {
+    en: 'To buy: {{amount}}',
+    es: 'Por comprar: {{amount}}',
+    fr: 'À acheter : {{amount}}',
+    ar: 'للشراء: {{amount}}',
+  },
+  amountLeft: {
+    en: 'Still to buy: {{amount}}. The rest was ticked or removed.',
+    es: 'Falta comprar: {{amount}}. El resto se marcó o se quitó.',
+    fr: 'Reste à acheter : {{amount}}. Le reste a été coché ou retiré.',
+    ar: 'المتبقي للشراء: {{amount}}. أما الباقي فقد حُدِّد أو أُزيل.',
+  },
+  amountBought: {
+    en: 'In the basket: {{amount}}',
+    es: 'En la cesta: {{amount}}',
+    fr: 'Dans le panier : {{amount}}',
+    ar: 'في السلة: {{amount}}',
+  },
+  removeFromList: {
+    en: 'Remove from the list',
+    es: 'Quitar de la lista',
+    fr: 'Retirer de la liste',
+    ar: 'إزالة من القائمة',
+  },
+  incomplete: {
+    en: 'This is only what you added on this device. The rest of your list arrives when you are back online.',
+    es: 'Esto es solo lo que añadiste en este dispositivo. El resto de tu lista llegará cuando vuelvas a tener conexión.',
+    fr: 'Voici seulement ce que vous avez ajouté sur cet appareil. Le reste de votre liste arrivera au retour de la connexion.',
+    ar: 'هذا ما أضفته على هذا الجهاز فقط. ستصل بقية قائمتك عند عودة الاتصال.',
   },
   removed: {
     en: 'Removed from the list',
