@@ -1,4 +1,5 @@
 import { nameLookup } from '../text/name-lookup';
+import { AND, anyWordOf, OR } from '../words';
 import { CUISINE_IDS, type CuisineId } from './cuisine';
 import { CUISINE_ALIASES } from './cuisine-aliases';
 import { CUISINE_TABLE } from './cuisine-table';
@@ -26,7 +27,7 @@ export const cuisineNamed: (text: string) => CuisineId | null = nameLookup(
   FILLERS,
 );
 
-const BETWEEN_CUISINES = /[,;،/|&+]|\s(?:and|or|y|o|et|ou|و)\s|\s-\s/i;
+const BETWEEN_CUISINES = new RegExp(`[,;،/|&+]|\\s(?:${anyWordOf(AND, OR)}|-)\\s`, 'i');
 
 /** Each cuisine of a source's field: "Lebanese / Syrian", "Italian-American". */
 export function cuisinesNamed(text: string): CuisineId[] {

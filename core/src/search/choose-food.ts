@@ -1,5 +1,6 @@
 import { foodById, foodName, foodNamed, type FoodId } from '../food';
 import type { Language } from '../language';
+import { AND, anyWordOf, OR } from '../words';
 import { kindTerms } from './food-terms';
 import { namesStarting, namesWithWord, type KnownName } from './lexicon';
 import { foodsNear } from './near-words';
@@ -42,7 +43,7 @@ export function foodsPerhapsMeant(text: string, language: Language): FoodId[] {
   return [...new Set([...suggestFoods(text, language), ...byWord.flat()])].slice(0, MOST_OFFERED);
 }
 
-const CONJUNCTION = /\s(?:(?:and|or|&|\+|y|o|et|ou|[أا]و|و)\s|و(?=ال))/i;
+const CONJUNCTION = new RegExp(`\\s(?:(?:${anyWordOf(AND, OR)}|\\+|أو)\\s|و(?=ال))`, 'i');
 
 /** Taken as one item, "peanuts and sesame" would match only a line that has both. */
 export function splitIngredients(text: string): string[] {

@@ -9,3 +9,8 @@ export const WITHOUT = wordSet('without sin sans بدون دون بلا');
 
 /** What stands between the two ends of a range: "2 to 3", "5 ou 6". */
 export const RANGE_LINKS = wordSet('- ~ to a hasta الي', OR);
+
+/** For a regular expression: any one of these words, which hold no special character. */
+export function anyWordOf(...sets: ReadonlySet<string>[]): string {
+  return `(?:${sets.flatMap((set) => [...set]).join('|')})`;
+}

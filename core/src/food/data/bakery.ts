@@ -97,5 +97,5 @@ croquette, arancini | croqueta | croquette | كروكيت | of:breadcrumbs may:m
 cauliflower crust, cauliflower pizza crust, cauliflower pizza base | masa de coliflor | pâte de chou-fleur | عجينة القرنبيط | of:cauliflower may:cheese,egg,almond
 almond cracker, almond flour cracker | galleta salada de almendra | cracker aux amandes | مقرمشات اللوز | of:almond
 buckwheat galette, galette de sarrasin | crepe de sarraceno | galette de sarrasin, galette de blé noir | كريب الحنطة السوداء | of:buckwheat may:wheat,egg,milk
-strudel, turnover | strudel | chausson aux pommes, strudel | شترودل | of:flour may:butter,nut,egg
+strudel, apple turnover | strudel | chausson aux pommes, strudel | شترودل | of:flour may:butter,nut,egg
 `;

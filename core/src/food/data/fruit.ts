@@ -5,7 +5,7 @@ pear, Bosc, Bartlett, Anjou, Comice, nashi, Asian pear | pera | poire | كمثر
 quince | membrillo | coing | سفرجل | is:fruit
 citrus | cítrico | agrume | حمضيات | is:fruit
 lemon, Meyer lemon, nimbu | limón | citron | ليمون, ليمون حامض | is:citrus
-lemon juice | zumo de limón, jugo de limón | jus de citron | عصير ليمون, عصير حامض | is:lemon
+lemon juice, Jif lemon, ReaLemon | zumo de limón, jugo de limón | jus de citron | عصير ليمون, عصير حامض | is:lemon
 lemon zest, lemon peel, lemon rind | ralladura de limón, piel de limón, cáscara de limón | zeste de citron | قشر ليمون, بشر ليمون, برش ليمون | is:lemon
 preserved lemon | limón en conserva | citron confit | ليمون مخلل, ليمون معصفر, حامض مصير | is:fruit of:lemon
 lime, key lime, kaffir lime, makrut lime, finger lime | lima, limón verde, limón sutil | citron vert, lime, limette | ليمون أخضر, لايم | is:citrus

@@ -31,7 +31,7 @@ lamb shank | jarrete de cordero | souris d'agneau | موزة ضأن, موزات 
 goat meat, goat, kid goat | cabrito, chivo | chevreau, cabri | لحم ماعز, لحم جدي, لحم تيس | is:meat
 camel meat | carne de camello | viande de chameau | لحم جمل, لحم إبل, لحم حاشي | is:meat
 horse meat | carne de caballo | viande de cheval | لحم حصان | is:meat
-pork, pig, suckling pig, porchetta, lechon, porkchop, hog | cerdo, puerco, chancho, cochinillo, lechón, secreto ibérico, presa ibérica, magro de cerdo, morro de cerdo, oreja de cerdo | porc, cochon, porcelet | لحم خنزير, خنزير | is:meat has:pork
+pork, pig, suckling pig, porchetta, lechon, porkchop | cerdo, puerco, chancho, cochinillo, lechón, secreto ibérico, presa ibérica, magro de cerdo, morro de cerdo, oreja de cerdo | porc, cochon, porcelet | لحم خنزير, خنزير | is:meat has:pork
 ground pork, minced pork, pork mince | cerdo picado, carne picada de cerdo, carne molida de cerdo | porc haché | لحم خنزير مفروم | is:pork,ground-meat
 pork belly, belly pork | panceta | poitrine de porc | بطن الخنزير | is:pork
 pork chop | chuleta de cerdo | côte de porc | ريش الخنزير | is:pork
@@ -47,8 +47,8 @@ ham, gammon, tasso, Black Forest ham, hamhock | jamón, jamón York, jamón de Y
 prosciutto, Parma ham, serrano ham, Iberico ham, prosciutto di Parma, speck, jamón ibérico, jamon serrano, culatello, proscuitto, proscuito, country ham | jamón serrano, jamón ibérico, paleta ibérica | jambon cru, jambon de Parme, jambon de Bayonne, jambon sec | بروشوتو | is:ham
 ham hock | codillo | jambonneau | كراع الخنزير | is:ham
 coppa, capicola, capocollo, gabagool, capicollo, lonza | cabecero de lomo, lomo embuchado | coppa | كابيكولا | is:pork
-sausage, sausage meat, sausagemeat, snag, banger, breakfast link, breakfast sausage, wurst, salsiccia, boerewors, hot link | salchicha, embutido | saucisse, chair à saucisse | نقانق, سجق, مقانق | is:meat may:wheat,sulphite any:pork,milk,soybean,mustard-seed
-pork sausage, Italian sausage, chipolata, bratwurst, brat, Cumberland sausage, Toulouse sausage, weisswurst, knockwurst, cotechino, luganega, loukaniko, longanisa, longaniza | longaniza, butifarra, botillo | chipolata, saucisse de Toulouse, saucisse de Morteau, saucisse de Montbéliard, crépinette, diot | نقانق الخنزير | is:sausage of:pork
+sausage, sausage meat, sausagemeat, breakfast link, breakfast sausage, wurst, salsiccia, boerewors, hot link, snags, bangers | salchicha, embutido | saucisse, chair à saucisse | نقانق, سجق, مقانق | is:meat may:wheat,sulphite any:pork,milk,soybean,mustard-seed
+pork sausage, Italian sausage, chipolata, bratwurst, Cumberland sausage, Toulouse sausage, weisswurst, knockwurst, cotechino, luganega, loukaniko, longanisa, longaniza, brats | longaniza, butifarra, botillo | chipolata, saucisse de Toulouse, saucisse de Morteau, saucisse de Montbéliard, crépinette, diot | نقانق الخنزير | is:sausage of:pork
 beef sausage, sujuk, sucuk, soujouk | salchicha de res | saucisse de bœuf | سجق بقري, نقانق بقري | is:sausage of:beef
 chicken sausage | salchicha de pollo | saucisse de poulet, saucisse de volaille | نقانق دجاج | is:sausage of:chicken
 chorizo, chouriço, linguiça | chorizo, chistorra, choricito | chorizo | تشوريزو | is:sausage of:pork,paprika may:milk
@@ -91,12 +91,12 @@ pheasant | faisán | faisan | تدرج | is:poultry
 partridge, grouse, woodcock, snipe | perdiz | perdrix, bécasse | حجل | is:poultry
 ostrich, emu | avestruz | autruche | نعام | is:poultry
 rabbit, hare | conejo, liebre | lapin, lièvre | أرنب, أرانب | is:meat
-venison, deer, elk, moose, caribou, reindeer, antelope | venado, ciervo, corzo | chevreuil, cerf, gibier, orignal, biche | لحم غزال | is:meat
+venison, deer, elk, moose, caribou, antelope | venado, ciervo, corzo | chevreuil, cerf, gibier, orignal, biche | لحم غزال | is:meat
 wild boar, boar | jabalí | sanglier | خنزير بري | is:pork
 pulled pork, carnitas, char siu, chashu, al pastor | carnitas, cochinita, cochinita pibil | porc effiloché | لحم خنزير مسحب | is:pork may:soy-sauce
 bison, buffalo meat, ground buffalo | bisonte | bison | لحم جاموس | is:meat
 frog, frog's legs | ancas de rana | grenouille | ضفادع | is:meat
-offal, giblets, gizzard, chitterlings, chitlins, tendon, brains | casquería, menudillos, sesos, asadura, criadillas | abats, gésier, cervelle | أحشاء, قوانص | is:meat
+offal, giblets, gizzard, chitterlings, chitlins, tendon | casquería, menudillos, sesos, asadura, criadillas | abats, gésier, cervelle | أحشاء, قوانص | is:meat
 liver, calf's liver, calves liver | hígado | foie | كبدة, كبد | is:offal
 meatloaf, meat loaf | pastel de carne | pain de viande | رغيف اللحم | is:meat may:beef,pork,breadcrumbs,egg,milk
 kibbeh, kibbe | kibbe, quipe | kebbé | كبة | is:meat of:bulgur may:lamb,beef,pine-nut
@@ -105,7 +105,7 @@ schnitzel, cordon bleu, chicken Kiev, chicken katsu, tonkatsu | milanesa, san ja
 kangaroo | canguro | kangourou | كنغر | is:meat
 alligator, crocodile, gator | cocodrilo, caimán | crocodile | تمساح | is:meat
 guinea pig | cuy | cochon d'Inde | كابياء | is:meat
-game meat, wild game, squirrel | carne de caza | viande de gibier | لحم الصيد | is:meat
+game meat, wild game | carne de caza | viande de gibier | لحم الصيد | is:meat
 soup bone, beef bone, knuckle bone | hueso de caña, hueso de ternera | os de bœuf | عظام بقري | is:meat
 chicken liver | hígado de pollo, higadito de pollo | foie de volaille, foie de poulet | كبدة دجاج, كبد دجاج | is:liver of:chicken
 foie gras | foie gras, foie | foie gras | فوا غرا | is:liver may:duck,goose

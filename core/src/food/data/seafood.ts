@@ -23,7 +23,7 @@ John Dory | pez de San Pedro | saint-pierre | جون دوري | is:white-fish
 hoki, blue grenadier, orange roughy, flathead, tilefish, wolffish | merluza de cola, rosada del Cabo | hoki, grenadier | هوكي | is:white-fish
 gurnard, sea robin | rubio de mar | grondin | غرنار | is:white-fish
 scorpionfish, scorpion fish, redfish, ocean perch | cabracho, gallineta | rascasse, sébaste | عقرب البحر | is:white-fish
-croaker, drum fish, red drum, meagre, weakfish | corvinata | ombrine | لوت | is:white-fish
+croaker, drum fish, red drum, weakfish | corvinata | ombrine | لوت | is:white-fish
 skate | raya | raie | سمك الراي | is:fish
 mullet | salmonete | rouget, mulet | بوري, سلطان إبراهيم | is:fish
 carp, rohu, katla, catla | carpa | carpe | شبوط | is:fish
@@ -34,7 +34,7 @@ trout, Arctic char, steelhead | trucha | truite, omble, omble chevalier | ترو
 tuna, ahi, albacore, yellowfin, bluefin, skipjack, tunafish, maguro, sashimi tuna | atún, bonito, ventresca, bonito del norte, mojama, melva, solomillo de atún | thon, germon | تونة, تونا, تن | is:fish
 swordfish | pez espada, emperador | espadon | أبو سيف | is:fish
 mahi-mahi, mahi, dolphinfish, mahimahi | lampuga | coryphène | ماهي ماهي | is:fish
-kingfish, yellowtail, hamachi, amberjack, cobia, wahoo, seer fish, surmai, king mackerel | pez limón, medregal | sériole | كنعد | is:fish
+kingfish, yellowtail, hamachi, amberjack, cobia, seer fish, surmai, king mackerel | pez limón, medregal | sériole | كنعد | is:fish
 mackerel, bluefish, saba mackerel, bangda, scad | caballa, jurel, chicharro, verdel | maquereau, chinchard | ماكريل, إسقمري | is:fish
 sardine, pilchard, brisling | sardina, parrocha | sardine | سردين | is:fish
 herring, kipper, rollmop, bloater, shad, hilsa | arenque | hareng, rollmops | رنجة | is:fish

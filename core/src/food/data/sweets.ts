@@ -38,12 +38,12 @@ sesame stick | palito de sésamo | bâtonnet au sésame | أصابع السمس�
 peanut butter cup, Reese's, Reeses, Reese's cup, Reese's peanut butter cup, PB cup, Reese's Pieces | bombón de cacahuete, Reese's | bouchée à la cacahuète, Reese's | حلوى الفول السوداني, ريسيز | of:peanut,milk-chocolate
 candy, sweets, candies, lollies, sweeties | golosina, chuche | bonbon, friandise, confiserie | حلوى, سكاكر | of:sugar any:gelatine,carmine,milk,nut,wheat,soybean,egg
 gummy candy, gummies, gummy bear, gummy worm, gumdrop, jelly baby, wine gum, Haribo, fruit pastille, Starburst | gominola, gomita | bonbon gélifié, fraise Tagada | حلوى جيلاتينية, هاريبو | is:candy may:gelatine,carmine,wheat
-jelly bean, jellybean, Skittles, Nerds, Sour Patch Kids, Swedish Fish | caramelo de goma | dragibus | جيلي بينز, سكيتلز | is:candy may:carmine,gelatine
+jelly bean, jellybean, Skittles, Sour Patch Kids, Swedish Fish | caramelo de goma | dragibus | جيلي بينز, سكيتلز | is:candy may:carmine,gelatine
 hard candy, boiled sweet, lollipop, Jolly Rancher, Life Savers, Red Hots, Pop Rocks, rock candy, Minties | caramelo duro, piruleta | sucette, berlingot | مصاصة | is:candy
 candy cane, peppermint candy, peppermint stick, starlight mint | bastón de caramelo | sucre d'orge | عصا الحلوى | is:candy of:mint
 candy corn | caramelo de maíz | bonbon maïs | حلوى الذرة | is:candy may:gelatine,honey,egg,sesame
 candy floss, cotton candy, fairy floss, candyfloss | algodón de azúcar | barbe à papa | غزل البنات | is:candy
-marshmallow, Peeps, mallow candy | malvavisco, nube, bombón de azúcar, masmelo | guimauve, chamallow | مارشميلو, مارشملو | of:sugar,gelatine may:egg
+marshmallow, mallow candy, marshmallow Peeps | malvavisco, nube, bombón de azúcar, masmelo | guimauve, chamallow | مارشميلو, مارشملو | of:sugar,gelatine may:egg
 jelly, Jell-O, jello, jelly crystals, gelatin dessert | jalea, gelatina de sabor | gelée | جيلي, جلي | may:gelatine,carmine,fruit
 liquorice, licorice, Twizzlers, Red Vines | regaliz | réglisse | حلوى عرق السوس | may:wheat,gelatine
 caramel, caramel sauce | caramelo | caramel | كراميل, صوص كراميل | of:sugar may:butter,cream
@@ -69,20 +69,20 @@ sherbet | sorbete de leche | sorbet au lait | شربات مثلج | may:milk,egg
 butterscotch, butterscotch chip, butterscotch sauce, butterscotch morsel | butterscotch | butterscotch | باترسكوتش | of:sugar,butter may:soybean,barley
 peanut butter chip, peanut butter morsel, PB chip | chispa de cacahuete | pépite de cacahuète | رقائق زبدة الفول السوداني | of:peanut may:milk,soybean
 chocolate bar, candy bar, fun size bar | chocolatina | barre chocolatée | لوح شوكولاتة | is:chocolate
-chocolate button, Hershey's Kiss, Hershey's Kisses, Hershey Kiss, chocolate kiss, Hershey bar, Hershey's bar, Cadbury Flake, Flake bar, Twirl bar, Aero bar, Galaxy bar, Milka, Freddo, Cadbury Dairy Milk, Dairy Milk bar, Wispa, Minstrels, Jaffas, Raisinets, Revels | botón de chocolate, Milka | palet de chocolat, Milka | أزرار الشوكولاتة, جالكسي | is:chocolate may:milk,wheat
+chocolate button, Hershey's Kiss, Hershey's Kisses, Hershey Kiss, chocolate kiss, Hershey bar, Hershey's bar, Cadbury Flake, Flake bar, Twirl bar, Aero bar, Galaxy bar, Milka, Freddo, Cadbury Dairy Milk, Dairy Milk bar, Wispa, Minstrels, Jaffas, Raisinets | botón de chocolate, Milka | palet de chocolat, Milka | أزرار الشوكولاتة, جالكسي | is:chocolate may:milk,wheat
 Snickers, Snickers bar | Snickers | Snickers | سنيكرز | of:milk-chocolate,peanut,caramel may:egg
-Mars bar, Milky Way, Three Musketeers, Musketeers | barrita Mars, Milky Way | barre Mars, Milky Way | مارس, ميلكي واي | of:milk-chocolate may:egg,barley
+Mars bar, Milky Way, Three Musketeers, Musketeers | barrita Mars, Milky Way | barre Mars, Milky Way | ميلكي واي, شوكولاتة مارس | of:milk-chocolate may:egg,barley
 Twix | Twix | Twix | تويكس | of:milk-chocolate,flour,caramel
 KitKat, Kit Kat | KitKat | KitKat | كيت كات | of:milk-chocolate,flour
 Bounty bar, Mounds bar, Cherry Ripe | Bounty | Bounty | باونتي | of:chocolate,coconut,milk
 Almond Joy | Almond Joy | Almond Joy | ألموند جوي | of:milk-chocolate,coconut,almond
-Butterfinger, Baby Ruth, PayDay, Mr Goodbar, Picnic bar, Oh Henry, Nutty Buddy | Butterfinger | Butterfinger | باترفينغر | of:peanut,sugar,milk may:chocolate,wheat,egg
-Heath bar, Heath, Skor, Daim, Almond Roca, toffee bits, Heath bits | Daim | Daim | دايم | of:toffee,almond may:milk-chocolate
+Butterfinger, Baby Ruth, Mr Goodbar, Picnic bar, Oh Henry, Nutty Buddy, PayDay bar | Butterfinger | Butterfinger | باترفينغر | of:peanut,sugar,milk may:chocolate,wheat,egg
+Heath bar, Skor, Daim, Almond Roca, toffee bits, Heath bits, Heath toffee | Daim | Daim | دايم | of:toffee,almond may:milk-chocolate
 Toblerone | Toblerone | Toblerone | توبليرون | of:milk-chocolate,almond,honey,egg
 Ferrero Rocher, Ferrero, Baci | Ferrero Rocher | Ferrero Rocher | فيريرو روشيه, فيريرو | of:milk-chocolate,hazelnut,flour
 Raffaello | Raffaello | Raffaello | رافايلو | of:coconut,almond,milk,flour may:soybean
 Kinder Bueno, Hanuta, Happy Hippo | Kinder Bueno | Kinder Bueno | كيندر بوينو | of:milk-chocolate,hazelnut,flour
-Kinder chocolate, Kinder, Kinder egg | Kinder | Kinder | كيندر | of:milk-chocolate may:hazelnut,wheat
+Kinder chocolate, Kinder egg, Kinder bar, Kinder Surprise | Kinder | Kinder | كيندر | of:milk-chocolate may:hazelnut,wheat
 chocolate lentil, MnM, Smarties, candy coated chocolate, M and M, M and Ms | Lacasitos | Smarties | سمارتيز, إم أند إمز | of:milk-chocolate may:peanut,wheat,carmine
 chocolate peanut, chocolate covered peanut, Goobers | Conguitos | cacahuète enrobée | فول سوداني بالشوكولاتة | of:peanut,chocolate
 Maltesers, Malteser, Whoppers, malt ball, malted milk ball | Maltesers | Maltesers | مالتيزرز | of:milk-chocolate,barley,wheat
@@ -90,7 +90,7 @@ Rolo, Milk Duds, Caramello, Caramilk, Curly Wurly | Rolo | Rolo | رولو | of:
 chocolate egg, Easter egg, Cadbury Mini Egg, Cadbury egg, Creme Egg | huevo de chocolate, huevo de Pascua | œuf en chocolat, œuf de Pâques | بيض الشوكولاتة | of:milk-chocolate may:egg,carmine
 Crunchie, Violet Crumble, honeycomb toffee, cinder toffee, hokey pokey | caramelo de panal | tire-éponge | كرانشي | of:sugar may:milk-chocolate,gelatine
 Crunch bar, Nestlé Crunch, Krackel | barrita Crunch | barre Crunch | شوكولاتة كرانش | of:milk-chocolate,rice,barley
-chocolate mint, After Eight, Andes mint, Andes, peppermint patty, peppermint patties, Junior Mints, Peppermint Crisp | After Eight | After Eight | أفتر إيت | of:chocolate,mint may:egg
+chocolate mint, After Eight, Andes mint, peppermint patty, peppermint patties, Junior Mints, Peppermint Crisp | After Eight | After Eight | أفتر إيت | of:chocolate,mint may:egg
 chocolate truffle, Lindor, bonbon | trufa de chocolate, bombón | truffe au chocolat | ترافل الشوكولاتة | of:chocolate may:cream,nut,alcohol
 candy melt, almond bark, candy coating, melting wafer, compound chocolate, candy wafer, CandiQuik | cobertura de colores | pistole colorée | شوكولاتة تغليف | of:sugar may:milk,soybean
 candy eye, candy eyeball, edible eye, sugar pearl, edible glitter, lustre dust, luster dust, nonpareils | perla de azúcar | perle de sucre | لؤلؤ السكر | is:sprinkles

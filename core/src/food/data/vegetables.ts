@@ -17,7 +17,7 @@ cherry tomato, grape tomato, Sungold, baby plum tomato | tomate cherry, tomate c
 canned tomato, tinned tomato | tomate en lata, tomate en conserva, tomate triturado | tomate en conserve, tomate en boîte, tomate concassée | طماطم معلبة | is:tomato
 sun-dried tomato, sundried tomato, sun-blushed tomato, sunblush tomato, dried tomato | tomate seco, tomate deshidratado | tomate séchée, tomate confite | طماطم مجففة | is:tomato may:sulphite
 tomatillo | tomatillo, miltomate | tomatille | توماتيو | is:vegetable
-potato, spud, russet, Yukon Gold, Maris Piper, King Edward, aloo, tater, tattie, Desiree, Kipfler, Sebago, Idaho potato, Charlotte potato, Rooster potato, butter potato, butter gold potato | patata, papa | pomme de terre, patate, bintje, ratte, pdt | بطاطس, بطاطا | is:vegetable
+potato, spud, russet, Yukon Gold, Maris Piper, King Edward, aloo, tater, tattie, Desiree, Kipfler, Sebago, Idaho potato, Charlotte potato, Rooster potato, butter potato, butter gold potato | patata, papa | pomme de terre, patate, bintje, ratte, pdt, pomme de terre amandine | بطاطس, بطاطا | is:vegetable
 new potato, baby potato, salad potato, fingerling, Jersey Royal, creamer potato, chat potato | patata nueva, papa criolla, papita cambray | pomme de terre nouvelle, pomme de terre grenaille, grelot | بطاطس بيبي | is:potato
 sweet potato, kumara, sweetpotato, shakarkandi | boniato, batata, camote | patate douce | بطاطا حلوة, بطاطس حلوة | is:vegetable
 yam, nagaimo, suran | ñame | igname | يام | is:vegetable

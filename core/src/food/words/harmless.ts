@@ -26,9 +26,10 @@ export const HARMLESS_WORDS: Translated = {
 
 /** Everyday words that are spelt like a food, mostly of another language. They clear no line. */
 export const FALSE_FRIENDS: Translated = {
-  en: 'bar bleu coco col con glace lima lin mate mora pain pan papa pasa pay res rape ron sable sal',
-  es: 'te mate come',
-  fr: 'mais rôti fondant',
+  en: `bar bleu bounty coco col con glace kinder lima lin mate mora pain pan papa pasa pay res rape ron sable
+    sal sang unto`,
+  es: 'te mate come pide',
+  fr: 'mais rôti fondant friand',
   ar: 'حب',
 };
 
