@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Tappable, type IconName } from '@/shared/components';
 import { corners, palettes, SchemeContext, sizes, space } from '@/shared/design';
 import { useText, type TextKey } from '@/shared/i18n';
+import { routes } from '@/shared/navigation';
 import { TabBadge, useInboxBadge } from '@/widgets/inbox';
 
 type Tab = { route: string; label: TextKey; icon: IconName; activeIcon: IconName };
@@ -26,6 +28,17 @@ export const TABS: Tab[] = [
   { route: 'profile', label: 'common.tabProfile', icon: 'person-outline', activeIcon: 'person' },
 ];
 
+/**
+ * A tab that is opened from a post or a recipe lies on top of it, so that Back returns there. Any
+ * other tab is the one that was left at the bottom of the stack, with its place.
+ */
+function depthAboveFirstTabs(stack?: {
+  index: number;
+  routes: readonly { name: string }[];
+}): number {
+  return stack ? stack.index - stack.routes.findIndex(({ name }) => name === '(tabs)') : 0;
+}
+
 export function TabPill({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useText();
   const inboxBadge = useInboxBadge();
@@ -34,6 +47,12 @@ export function TabPill({ state, navigation, insets }: BottomTabBarProps): React
   const scheme = activeRoute === 'index' ? 'dark' : pageScheme;
 
   function open(name: string): void {
+    const depth = depthAboveFirstTabs(navigation.getParent()?.getState());
+    if (depth > 0 && name !== activeRoute) {
+      router.dismiss(depth);
+      router.navigate(name === 'index' ? routes.home : `/${name}`);
+      return;
+    }
     const route = state.routes.find((candidate) => candidate.name === name);
     navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
     if (name !== activeRoute) navigation.navigate(name, route?.params);
