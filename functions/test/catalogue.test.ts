@@ -13,7 +13,7 @@ import { readHead } from '../src/catalogue/snapshot';
 import { revisionsOf } from '../src/catalogue/sources';
 import { compactCatalogue, tendCatalogue } from '../src/catalogue/tend';
 import { postDocument } from '../src/post/new-post';
-import { db, makePost, makeUser, newPost, uniqueId } from './kit';
+import { db, makePost, makeRecipe, makeUser, newPost, uniqueId } from './kit';
 
 // A project of its own has no triggers, and a catalogue that these tests are free to damage.
 vi.hoisted(() => vi.stubEnv('GCLOUD_PROJECT', `demo-catalogue-${process.pid}`));
@@ -96,6 +96,17 @@ it('finds unlogged posts by a rebuild, which a damaged document does not stop', 
   await rebuildCatalogue();
   await damaged.delete();
   expect(await postIn(running, sound.id)).not.toBeNull();
+});
+
+it('takes a time that the steps contradict off a stored post when it is rebuilt', async () => {
+  const steps = [
+    { id: 's', heading: false, text: 'Simmer 2 hours.', timerSec: null, videoSec: null },
+  ];
+  const { postId } = await makeRecipe(author, { totalMinutes: 10, steps, post: {} });
+  const post = db.doc(`posts/${postId}`);
+  await post.update({ 'recipe.totalMinutes': 10 });
+  await rebuildCatalogue();
+  expect((await post.get()).get('recipe')).toMatchObject({ totalMinutes: null });
 });
 
 it('rebuilds itself when a chunk is lost', async () => {

@@ -14,6 +14,7 @@ import type {
   SearchHit,
   SearchQuery,
   SearchRequest,
+  SearchResult,
   Suggestion,
 } from '../search';
 import type { CatalogueDocument } from './entry';
@@ -25,6 +26,7 @@ type Proposal = Pick<
   'group' | 'correction' | 'elsewhere' | 'rewording' | 'refuses'
 > & {
   hits: Hit[];
+  named: SearchResult<CatalogueDocument>['named'];
   /** Why a group with no sure result is not simply empty. */
   setAside: 'doubtful' | 'held-back' | null;
   witnesses: CatalogueDocument[];
@@ -51,10 +53,11 @@ function propose(
   const limit = SEARCH_PAGE_SIZE + 1;
   const first = group ?? likeliestGroup(query.text);
   const result = engine(index, query, allowed);
-  const { correction, witnesses } = result;
+  const { correction, named, witnesses } = result;
   const proposal: Proposal = {
     group: first,
     correction,
+    named,
     witnesses,
     hits: result.hits(first, limit, cursor),
     elsewhere: null,
@@ -108,7 +111,7 @@ function settled(sight: Sight, proposal: () => Proposal): Promise<Proposal> {
 }
 
 function answerOf(sight: Sight, proposal: Proposal): SearchAnswer {
-  const { group, correction, elsewhere, rewording, refuses, hits } = proposal;
+  const { group, correction, elsewhere, rewording, refuses, named, hits } = proposal;
   const page = hits.slice(0, SEARCH_PAGE_SIZE);
   return {
     group,
@@ -116,6 +119,10 @@ function answerOf(sight: Sight, proposal: Proposal): SearchAnswer {
     elsewhere,
     rewording,
     refuses,
+    named: named && {
+      text: named.text,
+      handles: named.creators.map((one) => sight.found(one).person.handle),
+    },
     items: page.map((hit) => sight.found(hit.document, hit.explain())),
     next: hits.length > page.length ? (page.at(-1)?.cursor() ?? null) : null,
     drop: null,

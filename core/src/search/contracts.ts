@@ -37,6 +37,11 @@ const searchAnswerSchema = pageOf(foundSchema).extend({
   rewording: z.string().nullable(),
   /** The query refuses something. The items are then the sure ones, and `getSetAside` has the rest. */
   refuses: z.boolean().default(false),
+  /** A name in the text that was read as these creators. */
+  named: z
+    .object({ text: z.string(), handles: z.array(z.string()) })
+    .nullable()
+    .default(null),
 });
 export type SearchAnswer = z.infer<typeof searchAnswerSchema>;
 

@@ -6,7 +6,16 @@ import { foodMeant, ingredientPattern } from './ingredient-pattern';
 import { allergenNamed, knownWords } from './lexicon';
 import { looseMatch } from './loose-match';
 import { anyMatch, match, type Match } from './match';
-import { foodsNear, knownWordsNear, mayBeSlip, mayBeTypo, SHORTEST_TYPO } from './near-words';
+import {
+  foodsNear,
+  knownWordsNear,
+  mayBeSlip,
+  mayBeTypo,
+  orInSingular,
+  SHORTEST_TYPO,
+  soundAlikes,
+} from './near-words';
+import { readNamedCreators, type NamedCreators } from './named-creators';
 import type { IsDoubtful } from './near-words';
 import { witnessesOf, type Scope } from './pattern';
 import type { SearchQuery } from './query';
@@ -22,6 +31,7 @@ export type Correction = z.infer<typeof correctionSchema>;
 
 export type Corrected<Document extends SearchDocument> = {
   found: Match<Document>;
+  named?: NamedCreators<Document> | null;
   correction: Correction | null;
   /** The documents because of which a word was corrected, or was not. Any match is one too. */
   witnesses: Document[];
@@ -33,7 +43,7 @@ const SPELLINGS_PER_WORD = 3;
 const MOST_TRIES = 6;
 const ENOUGH_USES = 50;
 
-/** What the word may have been meant as: fewest slips first, then the most used. */
+/** What the word may have been meant as: by its sound or the fewest slips, then the most used. */
 function spellingsOf<Document extends SearchDocument>(
   found: Match<Document>,
   word: string,
@@ -47,9 +57,13 @@ function spellingsOf<Document extends SearchDocument>(
     [...new Set([...found.index.wordsNear(word, slips), ...knownWordsNear(word, slips)])]
       .filter((spelling) => !isMinorWord(spelling) || spelling.length > SHORTEST_TYPO)
       .filter((spelling) => knownWords().has(spelling) || usesOf(spelling, 1) > 0);
-  const closest = near(1);
-  const spellings =
-    closest.length === 0 && word.length >= SHORTEST_FOR_TWO_SLIPS ? near(2) : closest;
+  const { language } = found.query;
+  const bySound = soundAlikes(word, language);
+  // English is seldom spelt by ear, so there a sound counts no more than a slip.
+  let spellings =
+    bySound.length > 0 && language !== 'en' ? bySound : [...new Set([...near(1), ...bySound])];
+  if (spellings.length === 0) spellings = orInSingular(word, (form) => knownWordsNear(form, 1));
+  if (spellings.length === 0 && word.length >= SHORTEST_FOR_TWO_SLIPS) spellings = near(2);
   if (spellings.length < 2) return spellings;
   return spellings
     .map((spelling) => ({ spelling, uses: usesOf(spelling, ENOUGH_USES) }))
@@ -156,7 +170,7 @@ function withTextCorrected<Document extends SearchDocument>(
   return narrower ?? { found: typed, correction: null, witnesses };
 }
 
-/** Matches a query, with its typos corrected. A mistyped "without" would quietly exclude nothing. */
+/** Matches a query, with its typos corrected and a creator's name read. A mistyped "without" would quietly exclude nothing. */
 export function corrected<Document extends SearchDocument>(
   scope: Scope<Document>,
   query: SearchQuery,
@@ -181,15 +195,18 @@ export function corrected<Document extends SearchDocument>(
     without: query.without.map(meant),
     pantry: query.pantry.map(meant),
   };
-  const { found, correction, witnesses } = withTextCorrected(
-    matcher(scope, changes.length > 0 ? { ...query, ...foods } : query),
-    mayBeTypo,
-  );
+  const asked = changes.length > 0 ? { ...query, ...foods } : query;
+  const plain = match(scope, asked);
+  const { named, witnesses: namers } = readNamedCreators(plain);
+  const typed = named || matcher !== match ? matcher(scope, named?.query ?? asked) : plain;
+  const { found, correction, witnesses } = withTextCorrected(typed, mayBeTypo);
   changes.push(...(correction?.changes ?? []));
+  const text = named ? `${named.text} ${found.query.text}` : found.query.text;
   return {
     found,
-    correction: changes.length > 0 ? { text: found.query.text, changes } : null,
-    witnesses: [...witnesses, ...users],
+    named,
+    correction: changes.length > 0 ? { text, changes } : null,
+    witnesses: [...witnesses, ...users, ...namers],
   };
 }
 

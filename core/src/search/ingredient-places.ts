@@ -1,4 +1,4 @@
-import type { CheckedLine, RecipeFoods } from '../diet-check';
+import type { CheckedLine, DishReading } from '../diet-check';
 import type { Language } from '../language';
 import type { SearchDocument } from './document';
 import { needsByLine } from './needs';
@@ -10,7 +10,7 @@ const MOST_NEEDS = LAST_PLACE - PLACE.ingredient;
 /** The terms of each ingredient, with those that a pantry must cover first. */
 export function ingredientPlaces(
   lines: readonly CheckedLine[],
-  read: RecipeFoods,
+  read: DishReading['lines'],
   language: Language | null,
 ): Pick<SearchDocument, 'needs' | 'otherNeeds'> & { places: string[][] } {
   const otherNeeds = new Map<string, string[]>();

@@ -1,7 +1,7 @@
 import { profileClauses, textClauses, type Clause } from './clauses';
 import { IN_GROUP } from './columns';
 import type { SearchDocument } from './document';
-import { exclusionsOf } from './exclusions';
+import { allOf, exclusionsOf } from './exclusions';
 import type { SearchChip } from './filter';
 import { narrowByChips, narrowByChoices } from './narrow';
 import { Outcomes, type Outcome } from './outcomes';
@@ -128,11 +128,13 @@ export function sift<Document extends SearchDocument>(
   const { authors, witnesses: handleWitnesses } = resolveHandles(scope, chips);
   const times = chips.flatMap(({ filter }) => (filter.kind === 'time' ? [filter.value] : []));
   const typedMinutes = times.length > 0 ? Math.min(...times) : null;
+  const outcomes = new Outcomes(index, exclusionsOf(query, chips));
   const pantry =
-    query.pantry.length > 0 ? new PantryCover(index, query.pantry, query.language) : null;
+    query.pantry.length > 0
+      ? new PantryCover(index, query.pantry, query.language, allOf(outcomes.exclusions))
+      : null;
   const missingCounts = pantry?.missingCounts(candidates) ?? null;
   const { groups } = index.columns;
-  const outcomes = new Outcomes(index, exclusionsOf(query, chips));
 
   const accepts: Match<Document>['accepts'] = (at, group, outcome = 'sure') => {
     const slot = candidates[at] ?? 0;

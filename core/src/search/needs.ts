@@ -1,10 +1,11 @@
 // What a cook must have for each ingredient line.
-import type { CheckedLine, RecipeFoods } from '../diet-check';
+import type { CheckedLine, DishReading } from '../diet-check';
 import { findFoods, foodById, foodTraits, isKindOf } from '../food';
 import type { FoodGroup, FoodId, FoodMatch, LineFood } from '../food';
 import { isOptional, parseIngredient } from '../ingredient';
 import type { Language } from '../language';
 import { fold } from '../text';
+import { AND, OR } from '../words';
 import { CLASSES } from './owning';
 import { meaningfulWords } from './words';
 
@@ -18,9 +19,13 @@ export type Need = {
 };
 
 // Matched against the folded text between two foods.
-const EITHER = /(?:^|[\s,(/])(?:or|o|u|ou|او)\s|^\s*\/\s*$/;
-const BOTH = /^[\s,،]*(?:and|y|e|et|و|&|\+)(?:\s|$)|^\s*[,،][\s\d]*$/;
-const ONE_NAME = /^(?:[\s-]*|\s(?:de |d'|of ))$/;
+const ORS = [...OR].join('|');
+const EITHER = new RegExp(`(?:^|[\\s,(/])(?:${ORS})\\s|^\\s*/\\s*$`);
+const BOTH = new RegExp(`^[\\s,،]*(?:${[...AND].join('|')}|&|\\+)(?:\\s|$)|^\\s*[,،][\\s\\d]*$`);
+const ONE_NAME = /^(?:[\s-]{0,2}|\s(?:de |d'|of ))$/;
+
+/** Brackets give examples, "liver (chicken or beef)", unless they start with an offer. */
+const ASIDE = new RegExp(`\\((?!\\s*(?:${ORS}|أو)\\s)[^)]*\\)?`, 'gi');
 
 // What is made from a food, or cut from it and sold apart.
 const PRODUCT_AFTER =
@@ -59,9 +64,11 @@ function listedPhrases(
   return { phrases, either };
 }
 
+const SAME_AS: Partial<Record<FoodId, FoodId>> = { noodle: 'pasta', seasoning: 'spice' };
+
 /** "Ricotta cheese" and "fusilli noodles" say one food twice. */
 function saysSameFood(narrow: FoodId, wide: FoodId): boolean {
-  return isKindOf(narrow, wide) || (wide === 'noodle' && isKindOf(narrow, 'pasta'));
+  return isKindOf(narrow, wide) || isKindOf(narrow, SAME_AS[wide] ?? wide);
 }
 
 /** Cinnamon powder is cinnamon, and cocoa powder is cocoa. */
@@ -105,14 +112,17 @@ export function needsOfLine(
     const required = meaningfulWords(text).some((word) => !/^\d/.test(word));
     return [{ foods: [], name: wholeName(), required }];
   }
-  const mentions = findFoods(text, language).filter(({ id }) => found.some((one) => one.id === id));
+  const named = findFoods(text, language).filter(({ id }) => found.some((one) => one.id === id));
+  const bare = text.replace(ASIDE, (aside) => ' '.repeat(aside.length));
+  const outside = named.filter(({ start }) => bare[start] === text[start]);
+  const mentions = outside.length > 0 ? outside : named;
   // A misspelt food is read, but has no place in the text.
   if (mentions.length === 0) {
     return [needOf(found.slice(0, 1).map(({ id }) => id))];
   }
   const isOrdinary = (id: FoodId): boolean =>
     found.some((food) => food.id === id && !isFreeFromVersion(food));
-  const { phrases, either } = listedPhrases(text, mentions);
+  const { phrases, either } = listedPhrases(outside.length > 0 ? bare : text, mentions);
   const groups = either ? [phrases] : phrases.map((phrase) => [phrase]);
   return groups.map((group) => {
     const readings = group.map((phrase) => readPhrase(text, phrase, language));
@@ -139,16 +149,17 @@ export type LineNeeds = { line: number; foods: FoodId[]; needs: Need[] };
 
 export function needsByLine(
   lines: readonly CheckedLine[],
-  read: RecipeFoods,
+  read: DishReading['lines'],
   language: Language | null,
 ): LineNeeds[] {
   const optional = optionalLines(lines);
-  return read.map(({ line, foods }) => {
-    const needs = needsOfLine(lines[line]?.text ?? '', foods, language);
+  return read.map(({ line, text, foods, equipment }) => {
+    const needs = needsOfLine(text, foods, language);
+    const isSpared = equipment || optional[line];
     return {
       line,
       foods: [...new Set(foods.map(({ id }) => id))],
-      needs: optional[line] ? needs.map((need) => ({ ...need, required: false })) : needs,
+      needs: isSpared ? needs.map((need) => ({ ...need, required: false })) : needs,
     };
   });
 }

@@ -12,7 +12,7 @@ export function foodIds(list: string): FoodId[] {
 /** Their kinds have little in common: soy sauce is not the "sauce" that a recipe means. */
 export const CLASSES = new Set(
   foodIds(`sauce spice seasoning dough alcohol liqueur syrup cake offal dressing soft-drink wheat
-  soup salad legume candy`),
+  soup salad legume candy cream-soup curry-paste pie-filling meat-substitute`),
 );
 
 /** Kinds that nobody means by the wider name: a recipe that asks for "meat" does not want liver. */
@@ -25,12 +25,15 @@ export const SPECIALITIES = new Set(
   applesauce compote whipped-cream clotted-cream panettone matzo bagel english-muffin flatbread
   ravioli gnocchi lasagne cannelloni wild-rice baked-beans refried-beans edamame chestnut
   white-chocolate matcha coconut-milk sesame-oil truffle-oil chilli-oil kecap-manis stout snow-pea
-  sugar-snap-pea bay-leaf lemongrass lime-leaf curry-leaf`),
+  sugar-snap-pea bay-leaf lemongrass lime-leaf curry-leaf meatloaf kibbeh doner schnitzel roast-beef
+  pulled-pork duck-confit century-egg ramen-egg garlic-bread raisin-bread stollen bao honey-mustard
+  bang-bang-sauce chilli-crisp chilli-jam chocolate-bar coleslaw-mix fruit-cocktail huitlacoche
+  brunost white-pudding`),
 );
 
 /** A kind with such a word is made from the food, or is a part of it. */
 const PROCESSED =
-  /(?:^|-)(?:dried|fried|smoked|pickled|preserved|candied|glace|desiccated|ground|paste|powder|juice|zest|rind|ring|flakes|ink|bacon|cake|liver|kidney$|heart$|tongue)(?:-|$)/;
+  /(?:^|-)(?:dried|fried|smoked|pickled|preserved|candied|glace|desiccated|ground|paste|powder|juice|zest|rind|ring|flakes|ink|bacon|cake|liver|kidney$|heart$|tongue|bone|cheek|flower)(?:-|$)/;
 
 /** Kinds that the plain name on a pantry's list covers: its usual forms, and parts cut from it. */
 export const COVERED_KINDS = new Set(
@@ -41,7 +44,8 @@ export const COVERED_KINDS = new Set(
   basmati-rice jasmine-rice spaghetti linguine bucatini tagliatelle fettuccine pappardelle penne
   rigatoni macaroni fusilli farfalle orecchiette conchiglie flour-tortilla corn-tortilla burger-bun
   black-olive green-olive white-vinegar vanilla-extract garlic-paste ginger-paste green-lentil
-  dark-chocolate black-tea stock-cube`),
+  dark-chocolate black-tea stock-cube chicken-stock-cube beef-stock-cube vegetable-stock-cube
+  beef-round lamb-shoulder leg-of-lamb turkey-breast duck-breast liquid-egg`),
 );
 
 /** Ground beef is not beef, but it is ground meat. */
@@ -59,8 +63,9 @@ function widerFoods(id: FoodId): FoodId[] {
 const coveredKindsOf = lazy(() => {
   const kinds = new Map<FoodId, FoodId[]>();
   for (const { id, kindOf } of allFoods()) {
-    const [parent] = kindOf;
-    if (parent && COVERED_KINDS.has(id)) kinds.set(parent, [...(kinds.get(parent) ?? []), id]);
+    for (const parent of COVERED_KINDS.has(id) ? kindOf : []) {
+      kinds.set(parent, [...(kinds.get(parent) ?? []), id]);
+    }
   }
   return kinds;
 });

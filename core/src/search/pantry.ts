@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { readRecipeFoods } from '../diet-check';
+import { judge, readDish, type Exclusion } from '../diet-check';
 import { foodName, readLineFoods, type FoodId } from '../food';
 import { remembered } from '../food/lazy';
 import type { Language } from '../language';
 import type { IngredientLine, RecipeContent } from '../recipe';
 import { byTerms } from './by-terms';
+import { ingredientLabel } from './choose-food';
 import type { SearchDocument } from './document';
 import { inflectionsOf } from './inflection';
 import { foodMeant } from './ingredient-pattern';
@@ -13,11 +14,17 @@ import { foodsServedBy } from './owning';
 import { fits, postingsOf, type Pattern } from './pattern';
 import { scratch } from './scratch';
 import type { SearchIndex } from './search-index';
+import { usualSubstitutes } from './substitutes';
 import { LAST_PLACE, PLACE, PLACE_BITS, SIGN, signed, unpackTerms, unsigned } from './terms';
 import { meaningfulWords } from './words';
 
 /** `food` is null for an ingredient outside the vocabulary, whose name is then the author's. */
-export const missingIngredientSchema = z.object({ food: z.string().nullable(), name: z.string() });
+export const missingIngredientSchema = z.object({
+  food: z.string().nullable(),
+  name: z.string(),
+  /** The pantry's item that cooks commonly use in its place. */
+  substitute: z.string().optional(),
+});
 export type MissingIngredient = z.infer<typeof missingIngredientSchema>;
 
 /** The recipe's own lines that ask for what is missing, as the recipe stands now. */
@@ -27,7 +34,7 @@ export function missingLines(
 ): IngredientLine[] {
   const isMissing = ({ foods, name, required }: Need): boolean =>
     required && missing.some((one) => (name === null ? one.food === foods[0] : one.name === name));
-  return needsByLine(ingredients, readRecipeFoods(ingredients, language), language).flatMap(
+  return needsByLine(ingredients, readDish({ ingredients, language }).lines, language).flatMap(
     ({ line, needs }) => (needs.some(isMissing) && ingredients[line]) || [],
   );
 }
@@ -77,16 +84,21 @@ function cover(covered: Int32Array, postings: Int32Array): void {
   }
 }
 
+type Uncovered = { foods: FoodId[]; authorsName: string | undefined };
+
 /** Which of the things that each recipe needs are in a pantry. */
 export class PantryCover {
+  private readonly items: Item[];
   private readonly patterns: Pattern[];
 
   constructor(
     private readonly index: SearchIndex,
     pantry: readonly string[],
     private readonly language: Language,
+    private readonly refused: readonly Exclusion[],
   ) {
-    this.patterns = pantry.flatMap((name) => readItem(index, name, language).patterns);
+    this.items = pantry.map((name) => readItem(index, name, language));
+    this.patterns = this.items.flatMap(({ patterns }) => patterns);
   }
 
   /** For each of the slots. `NOTHING_AT_HAND` for a dish that the pantry does nothing for. */
@@ -116,17 +128,38 @@ export class PantryCover {
 
   private countOneByOne(slot: number): number {
     const document = this.index.slots[slot];
-    return document ? this.missing(document).length : 0;
+    return document ? this.uncovered(document).length : 0;
+  }
+
+  private uncovered({ terms, needs, otherNeeds }: SearchDocument): Uncovered[] {
+    const places = unpackTerms(terms).slice(PLACE.ingredient, PLACE.ingredient + (needs ?? 0));
+    return places.flatMap((place, need) =>
+      this.patterns.some((pattern) => fits(pattern, place))
+        ? []
+        : { foods: unsigned(SIGN.food, place), authorsName: otherNeeds?.[need] },
+    );
+  }
+
+  /** Never one that is refused, or might be. */
+  private substituteFor(foods: FoodId[]): string | undefined {
+    const { items, language, refused } = this;
+    for (const wanted of foods.flatMap(usualSubstitutes)) {
+      for (const { name, food } of items) {
+        if (!food || !(food === wanted || foodsServedBy(food).includes(wanted))) continue;
+        const text = ingredientLabel(name, language);
+        const reading = readDish({ ingredients: [{ text }], language });
+        if (refused.every((one) => judge(reading, one).verdict === 'none-found')) return text;
+      }
+    }
+    return undefined;
   }
 
   missing(document: SearchDocument): MissingIngredient[] {
-    const needs = unpackTerms(document.terms).slice(PLACE.ingredient);
-    return needs.slice(0, document.needs ?? 0).flatMap((terms, need): MissingIngredient | [] => {
-      if (this.patterns.some((pattern) => fits(pattern, terms))) return [];
-      const authorsName = document.otherNeeds?.[need];
-      const [food] = unsigned(SIGN.food, terms);
+    return this.uncovered(document).map(({ foods, authorsName }) => {
+      const [food] = foods;
       if (authorsName !== undefined || !food) return { food: null, name: authorsName ?? '' };
-      return { food, name: foodName(food, this.language) };
+      const substitute = this.substituteFor(foods);
+      return { food, name: foodName(food, this.language), ...(substitute && { substitute }) };
     });
   }
 }

@@ -6,6 +6,7 @@ import { allOf } from './exclusions';
 import type { SearchChip } from './filter';
 import { looseMatch } from './loose-match';
 import { EXACT_SCORE, matchProfiles, type Match } from './match';
+import type { NamedCreators } from './named-creators';
 import { cursorAt, type Order } from './order';
 import type { Outcome } from './outcomes';
 import type { MissingIngredient } from './pantry';
@@ -53,6 +54,7 @@ type Pager<Document> = (
 export type SearchResult<Document> = QueryReading & {
   /** The documents on which the reading rests. If one proves stale, search again without it. */
   witnesses: Document[];
+  named: NamedCreators<Document> | null;
   /** A page of one group's sure results. This and the rest are void once the index changes. */
   hits: Pager<Document>;
   /** A page of those that need a label check. Creators are found by sure dishes alone. */
@@ -160,11 +162,13 @@ function pageOf<Document extends SearchDocument>(
 
 function resultOf<Document extends SearchDocument>({
   found,
+  named = null,
   correction,
   witnesses,
 }: Corrected<Document>): SearchResult<Document> {
   return {
     chips: found.chips,
+    named,
     correction,
     exclusions: allOf(found.outcomes.exclusions),
     witnesses,

@@ -1,6 +1,7 @@
 import { startingAccount, type Account } from '@cooking/core/account';
 import { pairId } from '@cooking/core/contract';
 import type { RecipeContent } from '@cooking/core/recipe';
+import { recipeOnPost } from '@cooking/core/recipe-time';
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import '../../../dev/functions/stand-ins';
@@ -108,7 +109,13 @@ export async function makeRecipe(
   await db.doc(`recipes/${id}`).create(recipeDocument(recipe));
   if (postId) {
     const { cuisine, diets } = recipe;
-    await makePost(author, { cuisine, diets, ...post, id: postId, recipe: { ...recipe, id } });
+    await makePost(author, {
+      cuisine,
+      diets,
+      ...post,
+      id: postId,
+      recipe: recipeOnPost(id, recipe),
+    });
   }
   return { ...recipe, id };
 }

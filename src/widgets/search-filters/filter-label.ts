@@ -3,7 +3,8 @@ import { dietName } from '@cooking/core/diet';
 import { allergenName, foodById, isAllergenId } from '@cooking/core/food';
 import type { Language } from '@cooking/core/language';
 import { ingredientLabel, type SearchFilter } from '@cooking/core/search';
-import { formatDuration, formatHandle, type Translate } from '@/shared/i18n';
+import { useHandles } from '@/entities/profile';
+import { formatDuration, formatHandle, useLanguage, useText, type Translate } from '@/shared/i18n';
 
 export function filterLabel(t: Translate, language: Language, filter: SearchFilter): string {
   const { kind, value } = filter;
@@ -30,4 +31,17 @@ export function filterLabel(t: Translate, language: Language, filter: SearchFilt
     case 'creator':
       return t('search.kind-creator');
   }
+}
+
+/** As `filterLabel`, with each creator named by their handle. */
+export function useFilterLabels(filters: readonly SearchFilter[]): string[] {
+  const t = useText();
+  const language = useLanguage();
+  const handles = useHandles(
+    filters.flatMap(({ kind, value }) => (kind === 'creator' ? value : [])),
+  );
+  return filters.map((filter) => {
+    const handle = filter.kind === 'creator' && handles[filter.value];
+    return handle ? formatHandle(handle) : filterLabel(t, language, filter);
+  });
 }

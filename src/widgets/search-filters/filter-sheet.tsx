@@ -8,7 +8,7 @@ import {
   type SearchQuery,
 } from '@cooking/core/search';
 import xor from 'lodash/xor';
-import { Fragment, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, ChoiceChips, Divider, Sheet } from '@/shared/components';
 import { space } from '@/shared/design';
@@ -16,6 +16,7 @@ import { useLanguage, useText } from '@/shared/i18n';
 import { filterLabel } from './filter-label';
 import { FoodPicker } from './food-picker';
 import { ToggleChips } from './toggle-chips';
+import { ClearCount } from './use-picker-text';
 
 const MINUTES = [null, 15, 30, 45, 60, 120];
 const RATINGS = [null, 3, 4, 5];
@@ -49,6 +50,12 @@ export function FilterSheet({
   function change(changes: Partial<SearchQuery>): void {
     latest.current = { ...latest.current, ...changes };
     onChange(latest.current);
+  }
+
+  const [clears, setClears] = useState(0);
+  function clear(): void {
+    setClears(clears + 1);
+    change(withoutFilters(query));
   }
 
   const limitName = (kind: 'time' | 'rating', value: number | null): string =>
@@ -116,19 +123,16 @@ export function FilterSheet({
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={{ gap: space.lg, padding: space.xl, paddingTop: space.sm }}
       >
-        {kinds.map((kind) => (
-          <Fragment key={kind}>{sections[kind]}</Fragment>
-        ))}
-        {moreFilters}
+        <ClearCount value={clears}>
+          {kinds.map((kind) => (
+            <Fragment key={kind}>{sections[kind]}</Fragment>
+          ))}
+          {moreFilters}
+        </ClearCount>
       </ScrollView>
       <Divider />
       <View style={{ flexDirection: 'row', gap: space.sm, padding: space.md }}>
-        <Button
-          compact
-          look="plain"
-          label={t('search.clearFilters')}
-          onPress={() => onChange(withoutFilters(query))}
-        />
+        <Button compact look="plain" label={t('search.clearFilters')} onPress={clear} />
         <Button compact label={t('search.showResults')} style={{ flex: 1 }} onPress={onClose} />
       </View>
     </Sheet>

@@ -4,14 +4,15 @@ import {
   SEARCH_LIMITS,
   suggestFoods,
 } from '@cooking/core/search';
-import { fitsLength } from '@cooking/core/text';
+import { fitsLength, fold } from '@cooking/core/text';
 import difference from 'lodash/difference';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipWrap, TextField } from '@/shared/components';
 import { space } from '@/shared/design';
 import { describeCode, useLanguage, useText } from '@/shared/i18n';
 import { RemovableChip } from './removable-chip';
+import { usePickerText } from './use-picker-text';
 
 const MOST_SUGGESTED = 6;
 
@@ -39,7 +40,7 @@ export function FoodPicker({
 }: FoodPickerProps): ReactElement {
   const t = useText();
   const language = useLanguage();
-  const [text, setText] = useState('');
+  const [text, setText] = usePickerText(addWhatIsLeft);
   const [refusal, setRefusal] = useState<string | null>(null);
   const typed = ingredientsTyped(text, language);
   const suggested = difference(suggestFoods(text, language), chosen).slice(0, MOST_SUGGESTED);
@@ -60,9 +61,13 @@ export function FoodPicker({
     type('');
   }
 
-  // Whoever types "peanuts" and leaves believes that it is on the list.
-  const addWhatIsLeft = useEffectEvent(() => typed.length > 0 && add(typed));
-  useEffect(() => () => void addWhatIsLeft(), []);
+  /** A word that was left half typed is the food that it was about to be. */
+  function addWhatIsLeft(left: string): void {
+    const startsLikeIt = (food: string): boolean =>
+      fold(ingredientLabel(food, language)).startsWith(fold(left.trim()));
+    const meant = suggestFoods(left, language).slice(0, 1).filter(startsLikeIt);
+    add(meant.length > 0 ? meant : ingredientsTyped(left, language));
+  }
 
   function offer(name: string, foods: string[]): ReactElement {
     return (
@@ -81,7 +86,7 @@ export function FoodPicker({
       <TextField
         label={label}
         placeholder={t('search.foodPlaceholder')}
-        error={refusal ? describeCode(t, refusal) : undefined}
+        error={refusal && text !== '' ? describeCode(t, refusal) : undefined}
         value={text}
         autoCapitalize="none"
         autoCorrect={false}

@@ -6,3 +6,4 @@ export * from './reason-text';
 export * from './removable-chip';
 export * from './search-box';
 export * from './toggle-chips';
+export * from './use-picker-text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useProfile } from '@/entities/profile';
-import { Chip, shownData } from '@/shared/components';
-import { formatHandle, useText } from '@/shared/i18n';
+import { Chip } from '@/shared/components';
+import { useText } from '@/shared/i18n';
+import { useFilterLabels } from './filter-label';
 
 type Removable = { onRemove: () => void };
 
@@ -19,8 +19,6 @@ export function RemovableChip({ label, onRemove }: Removable & { label: string }
 }
 
 export function CreatorChip({ id, onRemove }: Removable & { id: string }): ReactElement {
-  const t = useText();
-  const handle = shownData(useProfile(id))?.profile.handle;
-  const label = handle ? formatHandle(handle) : t('search.kind-creator');
+  const [label = ''] = useFilterLabels([{ kind: 'creator', value: id }]);
   return <RemovableChip label={label} onRemove={onRemove} />;
 }

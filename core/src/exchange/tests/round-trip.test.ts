@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { photoOf, runImport, startArchive } from '..';
+import { schemaOrgOf } from '../write-schema-org';
 import { jpeg, opened, outlines, paprikaEntry, read, SOUP, zipOf } from './kit';
 
 function cookbook() {
@@ -62,6 +63,7 @@ describe('the archive', async () => {
       ...SOUP,
       recipeIngredient: ['Base:', '2 leeks'],
       recipeYield: 4,
+      recipeCuisine: ['Mediterranean', 'Lebanese'],
       totalTime: 'PT90M',
     })
   ).recipes;
@@ -116,6 +118,13 @@ describe('the archive', async () => {
       { photos: [1, 9] },
       { photos: [] },
     ]);
+  });
+
+  it('keeps every cuisine, also for an app that reads only schema.org', async () => {
+    const cuisines = { cuisine: 'mediterranean', moreCuisines: ['lebanese'] };
+    expect(content).toMatchObject(cuisines);
+    const { recipes } = await read(schemaOrgOf(content, item));
+    expect(recipes[0].content).toMatchObject(cuisines);
   });
 
   it('keeps any words as they are, and its files in their folder', async () => {

@@ -1,9 +1,9 @@
 import type { ProfileEdit } from '@cooking/core/profile';
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useMyId } from '@/entities/session';
 import { outdates, useEntries } from '@/modules/outbox';
-import type { Loadable } from '@/shared/components';
+import { shownData, type Loadable } from '@/shared/components';
 import { fetched, keptOnDevice, useRefreshOnReturn, type Fetched } from '@/shared/query';
 import {
   fetchProfile,
@@ -41,6 +41,24 @@ export function useProfile(id: string): Loadable<Fetched<ProfileView>> {
     [view, edits],
   );
   return { data, error, refetch };
+}
+
+const HANDLE_FRESH_MS = 10 * 60 * 1000;
+
+/** By id. Someone who is gone, hidden or not yet read has none. */
+export function useHandles(ids: readonly string[]): Record<string, string | undefined> {
+  const myId = useMyId();
+  const views = useQueries({
+    queries: ids.map((id) => ({
+      queryKey: profileKeys.one(id),
+      queryFn: () => fetched(fetchProfile(myId, id)),
+      staleTime: HANDLE_FRESH_MS,
+      ...keptOnDevice,
+    })),
+  });
+  return Object.fromEntries(
+    views.map((view, at) => [ids[at] ?? '', shownData(view)?.profile.handle]),
+  );
 }
 
 export function useEditProfile(): (changes: Partial<ProfileEdit>) => void {

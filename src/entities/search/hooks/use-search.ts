@@ -45,11 +45,8 @@ function joinPages({ pages }: InfiniteData<Fetched<SearchAnswer>>): Fetched<Foun
   );
 }
 
-/** `answer` is the first page, which says how the search was read. */
-export type Search = { results: PagedQuery<Found>; answer: SearchAnswer | undefined };
-
-export function useSearch(query: SearchQuery, group: SearchGroup | null): Search {
-  const options = infiniteQueryOptions({
+function resultsOptions(query: SearchQuery, group: SearchGroup | null) {
+  return infiniteQueryOptions({
     queryKey: searchKeys.results(query, group),
     queryFn: ({ pageParam }) => fetched(ask(searchCatalogue, { query, ...pageParam })),
     initialPageParam: { group, cursor: null as string | null },
@@ -59,6 +56,21 @@ export function useSearch(query: SearchQuery, group: SearchGroup | null): Search
       group === null || before?.pages[0]?.group === group ? before : undefined,
     ...NOT_KEPT,
   });
+}
+
+/** The answer that `useSearch` has for this search. It asks for none itself. */
+export function useShownAnswer(
+  query: SearchQuery,
+  group: SearchGroup | null,
+): SearchAnswer | undefined {
+  return useInfiniteQuery({ ...resultsOptions(query, group), enabled: false }).data?.pages[0];
+}
+
+/** `answer` is the first page, which says how the search was read. */
+export type Search = { results: PagedQuery<Found>; answer: SearchAnswer | undefined };
+
+export function useSearch(query: SearchQuery, group: SearchGroup | null): Search {
+  const options = resultsOptions(query, group);
   useRefreshOnReturn(options.queryKey);
   return {
     results: useInfiniteQuery({ ...options, select: joinPages }),

@@ -1,25 +1,52 @@
 import { NO_SEARCH, SEARCH_LIMITS } from '@cooking/core/search';
 import xor from 'lodash/xor';
-import { useState, type ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSearch } from '@/entities/search';
-import { AppText, Chip, ChipWrap, ErrorText, TextField } from '@/shared/components';
+import { findCreator, useSearch } from '@/entities/search';
+import { AppText, Chip, ChipWrap, ErrorText, showToast, TextField } from '@/shared/components';
 import { space } from '@/shared/design';
 import { describeCode, describeError, formatHandle, useText } from '@/shared/i18n';
 import { useSettled } from '@/shared/query/use-settled';
-import { CreatorChip } from '@/widgets/search-filters';
+import { ClearCount, CreatorChip, usePickerText } from '@/widgets/search-filters';
 import { TYPING_PAUSE_MS } from '../hooks/use-search-link';
 import type { SearchProps } from '../model/current-search';
 
-export function CreatorPicker({ search: { query, change } }: SearchProps): ReactElement {
+type CreatorPickerProps = SearchProps & {
+  /** It may be called after the sheet has closed, so it must read the search as it is by then. */
+  onFound: (id: string) => void;
+};
+
+export function CreatorPicker({
+  search: { query, change },
+  onFound,
+}: CreatorPickerProps): ReactElement {
   const t = useText();
-  const [text, setText] = useState('');
+  const [text, setText] = usePickerText(add);
   const asked = useSettled(text.trim(), TYPING_PAUSE_MS);
   const isFull = query.creators.length >= SEARCH_LIMITS.creators;
+  const clears = use(ClearCount);
+  const latestClears = useRef(clears);
+  useEffect(() => {
+    latestClears.current = clears;
+  }, [clears]);
 
   function toggle(id: string): void {
     setText('');
     change({ query: { ...query, creators: xor(query.creators, [id]) } });
+  }
+
+  function add(typed: string): void {
+    const name = typed.trim();
+    if (name === '' || isFull) return;
+    findCreator(name).then(
+      (id) => {
+        if (latestClears.current !== clears) return;
+        if (id === null) return showToast(t('search.noOneCreator', { name }));
+        setText('');
+        onFound(id);
+      },
+      (error) => showToast(describeError(t, error)),
+    );
   }
 
   return (
@@ -32,7 +59,10 @@ export function CreatorPicker({ search: { query, change } }: SearchProps): React
         maxLength={SEARCH_LIMITS.text}
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="done"
+        blurOnSubmit={text === ''}
         onChangeText={setText}
+        onSubmitEditing={() => add(text)}
       />
       <ChipWrap style={{ minHeight: 2 * space.huge }}>
         {query.creators.map((id) => (

@@ -24,18 +24,24 @@ export function MissingLine({ recipe, missing }: MissingLineProps): ReactElement
         backgroundColor: hasAll ? colors.goodTint : colors.chip,
       }}
     >
-      <AppText
-        variant="small"
-        color={hasAll ? 'good' : 'text'}
-        style={{ flex: 1, paddingVertical: space.sm }}
-      >
-        {hasAll
-          ? t('search.haveAll')
-          : t('search.missing', {
-              number: names.length,
-              names: names.join(`${t('search.comma')} `),
-            })}
-      </AppText>
+      <View style={{ flex: 1, paddingVertical: space.sm }}>
+        <AppText variant="small" color={hasAll ? 'good' : 'text'}>
+          {hasAll
+            ? t('search.haveAll')
+            : t('search.missing', {
+                number: names.length,
+                names: names.join(`${t('search.comma')} `),
+              })}
+        </AppText>
+        {missing.map(
+          ({ name, substitute }) =>
+            substitute && (
+              <AppText key={name} variant="caption" color="secondary">
+                {t('search.substitute', { have: substitute, missing: name })}
+              </AppText>
+            ),
+        )}
+      </View>
       {!hasAll && <CartButton recipe={recipe} missing={missing} />}
     </View>
   );

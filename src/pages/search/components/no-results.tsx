@@ -8,21 +8,20 @@ import {
 import { avoidsAnything } from '@cooking/core/search-lists';
 import type { ReactElement } from 'react';
 import { Notice, type NoticeProps } from '@/shared/components';
-import { useLanguage, useText } from '@/shared/i18n';
-import { filterLabel } from '@/widgets/search-filters';
+import { useText } from '@/shared/i18n';
+import { useFilterLabels } from '@/widgets/search-filters';
 import type { SearchProps } from '../model/current-search';
 
 type NoResultsProps = SearchProps & { title: string; answer?: SearchAnswer };
 
 export function NoResults({ search, title, answer }: NoResultsProps): ReactElement {
   const t = useText();
-  const language = useLanguage();
   const { link, query, change } = search;
   const { drop, elsewhere, rewording } = answer ?? {};
+  const [name = ''] = useFilterLabels(drop ? [drop.filter] : []);
 
   function wayOn(): Pick<NoticeProps, 'hint' | 'action'> {
     if (drop) {
-      const name = filterLabel(t, language, drop.filter);
       const looser = removeFilter({ ...query, text: drop.text }, drop.filter);
       return {
         hint: t('search.dropHint', { name }),

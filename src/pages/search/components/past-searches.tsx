@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { useChangeList, useSearchLists } from '@/entities/search-lists';
 import { Button, IconButton, MenuRow, type IconName } from '@/shared/components';
 import { space } from '@/shared/design';
-import { useLanguage, useText } from '@/shared/i18n';
-import { filterLabel } from '@/widgets/search-filters';
+import { useText } from '@/shared/i18n';
+import { useFilterLabels } from '@/widgets/search-filters';
 import type { SearchProps } from '../model/current-search';
 import { Section } from './section';
 
@@ -65,34 +65,23 @@ function SearchRows({
   onRemove,
 }: SearchRowsProps): ReactElement | null {
   const t = useText();
-  const language = useLanguage();
   const [count, setCount] = useState(SHOWN_AT_FIRST);
   if (searches.length === 0) return null;
-
-  function nameOf({ query, fromPantry }: SearchLink): string {
-    const filters = chosenFilters(query).map((filter) => filterLabel(t, language, filter));
-    return [query.text, fromPantry && t('search.pantry'), ...filters].filter(Boolean).join(' · ');
-  }
 
   return (
     <Section title={title} action={action}>
       {searches.slice(0, count).map((stored) => {
         const link = readStoredSearch(stored);
-        if (!link) return null;
-        const name = nameOf(link);
         return (
-          <View key={stored} style={{ flexDirection: 'row', alignItems: 'center' }}>
-            <View style={{ flex: 1 }}>
-              <MenuRow icon={icon} label={name} onPress={() => onOpen(link)} />
-            </View>
-            <IconButton
-              icon="close"
-              size={18}
-              color="secondary"
-              label={t('search.remove', { name })}
-              onPress={() => onRemove(stored)}
+          link && (
+            <SearchRow
+              key={stored}
+              icon={icon}
+              link={link}
+              onOpen={() => onOpen(link)}
+              onRemove={() => onRemove(stored)}
             />
-          </View>
+          )
         );
       })}
       {searches.length > count && (
@@ -104,5 +93,39 @@ function SearchRows({
         />
       )}
     </Section>
+  );
+}
+
+type SearchRowProps = {
+  icon: IconName;
+  link: SearchLink;
+  onOpen: () => void;
+  onRemove: () => void;
+};
+
+function SearchRow({
+  icon,
+  link: { query, fromPantry },
+  onOpen,
+  onRemove,
+}: SearchRowProps): ReactElement {
+  const t = useText();
+  const filters = useFilterLabels(chosenFilters(query));
+  const name = [query.text, fromPantry && t('search.pantry'), ...filters]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View style={{ flexDirection: 'row', alignItems: 'center' }}>
+      <View style={{ flex: 1 }}>
+        <MenuRow icon={icon} label={name} onPress={onOpen} />
+      </View>
+      <IconButton
+        icon="close"
+        size={18}
+        color="secondary"
+        label={t('search.remove', { name })}
+        onPress={onRemove}
+      />
+    </View>
   );
 }

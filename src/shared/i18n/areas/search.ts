@@ -477,6 +477,18 @@ export const search = {
     fr: 'Il en manque {{number}} : {{names}}',
     ar: 'الناقص ({{number}}): {{names}}',
   },
+  substitute: {
+    en: 'You have {{have}}, which can replace {{missing}}',
+    es: 'En vez de {{missing}}, tienes {{have}}',
+    fr: 'Pour remplacer « {{missing}} », vous avez : {{have}}',
+    ar: 'لديك {{have}} بدلًا من {{missing}}',
+  },
+  noOneCreator: {
+    en: '“{{name}}” wasn’t added. Choose a creator from those offered.',
+    es: 'No se añadió «{{name}}». Elige uno de los creadores sugeridos.',
+    fr: '« {{name}} » n’a pas été ajouté. Choisissez parmi les créateurs proposés.',
+    ar: 'لم يُضف «{{name}}». اختر من صنّاع المحتوى المقترحين.',
+  },
   shopMissing: {
     en: 'Add what {{title}} needs to the shopping list',
     es: 'Añadir a la lista de la compra lo que falta para {{title}}',
