@@ -78,7 +78,7 @@ test('reads what is typed, corrects it, filters it and remembers it', async ({ v
   await button(page, 'Show results').click();
   await expect(page).toHaveURL(/without=mushroom/);
   await page.reload();
-  await expect(shown(page, 'No recipes found')).toBeVisible();
+  await expect(shown(page, '“Lime noodles” is left out')).toBeVisible();
   await checkScreen(page, 'search-nothing');
   await button(page, 'Drop “Without mushroom”').click();
   await expect(page).not.toHaveURL(/without=/);

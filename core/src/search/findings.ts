@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dietIdSchema } from '../diet';
-import { judge, readDish, type Dish, type Exclusion } from '../diet-check';
+import { judge, readDish, type Dish, type Evidence, type Exclusion } from '../diet-check';
 import { allergenIdSchema } from '../search-lists';
 
 const exclusionSchema = z.discriminatedUnion('kind', [
@@ -31,5 +31,14 @@ export function findingsOf(dish: Dish, exclusions: readonly Exclusion[]): Exclus
   return exclusions.flatMap((exclusion) => {
     const { verdict, evidence } = judge(reading, exclusion);
     return verdict === 'none-found' ? [] : { exclusion, verdict, evidence };
+  });
+}
+
+/** What only the author's claim clears, such as the oats of a recipe that is called gluten-free. */
+export function vouchedFor(dish: Dish, exclusions: readonly Exclusion[]): Evidence[] {
+  const reading = readDish(dish);
+  return exclusions.flatMap((exclusion) => {
+    const { verdict, evidence } = judge(reading, exclusion);
+    return verdict === 'none-found' ? evidence : [];
   });
 }

@@ -7,7 +7,7 @@ export * from './document';
 export { avoidedExclusions, entryExclusions } from './exclusions';
 export * from './filter';
 export * from './filter-to-drop';
-export { findingsOf, type ExclusionFinding } from './findings';
+export { findingsOf, vouchedFor, type ExclusionFinding } from './findings';
 export * from './hashtags';
 export * from './link';
 export { missingLines, type MissingIngredient } from './pantry';

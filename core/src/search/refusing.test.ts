@@ -10,6 +10,7 @@ import {
   SearchIndex,
   searchQuerySchema,
   suggest,
+  vouchedFor,
 } from '.';
 import { exclusionsNamed, judge, readDish } from '../diet-check';
 import { dish, everything, searchFor } from './kitchen.test-kit';
@@ -148,6 +149,13 @@ it.each(Object.entries(WAYS))(
   },
   60_000,
 );
+
+it('lists as sure what only a claim clears, and can name that line', () => {
+  const granola = { title: 'Gluten-free granola', ingredients: [{ text: '80 g oats' }] };
+  const index = new SearchIndex([dish(granola.title, [], granola)]);
+  expect(searchAll(index, { without: ['gluten'] }, everything).documents).toHaveLength(1);
+  expect(vouchedFor(granola, exclusionsNamed('gluten', 'en'))).toMatchObject(granola.ingredients);
+});
 
 describe('typed exclusions', () => {
   const chipsIn = (text) => readChips({ text, language: 'en', literals: [] });

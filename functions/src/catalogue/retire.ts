@@ -20,7 +20,7 @@ async function takeOverChanges(older: DocumentReference, since: Timestamp): Prom
   }
 }
 
-/** Deletes the catalogues of earlier formats, which would keep what has since been erased. */
+/** Deletes the catalogues of earlier formats, once no server can still be writing to them. */
 export async function retireOlderCatalogues(now: number): Promise<void> {
   const { docs } = await catalogueRoot.parent.select().get();
   const builtAt = docs.find(({ id }) => id === catalogueRoot.id)?.createTime;

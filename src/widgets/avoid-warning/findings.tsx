@@ -1,12 +1,13 @@
 import type { Post } from '@cooking/core/post';
 import type { Recipe } from '@cooking/core/recipe';
-import { avoidedExclusions, findingsOf, postedDish } from '@cooking/core/search';
+import { avoidedExclusions, findingsOf, postedDish, vouchedFor } from '@cooking/core/search';
 import type { AvoidList } from '@cooking/core/search-lists';
+import uniq from 'lodash/uniq';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { space } from '@/shared/design';
 import { useLanguage, useText } from '@/shared/i18n';
-import { evidenceLines, foundNames } from '@/widgets/food-findings';
+import { evidenceLines, evidenceText, foundNames } from '@/widgets/food-findings';
 import { NotChecked, WarningLine } from './warning-line';
 
 const VERDICTS = ['contains', 'check-label'] as const;
@@ -22,10 +23,14 @@ export type FindingsProps = {
 export function Findings({ post, recipe, avoid, brief }: FindingsProps): ReactElement | null {
   const t = useText();
   const language = useLanguage();
-  const findings = useMemo(
-    () => findingsOf(postedDish(post, recipe), avoidedExclusions(avoid, language)),
-    [post, recipe, avoid, language],
-  );
+  const { findings, vouched } = useMemo(() => {
+    const dish = postedDish(post, recipe);
+    const exclusions = avoidedExclusions(avoid, language);
+    return {
+      findings: findingsOf(dish, exclusions),
+      vouched: brief ? [] : vouchedFor(dish, exclusions),
+    };
+  }, [post, recipe, avoid, language, brief]);
 
   const lines = VERDICTS.flatMap((verdict) => {
     const found = findings.filter((finding) => finding.verdict === verdict);
@@ -54,6 +59,12 @@ export function Findings({ post, recipe, avoid, brief }: FindingsProps): ReactEl
       />
     );
   });
+  if (vouched.length > 0) {
+    const detail = uniq(vouched.map((one) => evidenceText(t, one))).join('\n');
+    lines.push(
+      <WarningLine key="vouched" certain={false} text={t('findings.vouched')} detail={detail} />,
+    );
+  }
   if (lines.length === 0) return recipe ? null : <NotChecked brief={brief} />;
   return <View style={{ gap: space.sm }}>{brief ? lines[0] : lines}</View>;
 }

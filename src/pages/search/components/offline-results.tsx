@@ -58,7 +58,9 @@ export function OfflineResults({ search }: SearchProps): ReactElement {
       {found?.heldBackItem && (
         <SavedHeldBackNote item={found.heldBackItem} exclusions={found.exclusions} />
       )}
-      {sure.length > 0 && <ResultsBar search={search} count={sure.length} hasMore={!ready} />}
+      {sure.length > 0 && !section?.alone && (
+        <ResultsBar search={search} count={sure.length} hasMore={!ready} />
+      )}
       {section && <DoubtfulShortcut section={section} sureCount={sure.length} />}
     </>
   );

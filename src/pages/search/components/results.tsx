@@ -86,7 +86,7 @@ export function Results({ search, above }: SearchProps & { above: ReactNode }): 
         <ClosestNote search={search} rewording={answer.rewording} />
       )}
       {heldBack && <HeldBackNote {...heldBack} />}
-      {!!sure?.length && (
+      {!!sure?.length && !section?.alone && (
         <ResultsBar
           search={search}
           count={sure.length}

@@ -1,5 +1,6 @@
 import type { Phrases } from '../phrases';
 
+// In Arabic a quoted line is isolated, so that one in another script keeps its order.
 export const findings = {
   checkLabel: {
     en: 'Check the label ({{number}})',
@@ -8,7 +9,7 @@ export const findings = {
     ar: 'تحقق من الملصق ({{number}})',
   },
   checkLabelHint: {
-    en: 'These may have something that you leave out.',
+    en: 'These may have what you leave out.',
     es: 'Pueden llevar algo que excluyes.',
     fr: 'Ces plats peuvent contenir ce que vous excluez.',
     ar: 'قد تحتوي هذه على شيء تستبعده.',
@@ -75,52 +76,52 @@ export const findings = {
     ar: 'إخفاؤها مجددًا',
   },
   allNuts: {
-    en: 'tree nuts and peanuts',
-    es: 'frutos secos y cacahuetes',
-    fr: 'fruits à coque et arachides',
-    ar: 'المكسرات والفول السوداني',
+    en: 'tree nuts or peanuts',
+    es: 'frutos secos o cacahuetes',
+    fr: 'fruits à coque ou arachides',
+    ar: 'المكسرات أو الفول السوداني',
   },
   'in-title': {
     en: 'Title: {{line}}',
     es: 'Título: {{line}}',
     fr: 'Titre : {{line}}',
-    ar: 'العنوان: {{line}}',
+    ar: 'العنوان: \u2068{{line}}\u2069',
   },
   'in-step': {
     en: 'Step: {{line}}',
     es: 'Paso: {{line}}',
     fr: 'Étape : {{line}}',
-    ar: 'خطوة: {{line}}',
+    ar: 'خطوة: \u2068{{line}}\u2069',
   },
   'in-description': {
     en: 'Description: {{line}}',
     es: 'Descripción: {{line}}',
     fr: 'Description : {{line}}',
-    ar: 'الوصف: {{line}}',
+    ar: 'الوصف: \u2068{{line}}\u2069',
   },
   'in-tags': {
     en: 'Tags: {{line}}',
     es: 'Etiquetas: {{line}}',
     fr: 'Mots-clés : {{line}}',
-    ar: 'الوسوم: {{line}}',
+    ar: 'الوسوم: \u2068{{line}}\u2069',
   },
   'may-have': {
     en: '“{{line}}” may have {{foods}}',
     es: '«{{line}}» puede llevar {{foods}}',
     fr: '« {{line}} » peut contenir : {{foods}}',
-    ar: '«{{line}}» قد يحتوي على {{foods}}',
+    ar: 'السطر «\u2068{{line}}\u2069» قد يحتوي على {{foods}}',
   },
   'unknown-word': {
     en: '“{{line}}” has a word that we don’t know',
     es: '«{{line}}» tiene una palabra que no conocemos',
     fr: '« {{line}} » contient un mot inconnu',
-    ar: '«{{line}}» فيه كلمة لا نعرفها',
+    ar: 'في «\u2068{{line}}\u2069» كلمة لا نعرفها',
   },
   'unread-language': {
     en: '“{{line}}” is in a language that we can’t check',
     es: '«{{line}}» está en un idioma que no podemos revisar',
     fr: '« {{line}} » est dans une langue que nous ne savons pas vérifier',
-    ar: '«{{line}}» بلغة لا نستطيع فحصها',
+    ar: 'السطر «\u2068{{line}}\u2069» بلغة لا نستطيع فحصها',
   },
   moreLines: {
     en: 'More lines to check: {{number}}',
@@ -156,7 +157,7 @@ export const findings = {
     en: '“{{entry}}” is not a food that we know, so only these words are looked for.',
     es: '«{{entry}}» no es un alimento conocido, así que solo se buscan estas palabras.',
     fr: '« {{entry}} » n’est pas un aliment connu : seuls ces mots sont recherchés.',
-    ar: '«{{entry}}» ليس طعامًا نعرفه، لذا نبحث عن هذه الكلمات فقط.',
+    ar: 'لا نعرف طعامًا باسم «{{entry}}»، لذا نبحث عن هذه الكلمات فقط.',
   },
   iMean: {
     en: 'I mean {{food}}',

@@ -199,10 +199,10 @@ export const recipe = {
     ar: 'الأنظمة الغذائية ومسببات الحساسية',
   },
   findingsHint: {
-    en: 'Read from the ingredients and steps. Products differ, so with an allergy always check their labels.',
-    es: 'Según los ingredientes y los pasos. Los productos varían: si tienes alergia, revisa siempre sus etiquetas.',
-    fr: 'D’après les ingrédients et les étapes. Les produits varient : en cas d’allergie, vérifiez toujours les étiquettes.',
-    ar: 'بحسب المكونات والخطوات. المنتجات تختلف، فراجع ملصقاتها دائمًا إن كانت لديك حساسية.',
+    en: 'Read from the whole recipe and its caption. Products differ, so with an allergy always check their labels.',
+    es: 'Según toda la receta y su descripción. Los productos varían: si tienes alergia, revisa siempre sus etiquetas.',
+    fr: 'D’après toute la recette et sa légende. Les produits varient : en cas d’allergie, vérifiez toujours les étiquettes.',
+    ar: 'بحسب الوصفة كلها ووصفها. المنتجات تختلف، فراجع ملصقاتها دائمًا إن كانت لديك حساسية.',
   },
   containsList: {
     en: 'Contains: {{allergens}}',
