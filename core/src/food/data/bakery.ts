@@ -14,7 +14,7 @@ panettone | panettone, pan dulce | panettone | بانيتوني | is:bread of:bu
 bun, roll, bread roll, dinner roll, bap, hoagie, Kaiser roll, sub roll, hoagie roll, slider bun, sandwich roll, barm, pav, telera, bolillo, hero roll | panecillo, bollo, bolillo, telera, mollete, marraqueta | petit pain, pain à sous-marin | صمون, صامولي, خبز فينو, كايزر | is:bread may:milk,egg,sesame,soybean
 burger bun, hamburger bun, hamburger roll | pan de hamburguesa | pain à burger, pain burger, pain à hamburger | خبز برغر, خبز برجر | is:bun
 hot dog bun, hotdog bun, hot dog roll | pan de perrito | pain à hot-dog | خبز هوت دوغ | is:bun
-bagel | bagel | bagel | بيغل | is:bread may:sesame,egg
+bagel, bialy | bagel | bagel | بيغل | is:bread may:sesame,egg
 English muffin, crumpet | muffin inglés | muffin anglais | مافن إنجليزي | is:bread may:milk,soybean
 flatbread, flat bread, lavash, piadina, markook, yufka | pan plano | pain plat | خبز صاج, خبز مرقوق, خبز شراك, خبز تنور, مرقوق | is:bread
 pita, pitta, pide bread, Lebanese bread, khubz, pocket bread | pita, pan árabe | pita, pain libanais | خبز عربي, خبز شامي, خبز لبناني, عيش بلدي | is:flatbread
@@ -38,12 +38,12 @@ corn tortilla, taco shell, tostada, hard taco shell, tostada shell | tortilla de
 grain-free tortilla, almond flour tortilla, cassava tortilla, cassava flour tortilla, coconut wrap | tortilla de yuca | tortilla de manioc | تورتيلا الكسافا | is:tortilla may:almond,coconut,cassava
 injera | injera | injera | إنجيرا | of:teff may:wheat
 cornbread, corn bread | pan de maíz | pain de maïs | خبز الذرة | of:cornmeal may:flour,egg,milk,honey
-breadcrumbs, breadcrumb, bread crumb, breaded, crumbed, breading, cracker meal, coating mix, fish fry mix | pan rallado, pan molido, pan rayado, empanizador, empanado | chapelure, panure | بقسماط, فتات الخبز, قرشلة | of:bread
+breadcrumbs, breadcrumb, bread crumb, breaded, crumbed, breading, cracker meal, coating mix, fish fry mix, pangrattato | pan rallado, pan molido, pan rayado, empanizador, empanado | chapelure, panure | بقسماط, فتات الخبز, قرشلة | of:bread
 panko | panko | panko | بانكو | is:breadcrumbs
 seasoned breadcrumbs, seasoned bread crumb, Italian breadcrumb, Italian bread crumb, Italian style breadcrumb, Italian style bread crumb, Italian seasoned breadcrumb, Italian seasoned bread crumb, Shake n Bake | pan rallado sazonado | chapelure assaisonnée | بقسماط متبل | is:breadcrumbs may:cheese,soybean,sesame
 crouton | picatoste, crutón | croûton | كروتون | of:bread may:milk
 rusk, crispbread, Melba toast | biscote | biscotte | شابورة | of:bread may:milk,egg,sesame
-breadstick, grissini | colín | gressin | أصابع الخبز | of:bread may:sesame
+breadstick, grissini, taralli | colín | gressin | أصابع الخبز | of:bread may:sesame
 stuffing, stuffing mix, Stove Top stuffing, Paxo | relleno | farce | حشوة | may:bread,meat,nut,celery,seafood
 croissant | cruasán, medialuna | croissant | كرواسون | of:flour,butter may:egg
 dough | masa | pâte, pâton | عجينة, عجين | of:flour any:butter,egg
@@ -62,18 +62,18 @@ crescent roll, crescent dough, crescent roll dough | masa de cruasán | pâte à
 cookie dough | masa de galleta | pâte à biscuit, pâte à cookie | عجينة بسكويت | is:dough may:butter,egg,soybean,nut
 bread dough | masa de pan | pâte à pain | عجينة خبز | is:dough
 dumpling, wonton, gyoza, pierogi, potsticker, pot sticker, dim sum, momo, mandu, pelmeni, perogy, perogies, empanada, won ton | empanadilla, empanada | gyoza | دمبلنغ, شيش برك | of:flour may:meat,shrimp,egg,milk,soybean,sesame
-batter, tempura | rebozado, tempura | pâte à frire, pâte à beignet | خليط القلي | of:flour may:egg,milk,beer
+batter, tempura, tenkasu, tempura flakes | rebozado, tempura | pâte à frire, pâte à beignet | خليط القلي | of:flour may:egg,milk,beer
 pancake, crêpe, blini, pancake mix, pancake batter, pikelet, hotcake, crepe | tortita, crepe, panqueque, crepa, hot cake, filloa | crêpe, pancake, blini, pâte à crêpe | بان كيك, كريب | of:flour may:egg,milk
 waffle, waffle mix | gofre | gaufre | وافل | of:flour may:egg,milk
-cake, sponge cake, cupcake, muffin, shortcake | bizcocho, pastel, tarta, magdalena | gâteau, génoise, cake | كيك, كعكة, كعك | of:flour may:egg,butter,soybean
-brownie | brownie | brownie | براوني, براونيز | is:cake of:chocolate may:nut
+cake, sponge cake, cupcake, muffin, shortcake, parkin | bizcocho, pastel, tarta, magdalena | gâteau, génoise, cake | كيك, كعكة, كعك | of:flour may:egg,butter,soybean
+brownie, blondie | brownie | brownie | براوني, براونيز | is:cake of:chocolate may:nut
 gingerbread | pan de jengibre | pain d'épices, pain d'épice | خبز الزنجبيل | is:cake may:honey
 angel food cake, angel cake, chiffon cake | pastel de ángel | gâteau des anges | كيكة الملاك | is:cake of:egg
 pound cake, Madeira cake, poundcake, madeleine, butter cake | panqué, sobao | quatre-quarts, madeleine | باوند كيك | is:cake of:egg,butter
 Swiss roll, jelly roll, Twinkie, lamington, trifle sponge | brazo de gitano | gâteau roulé | سويس رول | is:cake of:egg may:suet
 fruitcake, fruit cake, Christmas cake, Christmas pudding, mince pie | pastel de frutas | cake aux fruits | كيكة الفواكه | is:cake of:dried-fruit may:nut,alcohol,suet
 carrot cake, banana bread | tarta de zanahoria, pan de plátano | gâteau aux carottes, pain aux bananes | كيكة الجزر | is:cake may:nut
-doughnut, donut | dónut, rosquilla | beignet, donut | دونات | of:flour may:egg,milk,soybean
+doughnut, donut, zeppole, youtiao, cruller, beignet | dónut, rosquilla | beignet, donut | دونات | of:flour may:egg,milk,soybean
 roux | roux | roux blanc, roux brun | خليط الرو | of:flour may:butter
 streusel, crumble topping | streusel | streusel, pâte à crumble | كرامبل | of:flour may:butter,nut
 dosa, idli, dosa batter, idli batter, uttapam, appam | dosa | dosa | دوسا | of:rice may:lentil,wheat
@@ -89,7 +89,7 @@ cheesecake | tarta de queso | gâteau au fromage | تشيز كيك | of:cream-ch
 pie, Cornish pasty | pay | tourte | فطيرة | of:flour may:butter,egg,lard any:meat,nut
 quiche | quiche | quiche | كيش | of:shortcrust-pastry,egg,milk may:bacon
 pizza, calzone | pizza | pizza | بيتزا | of:flour may:cheese,tomato,meat
-samosa, sambousek | samosa | samoussa | سمبوسة, سمبوسك | of:flour may:meat,milk,cashew,mustard-seed
+samosa, sambousek, kachori | samosa | samoussa | سمبوسة, سمبوسك | of:flour may:meat,milk,cashew,mustard-seed
 spring roll, egg roll, lumpia | rollito de primavera | nem, rouleau de printemps, pâté impérial | سبرينغ رول | may:flour,meat,shrimp,egg,soy-sauce,sesame,fish
 tamale | tamal | tamal | تامالي | of:cornmeal may:lard,meat,cheese
 pakora, bhaji, onion bhaji, bhajia | pakora | pakora | باكورا | of:chickpea-flour may:wheat,onion
@@ -98,4 +98,14 @@ cauliflower crust, cauliflower pizza crust, cauliflower pizza base | masa de col
 almond cracker, almond flour cracker | galleta salada de almendra | cracker aux amandes | مقرمشات اللوز | of:almond
 buckwheat galette, galette de sarrasin | crepe de sarraceno | galette de sarrasin, galette de blé noir | كريب الحنطة السوداء | of:buckwheat may:wheat,egg,milk
 strudel, apple turnover | strudel | chausson aux pommes, strudel | شترودل | of:flour may:butter,nut,egg
+cannoli, cannoli shell | cannoli | cannoli | كانولي | of:flour may:ricotta,egg,lard,pistachio
+Linzer, Linzer torte, Linzer cookie, lebkuchen, rugelach | tarta Linzer | tarte de Linz | لينزر | of:flour may:nut,butter,egg,honey
+palmier, crostata, Eccles cake, kolache | palmerita | palmier | بالمييه | of:flour may:butter,egg
+borek, spanakopita, knish, fatayer, manakish, manaeesh | börek | börek | بوريك, مناقيش | of:flour may:cheese,egg,meat,sesame,pine-nut
+mooncake | pastel de luna | gâteau de lune | كعكة القمر | of:flour may:egg,nut,lard,sesame
+gougère | gougère | gougère | غوجير | of:cheese,egg,flour
+latke, potato pancake, potato cake, aloo tikki, tikki | tortita de patata | galette de pomme de terre | أقراص البطاطس | of:potato may:egg,wheat,milk
+hush puppy | buñuelo de maíz | beignet de maïs | هاش بابي | of:cornmeal may:flour,egg,milk
+matzo ball, kneidlach | bola de matzá | kneidler | كرات الماتزو | of:matzo may:egg,chicken
+vada, medu vada, dhokla | vada | vada | فادا | may:lentil,chickpea,wheat,yogurt,mustard-seed
 `;

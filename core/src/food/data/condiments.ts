@@ -26,6 +26,8 @@ cream of celery soup, cream of celery | crema de apio | crème de céleri | شو
 tomato soup, gazpacho | sopa de tomate, gazpacho, salmorejo | soupe de tomate, gaspacho | شوربة طماطم | is:soup of:tomato may:wheat,milk
 onion soup, onion soup mix, French onion soup, French onion soup mix, soup mix | sopa de cebolla | soupe à l'oignon | شوربة بصل | is:soup of:onion may:wheat,soybean,beef,milk
 chowder, clam chowder | crema de almejas | chaudrée | شاودر | is:soup may:clam,fish,milk,wheat,bacon
+sambar, rasam | sambar | sambar | سامبار | is:soup may:lentil,tamarind,mustard-seed,asafoetida
+minestrone | minestrone | minestrone | مينستروني | is:soup of:vegetable may:pasta,parmesan,stock
 sauce | salsa | sauce | صلصة, صوص | any:meat,fish,wheat,milk,egg,soybean,mustard-seed,sesame,tomato,chilli,onion,garlic
 marinade | marinada, adobo | marinade | تتبيلة | may:sauce
 gravy, gravy granules, Bisto, gravy mix, gravy powder, brown gravy, jus | salsa de carne, gravy | jus de viande, sauce au jus | صلصة اللحم, جريفي | may:stock,wheat,milk,soybean
@@ -203,4 +205,5 @@ mostarda | mostarda | mostarda | موستاردا | of:fruit,mustard-seed
 aspic | áspic | aspic | أسبيك | of:gelatine may:meat
 chickpea miso | miso de garbanzo | miso de pois chiche | ميسو الحمص | of:chickpea,rice
 creamy dip, French onion dip, onion dip, spinach dip, artichoke dip | dip cremoso | trempette crémeuse | تغميسة كريمية | of:milk may:mayonnaise,wheat
+ceviche | ceviche, cebiche | ceviche | سيفيتشي | may:seafood,lime
 `;

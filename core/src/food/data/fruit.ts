@@ -55,7 +55,7 @@ pomegranate, pomegranate seed, pomegranate aril | granada | grenade | رمان |
 persimmon | caqui | kaki | كاكا, كاكي | is:fruit
 loquat | níspero | nèfle | أكي دنيا, بشملة | is:fruit
 banana | plátano, banana, banano, guineo, cambur | banane | موز | is:fruit
-plantain | plátano macho, plátano verde | banane plantain, plantain | موز الجنة | is:fruit
+plantain, tostones | plátano macho, plátano verde, tostón, patacón | banane plantain, plantain | موز الجنة | is:fruit
 pineapple | piña, ananá | ananas | أناناس | is:fruit
 mango, Alphonso, Ataulfo, aamras | mango | mangue | مانجو, مانجا, مانغو | is:fruit
 papaya, pawpaw | papaya, lechosa | papaye | بابايا | is:fruit

@@ -10,7 +10,7 @@ couscous | cuscús | couscous | كسكس, كسكسي | of:wheat
 pearl couscous, Israeli couscous, giant couscous, fregola | cuscús perlado | couscous perlé | مفتول, مغربية | is:couscous
 wheat germ, wheatgerm | germen de trigo | germe de blé | جنين القمح | of:wheat
 bran, wheat bran | salvado | son de blé | نخالة, ردة | of:wheat
-seitan, wheat gluten, vital wheat gluten | seitán, gluten de trigo | seitan, gluten de blé | سيتان, غلوتين القمح, جلوتين القمح | of:wheat may:soybean
+seitan, wheat gluten, vital wheat gluten, vital gluten | seitán, gluten de trigo | seitan, gluten de blé | سيتان, غلوتين القمح, جلوتين القمح | of:wheat may:soybean
 barley, pearl barley | cebada | orge | شعير | has:gluten
 rye, rye berry | centeno | seigle | جاودار | has:gluten
 oats, oat, oatmeal, porridge oats, rolled oats, steel-cut oats, oat groats, steel cut oats, Irish oats, porridge, quick oats, oat flakes | avena, copos de avena, hojuelas de avena | avoine, flocons d'avoine, gruau | شوفان | may:wheat
@@ -29,7 +29,7 @@ millet, ragi, bajra, foxtail millet, fonio | mijo | millet | دخن
 amaranth, amaranth flour | amaranto | amarante | قطيفة
 sorghum, sorghum flour, jowar | sorgo | sorgho | ذرة رفيعة
 teff, teff flour | teff | teff | تيف
-cornmeal, corn meal, maize flour, maize meal, mealie meal, makki atta, masa de arepa | harina de maíz, harina PAN, Maseca | farine de maïs, semoule de maïs | دقيق ذرة, طحين ذرة | of:corn
+cornmeal, corn meal, maize flour, maize meal, mealie meal, makki atta, masa de arepa, ugali | harina de maíz, harina PAN, Maseca | farine de maïs, semoule de maïs | دقيق ذرة, طحين ذرة | of:corn
 polenta, grits | polenta, sémola de maíz | polenta | بولينتا | is:cornmeal
 masa harina, masa, masarepa, Maseca | masa de maíz, masa harina | masa harina | ماسا هارينا | is:cornmeal
 hominy, posole | maíz pozolero, mote | hominy | هوميني | of:corn
@@ -97,4 +97,5 @@ macaroni cheese, mac and cheese, macaroni and cheese, mac n cheese, Kraft Dinner
 sushi, maki | sushi | sushi | سوشي | may:fish,shellfish,soy-sauce,sesame,egg,rice
 rice bran, corn bran | salvado de arroz | son de riz | نخالة الأرز | may:rice,corn
 boxed dinner, Hamburger Helper, Tuna Helper, Pasta Roni | pasta instantánea | pâtes instantanées | معكرونة سريعة التحضير | of:pasta may:milk,soybean,egg,meat
+jollof, jollof rice, jambalaya, paella, khichdi | paella | paella | جولوف, باييلا | of:rice may:stock,seafood
 `;

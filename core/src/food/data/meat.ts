@@ -56,17 +56,18 @@ nduja | sobrasada | soubressade | ندويا | is:sausage of:pork,chilli
 kielbasa, andouille, kabanos, kabana, cabanossi, kransky, rookworst, falukorv, Polish sausage | kielbasa | andouille, andouillette | كيلباسا | is:sausage of:pork
 merguez | merguez | merguez | مرقاز | is:sausage may:lamb,beef
 hot dog, hotdog, frankfurter, wiener, frank sausage, Vienna sausage, saveloy, weiner, Lil Smokies, little smokies, cocktail sausage, beef frank | perrito caliente, frankfurt, vienesa, pancho | knack, saucisse de Strasbourg, saucisse de Francfort, cervelas | هوت دوغ, هوت دوج | is:sausage may:pork,milk,soybean,mustard-seed
+corn dog | banderilla de salchicha | pogo | كورن دوغ | is:hot-dog of:flour,cornmeal may:egg
 salami, soppressata, Genoa salami, sopressata, sopressa, finocchiona, saucisson, summer sausage | salami, salchichón, fuet, salame | saucisson, salami, rosette de Lyon | سلامي | is:sausage may:pork,milk
 pepperoni | pepperoni | pepperoni | بيبروني, ببروني | is:sausage may:pork
-mortadella, bologna, luncheon meat, Spam, baloney, polony, devon sausage | mortadela, chóped | mortadelle | مرتديلا, لانشون | is:sausage may:pork,pistachio,milk
+mortadella, bologna, luncheon meat, Spam, baloney, polony, devon sausage, cha lua | mortadela, chóped | mortadelle | مرتديلا, لانشون | is:sausage may:pork,pistachio,milk
 black pudding, blood sausage, morcilla, boudin, blutwurst | morcilla | boudin, boudin noir | نقانق الدم | is:sausage of:pork
 Chinese sausage, lap cheong, lap chong, lop chong | salchicha china | saucisse chinoise | نقانق صينية | is:sausage of:pork may:soy-sauce,alcohol
 turkey sausage | salchicha de pavo | saucisse de dinde | نقانق ديك رومي | is:sausage of:turkey
 white pudding, boudin blanc, haggis, scrapple | morcilla blanca | boudin blanc, haggis | هاغيس | is:sausage may:pork,lamb,oats,milk,egg
 turkey bacon, turkey ham | jamón de pavo, beicon de pavo | jambon de dinde, bacon de dinde, lardon de dinde | بيكون ديك رومي | is:meat of:turkey
 beef bacon | beicon de ternera | bacon de bœuf | بيكون بقري | is:meat of:beef
-cold cuts, charcuterie, deli meat, lunch meat, lunchmeat, cured meat | fiambre | charcuterie | لحوم باردة | is:meat may:sausage
-meatball, kofta, kofte, kefta, köfte, frikadelle, rissole | albóndiga | boulette de viande, kefta, fricadelle | كفتة, كرات اللحم | is:meat may:pork,beef,breadcrumbs,egg,milk
+cold cuts, charcuterie, deli meat, lunch meat, lunchmeat, cured meat, salumi | fiambre | charcuterie | لحوم باردة | is:meat may:sausage
+meatball, kofta, kofte, kefta, köfte, frikadelle, rissole, faggots | albóndiga | boulette de viande, kefta, fricadelle | كفتة, كرات اللحم | is:meat may:pork,beef,breadcrumbs,egg,milk
 burger, hamburger, patty, burger patty | hamburguesa | burger, hamburger | برغر, برجر, همبرغر | is:meat may:beef,breadcrumbs,egg
 pâté, terrine, liverwurst, rillettes, braunschweiger, head cheese, liver spread | paté | pâté, rillettes, cretons, mousse de foie | باتيه | is:meat may:pork,liver,milk,egg,wheat,nut,alcohol
 poultry, fowl | ave | volaille | دواجن | is:meat
@@ -75,9 +76,9 @@ chicken breast, chicken tender, chicken cutlet, chicken tenderloin, chicken fill
 chicken thigh | contramuslo de pollo | haut de cuisse de poulet | فخذ دجاج, أفخاذ دجاج, أوراك دجاج | is:chicken
 chicken leg, chicken drumstick, drumstick, chicken Maryland, leg quarter | muslo de pollo, pierna de pollo, jamoncito de pollo | cuisse de poulet, pilon de poulet | دبوس دجاج, دبابيس دجاج | is:chicken
 chicken wing, wingette, drumette, buffalo wing | alita de pollo, ala de pollo | aile de poulet | أجنحة دجاج, جوانح دجاج | is:chicken
-fried chicken, chicken nugget, popcorn chicken, crispy chicken, frozen chicken tender, frozen chicken strip, chicken finger, chicken goujon | pollo frito, nugget de pollo | poulet frit, nugget de poulet | دجاج مقلي, ناجتس | is:chicken may:breadcrumbs
+fried chicken, chicken nugget, popcorn chicken, crispy chicken, frozen chicken tender, frozen chicken strip, chicken finger, chicken goujon, karaage | pollo frito, nugget de pollo | poulet frit, nugget de poulet | دجاج مقلي, ناجتس | is:chicken may:breadcrumbs
 ground chicken, minced chicken, chicken mince | pollo picado | poulet haché | دجاج مفروم | is:chicken,ground-meat
-turkey | pavo, guajolote | dinde | ديك رومي, حبش | is:poultry
+turkey, turducken | pavo, guajolote | dinde | ديك رومي, حبش | is:poultry
 ground turkey, minced turkey, turkey mince | pavo picado | dinde hachée | ديك رومي مفروم | is:turkey,ground-meat
 turkey breast, turkey cutlet, turkey escalope | pechuga de pavo | escalope de dinde, blanc de dinde | صدر ديك رومي | is:turkey
 duck, duckling, mallard | pato | canard, magret | بط, بطة | is:poultry
@@ -94,6 +95,7 @@ rabbit, hare | conejo, liebre | lapin, lièvre | أرنب, أرانب | is:meat
 venison, deer, elk, moose, caribou, antelope | venado, ciervo, corzo | chevreuil, cerf, gibier, orignal, biche | لحم غزال | is:meat
 wild boar, boar | jabalí | sanglier | خنزير بري | is:pork
 pulled pork, carnitas, char siu, chashu, al pastor | carnitas, cochinita, cochinita pibil | porc effiloché | لحم خنزير مسحب | is:pork may:soy-sauce
+pork floss, rousong, meat floss | hebras de cerdo | coton de porc | خيوط اللحم | is:pork may:soy-sauce
 bison, buffalo meat, ground buffalo | bisonte | bison | لحم جاموس | is:meat
 frog, frog's legs | ancas de rana | grenouille | ضفادع | is:meat
 offal, giblets, gizzard, chitterlings, chitlins, tendon | casquería, menudillos, sesos, asadura, criadillas | abats, gésier, cervelle | أحشاء, قوانص | is:meat

@@ -1,15 +1,15 @@
 export const NUTS = `
 nut, tree nut, mixed nuts, nutmeat | fruto seco | fruit à coque, fruit sec, noix mélangées, oléagineux | مكسرات | has:tree-nuts any:peanut
-peanut, groundnut, monkey nut, goober, moongphali, beer nut | cacahuete, maní, cacahuate | cacahuète, arachide, cacahouète, pinotte | فول سوداني, سوداني, فستق عبيد, فستق سوداني, كاوكاو | is:nut has:peanuts not:tree-nuts
+peanut, groundnut, monkey nut, goober, moongphali, beer nut, pea nut | cacahuete, maní, cacahuate | cacahuète, arachide, cacahouète, pinotte | فول سوداني, سوداني, فستق عبيد, فستق سوداني, كاوكاو | is:nut has:peanuts not:tree-nuts
 almond, Marcona, badam | almendra, almendra marcona, almendrita | amande | لوز | is:nut
-walnut, akhrot, black walnut | nuez, nuez de Castilla | noix, cerneau de noix, noix de Grenoble | جوز, عين جمل | is:nut
+walnut, akhrot, black walnut, wall nut | nuez, nuez de Castilla | noix, cerneau de noix, noix de Grenoble | جوز, عين جمل | is:nut
 pecan | pacana, nuez pecana, nuez pecán | noix de pécan, pécan | بيكان, جوز البيكان | is:nut
-hazelnut, filbert, cobnut | avellana | noisette | بندق | is:nut
+hazelnut, filbert, cobnut, hazel nut | avellana | noisette | بندق | is:nut
 cashew, kaju, cashewnut | anacardo, marañón, nuez de la India, castaña de cajú, cajú, merey | noix de cajou, cajou | كاجو | is:nut
 pistachio, pista, pistache | pistacho, pistache | pistache | فستق, فستق حلبي | is:nut
-pine nut, pinenut, pignoli, pine kernel, pinoli, piñon, chilgoza | piñón | pignon, pignon de pin, noix de pin | صنوبر | is:nut
-macadamia, Queensland nut | macadamia, nuez de macadamia | macadamia, noix de macadamia | مكاديميا | is:nut
-Brazil nut | nuez de Brasil | noix du Brésil | جوز برازيلي | is:nut
+pine nut, pinenut, pignoli, pine kernel, pinoli, piñon, chilgoza, pignolia | piñón | pignon, pignon de pin, noix de pin | صنوبر | is:nut
+macadamia, Queensland nut, mac nut | macadamia, nuez de macadamia | macadamia, noix de macadamia | مكاديميا | is:nut
+Brazil nut, Brazils | nuez de Brasil | noix du Brésil | جوز برازيلي | is:nut
 chestnut, marron glacé | castaña | châtaigne, marron, marron glacé | كستناء, أبو فروة | is:nut
 candlenut | nuez de kukui | noix de bancoul | جوز الشمع | is:nut
 ground almonds, ground almond, almond flour, almond meal, almond powder | almendra molida, harina de almendra, almendra en polvo | poudre d'amande, farine d'amande, amande en poudre | لوز مطحون, دقيق لوز, طحين لوز, بودرة لوز | is:almond
@@ -35,7 +35,7 @@ flaxseed, flax, linseed, flax seed, flax egg, flax meal, flaxseed meal, flaxmeal
 chia seed, chia, chia egg | chía, semilla de chía | chia, graine de chia | بذور الشيا, شيا
 hemp seed, hemp, hemp heart | cáñamo, semilla de cáñamo | chanvre, graine de chanvre | بذور القنب
 poppy seed, poppyseed, khus khus | semilla de amapola | pavot, graine de pavot | بذور الخشخاش, خشخاش
-melon seed, egusi, magaz, watermelon seed | semilla de melón | graine de melon | بذور البطيخ
+melon seed, egusi, magaz, watermelon seed, ogbono | semilla de melón | graine de melon | بذور البطيخ
 psyllium, psyllium husk, isabgol, psyllium powder | psyllium | psyllium | سيليوم, قاطونة
 apricot kernel | hueso de albaricoque | amande d'abricot | نوى المشمش | may:almond
 lotus seed, makhana, fox nut | semilla de loto | graine de lotus | بذور اللوتس
@@ -45,4 +45,5 @@ soy nut, soy butter, soy nut butter, Wowbutter | soja tostada | soja grillé | �
 gomasio, gomashio | gomasio | gomasio | غوماسيو | of:sesame,salt
 LSA | mezcla LSA | mélange LSA | خليط الكتان واللوز | of:flaxseed,sunflower-seed,almond
 thandai | thandai | thandai | تانداي | of:nut may:milk,poppy-seed
+acorn flour, acorn starch | harina de bellota | farine de gland | دقيق البلوط | may:nut
 `;

@@ -10,7 +10,7 @@ safflower oil | aceite de cártamo | huile de carthame | زيت القرطم | i
 soybean oil, soy oil, soya oil | aceite de soja | huile de soja | زيت الصويا | is:oil of:soybean
 peanut oil, groundnut oil, arachis oil | aceite de cacahuete, aceite de maní | huile d'arachide | زيت الفول السوداني | is:oil of:peanut
 sesame oil, sesame seed oil, gingelly oil, til oil | aceite de sésamo, aceite de ajonjolí | huile de sésame | زيت سمسم, سيرج | is:oil of:sesame
-coconut oil, coconut butter | aceite de coco | huile de coco, huile de noix de coco | زيت جوز الهند | is:oil of:coconut
+coconut oil, coconut butter, coconut manna | aceite de coco | huile de coco, huile de noix de coco | زيت جوز الهند | is:oil of:coconut
 avocado oil | aceite de aguacate | huile d'avocat | زيت أفوكادو | is:oil of:avocado
 walnut oil | aceite de nuez | huile de noix | زيت الجوز | is:oil of:walnut
 hazelnut oil | aceite de avellana | huile de noisette | زيت البندق | is:oil of:hazelnut

@@ -11,7 +11,7 @@ flageolet | verdina | flageolet | فلاجوليه | is:bean
 adzuki bean, adzuki, azuki | azuki | azuki | أزوكي | is:bean
 mung bean, mung, moong, moong dal, green gram, mung dal | judía mungo | haricot mungo | ماش | is:bean
 black-eyed pea, black-eyed bean, cowpea, lobia, blackeye pea, field pea | carilla, caupí | niébé, cornille | لوبيا | is:bean
-fava bean, broad bean, fava, ful medames, foul medames | haba | fève, gourgane | فول, فول مدمس, باقلاء | is:bean
+fava bean, broad bean, fava, ful medames, foul medames, ful | haba | fève, gourgane | فول, فول مدمس, باقلاء | is:bean
 refried beans | frijoles refritos | haricots frits | فاصوليا مقلية | is:bean may:lard
 baked beans | alubias con tomate | haricots à la tomate | فاصوليا مخبوزة | is:bean of:tomato may:pork,wheat,mustard-seed
 pigeon pea, toor dal, tuvar dal, arhar dal, toovar dal, tur dal, toor, gungo pea | gandul | pois d'Angole | بسلة هندية | is:legume

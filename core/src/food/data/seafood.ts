@@ -1,7 +1,7 @@
 export const SEAFOOD = `
-seafood, marinara mix, seafood mix, frutti di mare | productos del mar, frutos del mar | produits de la mer, cocktail de fruits de mer | مأكولات بحرية, ثمار البحر, سي فود | has:shellfish any:fish,shellfish
+seafood, marinara mix, seafood mix, frutti di mare, fish pie mix | productos del mar, frutos del mar | produits de la mer, cocktail de fruits de mer | مأكولات بحرية, ثمار البحر, سي فود | has:shellfish any:fish,shellfish
 fish, machli, machhi | pescado | poisson | سمك, أسماك, حوت | is:seafood has:fish not:shellfish
-white fish, whitefish | pescado blanco | poisson blanc | سمك أبيض | is:fish
+white fish, whitefish, escolar, opah, cusk, dory, rockling, mulloway, kahawai, tarakihi, tautog, pouting, dab fillet | pescado blanco | poisson blanc | سمك أبيض | is:fish
 cod, codfish, scrod, ling, lingcod, skrei, Pacific cod | bacalao | cabillaud, lingue, morue fraîche | قد, سمك القد | is:white-fish
 salt cod, saltfish, bacalhau, baccalà, stockfish | bacalao salado, bacalao desalado | morue, brandade | قد مملح | is:cod
 haddock, finnan haddie | eglefino | églefin, haddock, aiglefin | حدوق | is:white-fish
@@ -16,7 +16,7 @@ monkfish, anglerfish, angler fish, monk fish | rape, pixín | lotte, baudroie | 
 sea bass, bass, seabass, branzino, striped bass, loup de mer, rockfish, Chilean sea bass, toothfish, barramundi, branzini | lubina, róbalo, corvina | bar, loup de mer | قاروص | is:white-fish
 sea bream, bream, porgy, dorade, seabream, orata, sheepshead | dorada, besugo, pargo rosado, sargo | daurade, dorade, pagre, pageot | دنيس | is:white-fish
 snapper | pargo, huachinango | vivaneau | نهاش | is:white-fish
-grouper | mero | mérou | هامور, وقار | is:white-fish
+grouper, hamour, hammour | mero | mérou | هامور, وقار | is:white-fish
 tilapia | tilapia, mojarra | tilapia | بلطي | is:white-fish
 catfish, basa, swai, pangasius | bagre, panga | poisson-chat, pangasius, silure | قرموط, سلور | is:white-fish
 John Dory | pez de San Pedro | saint-pierre | جون دوري | is:white-fish
@@ -30,14 +30,14 @@ carp, rohu, katla, catla | carpa | carpe | شبوط | is:fish
 pike, perch, zander, walleye, pickerel, pikeperch | lucio, perca, lucioperca | brochet, perche, sandre, doré jaune | سمك الكراكي | is:fish
 salmon, sockeye, coho, chinook, king salmon | salmón | saumon | سلمون, سالمون | is:fish
 smoked salmon, lox, gravlax, gravadlax, gravad lax, nova lox | salmón ahumado | saumon fumé, gravlax | سلمون مدخن | is:salmon
-trout, Arctic char, steelhead | trucha | truite, omble, omble chevalier | تروتة, سلمون مرقط | is:fish
+trout, Arctic char, steelhead, char fillet | trucha | truite, omble, omble chevalier | تروتة, سلمون مرقط | is:fish
 tuna, ahi, albacore, yellowfin, bluefin, skipjack, tunafish, maguro, sashimi tuna | atún, bonito, ventresca, bonito del norte, mojama, melva, solomillo de atún | thon, germon | تونة, تونا, تن | is:fish
 swordfish | pez espada, emperador | espadon | أبو سيف | is:fish
-mahi-mahi, mahi, dolphinfish, mahimahi | lampuga | coryphène | ماهي ماهي | is:fish
+mahi-mahi, mahi, dolphinfish, mahimahi, dorado fillet | lampuga | coryphène | ماهي ماهي | is:fish
 kingfish, yellowtail, hamachi, amberjack, cobia, seer fish, surmai, king mackerel | pez limón, medregal | sériole | كنعد | is:fish
 mackerel, bluefish, saba mackerel, bangda, scad | caballa, jurel, chicharro, verdel | maquereau, chinchard | ماكريل, إسقمري | is:fish
 sardine, pilchard, brisling | sardina, parrocha | sardine | سردين | is:fish
-herring, kipper, rollmop, bloater, shad, hilsa | arenque | hareng, rollmops | رنجة | is:fish
+herring, kipper, rollmop, bloater, shad, hilsa, kippered | arenque | hareng, rollmops | رنجة | is:fish
 anchovy, anchovy paste, gentleman's relish, anchovie, ikan bilis, niboshi, boquerones | anchoa, boquerón | anchois | أنشوجة, أنشوفة | is:fish
 whitebait, sprat, smelt | chanquete | éperlan | بسارية | is:fish
 eel, unagi, conger, anago | anguila, angula, congrio | anguille, congre | أنقليس, ثعبان البحر | is:fish

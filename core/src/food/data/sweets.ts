@@ -8,12 +8,12 @@ ladyfinger, lady finger, sponge finger, savoiardi, boudoir biscuit, lady's finge
 gingersnap, ginger snap, ginger nut, ginger biscuit | galleta de jengibre | biscuit au gingembre | بسكويت الزنجبيل | is:biscuit of:ginger may:butter,egg
 speculoos, Biscoff, Lotus biscuit, Lotus Biscoff, speculaas, Lotus cookie | speculoos, galleta Lotus | spéculoos | بسكويت لوتس, لوتس | is:biscuit of:cinnamon
 sandwich cookie, Oreo | Oreo | Oreo | أوريو | is:biscuit of:cocoa may:milk
-wafer, ice cream cone, waffle cone, sugar cone, wafer roll | barquillo, cucurucho | gaufrette, cornet, crêpe dentelle, gavotte | ويفر | is:biscuit may:milk,egg any:hazelnut
+wafer, ice cream cone, waffle cone, sugar cone, wafer roll, feuilletine | barquillo, cucurucho | gaufrette, cornet, crêpe dentelle, gavotte | ويفر | is:biscuit may:milk,egg any:hazelnut
 Tim Tam, TimTam, Penguin biscuit, chocolate biscuit, chocolate cookie, chocolate wafer, bourbon biscuit, Choc Ripple, Thin Mints, Pocky, chocolate finger | galleta de chocolate | biscuit au chocolat, Mikado, Pépito | بسكويت شوكولاتة, تيم تام | is:biscuit of:cocoa may:milk,egg,carmine
 chocolate chip cookie, Chips Ahoy | galleta con chispas de chocolate | cookie aux pépites de chocolat | كوكيز الشوكولاتة | is:biscuit of:chocolate may:butter,egg,nut
 peanut butter cookie, Nutter Butter | galleta de cacahuete | biscuit à la cacahuète | بسكويت الفول السوداني | is:biscuit of:peanut may:butter,egg
 vanilla wafer, Nilla wafer, Nilla | galleta de vainilla | gaufrette à la vanille | ويفر فانيليا | is:biscuit may:milk,egg
-sugar cookie, butter cookie, butter biscuit, Chessmen, custard cream, animal cracker, Teddy Grahams, Scotch Finger, Butternut Snap | pasta de té | galette bretonne, langue de chat | بسكويت الزبدة | is:biscuit may:butter,egg
+sugar cookie, butter cookie, butter biscuit, Chessmen, custard cream, animal cracker, Teddy Grahams, Scotch Finger, Butternut Snap, snickerdoodle, pizzelle, alfajor, alfajores, tuile | pasta de té | galette bretonne, langue de chat | بسكويت الزبدة | is:biscuit may:butter,egg
 Hobnob, oat biscuit, oatmeal cookie, Anzac biscuit, oatcake, flapjack | galleta de avena | biscuit à l'avoine | بسكويت الشوفان | is:biscuit of:oats may:butter,egg
 Jaffa cake | Jaffa cake | Pim's | كيك جافا | is:biscuit of:egg,chocolate,orange
 biscotti, cantucci, cantuccini | carquiñol | croquant aux amandes | بيسكوتي | is:biscuit of:egg may:nut,butter
@@ -50,10 +50,11 @@ caramel, caramel sauce | caramelo | caramel | كراميل, صوص كراميل 
 soft caramel, caramel candy, caramel candies, caramel bits, Werther's, Carambar, Tootsie Roll | caramelo blando | Carambar, caramel mou | حلوى الكراميل | is:caramel of:milk may:soybean
 salted caramel, salted caramel sauce, caramel topping | caramelo salado | caramel beurre salé, caramel au beurre salé | كراميل مملح | is:caramel of:cream
 toffee, fudge | tofe | caramel au beurre | توفي | of:sugar,butter may:nut,soybean
+buttercrunch, English toffee | tofe inglés | toffee anglais | توفي إنجليزي | is:toffee may:almond
 dulce de leche, cajeta, Carnation caramel | dulce de leche, cajeta, arequipe, manjar, leche quemada | confiture de lait | دولسي دي ليتشي | of:milk,sugar
 chocolate spread, Nutella, hazelnut spread, chocolate hazelnut spread, Nocciolata, chocolate hazelnut butter | crema de cacao, crema de avellanas, Nutella, Nocilla | pâte à tartiner, Nutella | نوتيلا | of:hazelnut,cocoa,milk may:soybean
 chocolate sauce, chocolate syrup | sirope de chocolate, salsa de chocolate | sauce au chocolat, sauce chocolat | صوص شوكولاتة, صلصة شوكولاتة | of:chocolate
-praline, gianduja, praline paste, gianduia, pralinoise | praliné | praliné, pralin, Pralinoise, pâte de praliné | برالين | of:nut,sugar may:milk,soybean
+praline, gianduja, praline paste, gianduia, pralinoise, gianduiotti | praliné | praliné, pralin, Pralinoise, pâte de praliné | برالين | of:nut,sugar may:milk,soybean
 nougat, turrón, torrone | turrón, turrón de Jijona, turrón de Alicante | nougat | نوغا | of:almond may:egg,honey,wheat,milk,nut,gelatine
 halva, halvah | halva | halva | حلاوة طحينية, حلاوة | of:tahini,sugar may:nut,egg,wheat
 Turkish delight, lokum | delicia turca | loukoum | راحة الحلقوم, حلقوم, ملبن | of:sugar may:nut,gelatine,carmine
@@ -107,7 +108,7 @@ pita chip, bagel chip | chip de pita | chips de pita | رقائق الخبز | o
 plantain chip, banana chip | chifle, platanito | chips de banane | رقائق الموز | of:banana
 popcorn kernel, popping corn, unpopped popcorn | maíz para palomitas, maíz palomero | maïs à éclater | ذرة الفشار | of:corn
 trail mix, snack mix, Chex Mix, party mix, scroggin | cóctel de frutos secos | mélange montagnard, mélange étudiant | خليط المكسرات | may:nut,dried-fruit,chocolate,wheat,sesame
-Bombay mix, chevda, chivda, namkeen, farsan | mezcla Bombay | mélange Bombay | خلطة بومباي | of:chickpea may:nut,wheat,sesame,mustard-seed
+Bombay mix, chevda, chivda, namkeen, farsan, bhel, bhel puri, chakli, murukku, mathri, gathiya | mezcla Bombay | mélange Bombay | خلطة بومباي | of:chickpea may:nut,wheat,sesame,mustard-seed
 sev, boondi, bhujia | sev | sev | سيف هندي | of:chickpea-flour
 cereal bar, granola bar, muesli bar, protein bar, energy bar, Larabar, Clif bar | barrita de cereales | barre de céréales, barre tendre | لوح الحبوب | may:granola,soybean,egg
 Pop-Tart, toaster pastry | Pop-Tart | Pop-Tart | بوب تارت | of:flour may:gelatine,milk,soybean,egg
@@ -127,4 +128,11 @@ corn nut, toasted corn snack | kikos, maíz tostado | maïs soufflé grillé | �
 nut chocolate, Turtles, Whatchamacallit, Quality Street, Fruit and Nut bar, Whole Nut, Topic bar, Nutrageous | chocolate con almendras, chocolate con avellanas | chocolat aux noisettes, chocolat aux amandes | شوكولاتة بالمكسرات | of:nut,chocolate
 Lion bar, Boost bar, Double Decker, Coffee Crisp, Chokito | barrita Lion | barre Lion | لايون | of:milk-chocolate may:wheat,peanut,egg
 coconut ice cream, nice cream, banana nice cream, coconut milk ice cream | helado vegetal | glace végétale | آيس كريم جوز الهند | may:coconut,banana,milk,nut,soybean
+s'more, s'mores, smore | s'more | s'more | سمورز | of:marshmallow,chocolate,digestive-biscuit
+halwa, payasam, rabri, shrikhand, basundi | halwa | halwa | حلوى هندية | of:sugar may:milk,nut,wheat
+basbousa, namoura, revani | basbousa | basbousa | بسبوسة, نمورة | of:semolina,sugar may:almond,yogurt,butter,egg
+kunafa, knafeh, kunefe, qatayef | kunafa | kunafa | قطايف | of:flour may:cheese,nut,butter
+crème brûlée, crème caramel, zabaglione, sabayon | crema catalana, tocino de cielo | crème brûlée, crème caramel, sabayon | كريم بروليه, كريم كراميل | of:egg,sugar may:cream
+trifle, sundae | copa de helado | coupe glacée | ترايفل | may:cream,egg,wheat,gelatine,nut
+lotus paste, lotus seed paste | pasta de loto | pâte de lotus | معجون بذور اللوتس | of:lotus-seed may:peanut,lard
 `;

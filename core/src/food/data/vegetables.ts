@@ -42,7 +42,7 @@ jicama | jícama | jicama | جيكاما | is:vegetable
 lotus root | raíz de loto | racine de lotus | جذر اللوتس | is:vegetable
 burdock, gobo | bardana | bardane | أرقطيون | is:vegetable
 water chestnut | castaña de agua | châtaigne d'eau | كستناء الماء | is:vegetable
-bamboo shoot | brote de bambú | pousse de bambou | براعم الخيزران | is:vegetable
+bamboo shoot, menma | brote de bambú | pousse de bambou | براعم الخيزران | is:vegetable
 heart of palm, palm heart, Palmini, hearts of palm pasta, heart of palm noodle | palmito | cœur de palmier | قلب النخيل, جمار | is:vegetable
 artichoke, globe artichoke | alcachofa, alcaucil | artichaut | خرشوف, أرضي شوكي | is:vegetable
 cardoon | cardo | cardon | خرشوف بري | is:vegetable
@@ -121,7 +121,7 @@ nopal, nopales, cactus | nopal, nopalito | nopal | ألواح الصبار | is:
 samphire, sea bean | salicornia | salicorne | ساليكورنيا | is:vegetable
 rhubarb | ruibarbo | rhubarbe | راوند | is:vegetable
 mirepoix, soffritto | mirepoix | mirepoix | ميربوا | is:vegetable of:onion,carrot,celery
-mushroom, shroom | champiñón, seta, hongo | champignon | فطر, مشروم, عيش الغراب | is:vegetable
+mushroom, shroom, duxelles | champiñón, seta, hongo | champignon | فطر, مشروم, عيش الغراب | is:vegetable
 button mushroom, white mushroom, chestnut mushroom, cremini, crimini, baby bella, Swiss brown mushroom, closed cup mushroom | champiñón blanco, champiñón de París | champignon de Paris | فطر أبيض | is:mushroom
 portobello, portabella, portobella | portobello | portobello | بورتوبيلو | is:mushroom
 shiitake, shitake | shiitake | shiitaké | شيتاكي | is:mushroom
