@@ -19,7 +19,9 @@ const SIGNATURES: [ImportProblemCode, signature: string, offset?: number][] = [
   ['other-archive', '7z\xbc\xaf'],
   ['other-archive', '\xfd7zXZ'],
   ['other-archive', '1AY&SY', 4],
-  ['other-archive', 'ustar', 257],
+  // With their ends, since "mustard" has these letters too.
+  ['other-archive', 'ustar\0', 257],
+  ['other-archive', 'ustar  \0', 257],
 ];
 
 const ZIPPED: [ImportProblemCode, path: RegExp][] = [

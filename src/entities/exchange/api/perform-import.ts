@@ -1,7 +1,7 @@
 import { COOKBOOK_LIMITS, importedId } from '@cooking/core/cookbook';
 import type { ImportedRecipe, ImportResult, ReportLine } from '@cooking/core/exchange';
 import { removeMedia } from '@cooking/core/media';
-import { RECIPE_LIMITS, withPhotos } from '@cooking/core/recipe';
+import { RECIPE_LIMITS, type RecipeContent, withPhotos } from '@cooking/core/recipe';
 import { addImported, findInCookbook, restoreShelves, syncCookbookOf } from '@/entities/cookbook';
 import { callStep, wish } from '@/modules/outbox';
 import { loadEngine, openJob, pausing } from './engine';
@@ -11,25 +11,27 @@ import { importPhoto } from './import-photo';
 const PHOTOS_AT_ONCE = 6;
 
 /** The server keeps the file if a recipe turns out to show it. */
-function releasePhoto(path: string): void {
+function releasePhoto({ path }: Uploaded): void {
   void wish({ key: `import-photo/${path}`, value: null, steps: [callStep(removeMedia, { path })] });
 }
+
+type Uploaded = { path: string; stepId?: string };
 
 async function uploadPhotos(
   uid: string,
   recipes: ImportedRecipe[],
   signal: AbortSignal,
-): Promise<Map<ImportedRecipe, string[]>> {
+): Promise<Map<ImportedRecipe, Uploaded[]>> {
   const pause = pausing(signal);
-  const paths = new Map<ImportedRecipe, string[]>();
+  const paths = new Map<ImportedRecipe, Uploaded[]>();
   const waiting = [...recipes];
   const uploaders = Array.from({ length: PHOTOS_AT_ONCE }, async () => {
     for (let recipe = waiting.shift(); recipe; recipe = waiting.shift()) {
-      const uploaded: string[] = [];
+      const uploaded: Uploaded[] = [];
       paths.set(recipe, uploaded);
       for (const photo of recipe.photos.slice(0, 1 + RECIPE_LIMITS.morePhotos)) {
         const path = await importPhoto(uid, photo, signal);
-        if (path) uploaded.push(path);
+        if (path) uploaded.push({ path, stepId: photo.stepId });
         await pause();
       }
     }
@@ -38,6 +40,15 @@ async function uploadPhotos(
   if (!failure) return paths;
   [...paths.values()].flat().forEach(releasePhoto);
   throw failure.reason;
+}
+
+function withUploaded(content: RecipeContent, photos: Uploaded[] = []): RecipeContent {
+  const stepIds = photos.map(({ stepId }) => stepId);
+  return withPhotos(
+    content,
+    photos.map(({ path }) => path),
+    stepIds,
+  );
 }
 
 async function addBatch(
@@ -54,7 +65,7 @@ async function addBatch(
     uid,
     recipes.map((recipe) => ({
       ...recipe,
-      content: recipe.content && withPhotos(recipe.content, paths.get(recipe) ?? []),
+      content: recipe.content && withUploaded(recipe.content, paths.get(recipe)),
     })),
   );
   return recipes.flatMap((recipe, at): ImportResult | [] => {

@@ -74,5 +74,5 @@ export async function prepareImport(
       found && !found.restores ? (found.differs ? 'will-merge' : 'already-there') : null;
     if (items.push({ ...item, known, id: String(items.length) }) === PREVIEWED) break;
   }
-  return { job, total: source.total, items };
+  return { job: { ...job, leftOut: source.leftOut }, total: source.total, items };
 }
