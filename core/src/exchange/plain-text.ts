@@ -1,5 +1,8 @@
 export function oneLine(text: string): string {
-  return text.replace(/[\s\u200b]{2,}|[^\S ]|\u200b/g, ' ').trim();
+  return text
+    .replace(/[\s\u200b]{2,}|[^\S ]|\u200b/g, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
 export function linesOf(text: string): string[] {

@@ -103,5 +103,7 @@ const FIELDS_BY_KEY = new Map(
 const LONGEST_NAME = 60;
 
 export function fieldNamed(name: string): FieldName | undefined {
-  return name.length > LONGEST_NAME ? undefined : FIELDS_BY_KEY.get(keyOf(name));
+  return name.length > LONGEST_NAME || /^\s*\d/.test(name)
+    ? undefined
+    : FIELDS_BY_KEY.get(keyOf(name));
 }

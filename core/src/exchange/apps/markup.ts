@@ -63,7 +63,11 @@ export function xmlRecipes(
 ): Listed[] {
   const end = new RegExp(`</${tag}\\s*>|^<[^<>]*/>`, 'i');
   const uncommented = text.replace(/<!--[^]*?(?:-->|$)/g, '');
-  return piecesFrom(uncommented, new RegExp(`<${tag}(?=[\\s>])`, 'gi')).map((piece) => ({
+  const pieces = piecesFrom(uncommented, new RegExp(`<${tag}(?=[\\s>])`, 'gi'));
+  // Cut short between two recipes, the file lacks only the tags that close it.
+  const [, afterLast] = pieces.at(-1)?.split(end) ?? [];
+  if (afterLast !== undefined && !afterLast.includes('</')) pieces.push('');
+  return pieces.map((piece) => ({
     read() {
       const closing = end.exec(piece);
       const whole = closing ? piece.slice(0, closing.index + closing[0].length) : '';

@@ -43,7 +43,7 @@ function allRows(file: TextFile, delimiter: string): Promise<{ rows: Row[]; isCu
 /** My Recipe Box leaves the commas between categories unquoted, which pushes the rest of a row along. */
 function realigned(row: Row, columns: Column[]): Row {
   const at = columns.findIndex(({ field }) => field === 'categories');
-  if (at < 0 || columns.at(-1)?.name !== 'originalPicture') return row;
+  if (at < 0 || columns.at(-1)?.field !== 'photoLinks') return row;
   const cells = row.map((cell) => cell.trim());
   const extra = cells.findLastIndex(Boolean) + 1 - columns.length;
   if (extra <= 0) return row;
@@ -89,9 +89,10 @@ function listRows(rows: Row[], columns: Column[]): Listed[] {
   return groups.map((group): Listed => {
     const [row = []] = group;
     const title = titleOf(row);
-    // A footer, or the title of a part of the sheet.
-    if (group.length === 1 && filled(row) === 1)
-      return { title: row.join('').trim(), problem: 'no-recipe' };
+    // A footer, a row of totals, or the title of a part of the sheet.
+    const saysMore = row.filter((cell) => /\p{L}/u.test(cell)).length > 1;
+    if (group.length === 1 && !saysMore)
+      return { title: title || row.join(' ').trim(), problem: 'no-recipe' };
     // A delimiter that should have been quoted leaves every later cell under the wrong name.
     if (filled(row.slice(columns.length)) > 0) return { title, problem: 'damaged' };
     const entries = (): Entry[] =>

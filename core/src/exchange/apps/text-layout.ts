@@ -35,7 +35,8 @@ export function withContinuations(lines: readonly string[]): string[] {
   const whole: string[] = [];
   for (const line of lines) {
     const rest = /^-{1,2}\s*(\S.*)/.exec(line)?.[1];
-    whole.push(rest && whole.length > 0 ? `${whole.pop()} ${rest}` : line);
+    const hasLineAbove = whole.length > 0 && !whole.at(-1)?.startsWith('## ');
+    whole.push(rest && hasLineAbove ? `${whole.pop()} ${rest}` : (rest ?? line));
   }
   return whole;
 }

@@ -28,10 +28,10 @@ export type Survey = {
 const SELF_CONTAINED_FILE = /\.(?:paprikarecipe|melarecipe|crumb)$/i;
 const ONE_RECIPE_FILE = /\.(?:paprikarecipe|melarecipe|crumb)$|(?:^|\/)(?:recipe\.json|\d+\.zip)$/i;
 const TEXT_FILE = /\.(?:txt|text|md|markdown)$/i;
-/** What comes with a collection of recipes, and holds none even where it shows an example. */
+/** What comes with a collection of recipes, and holds none. */
 const HOUSEKEEPING_FILE = new RegExp(
   [
-    String.raw`(?:^|/)(?:readme|licen[cs]e|contributing|changelog|code_of_conduct|_config)[^/]*$`,
+    String.raw`(?:^|/)_config\.ya?ml$`,
     String.raw`(?:^|/)(?:categories|tags|status|calendar|shopping\w*|settings|package(?:-lock)?|manifest|search)\.json$`,
     String.raw`(?:^|/)(?:\.git\w*|\.obsidian|node_modules)/`,
     String.raw`\.(?:s?css|js|svg|ico|conf|dtd|woff2?|ttf|eot|lock|toml)$`,

@@ -5,7 +5,7 @@ import { isWebAddress, joinPresent } from '../plain-text';
 import { withoutMarkup } from './html';
 import { asText, asTime } from './json';
 import { markdownLines, markdownSteps } from './markdown';
-import { withoutPhotos } from './marks';
+import { withoutOwnLinks, withoutPhotos } from './marks';
 import { pastedRecipes } from './pasted-text';
 import { ingredientText } from './structured-ingredient';
 
@@ -52,7 +52,7 @@ function yieldOf(fields: Fields): string {
   return saysBoth ? `${servings} (${made})` : made || servings;
 }
 
-export function draftOfFields(fields: Fields): Draft {
+function draftOfFields(fields: Fields): Draft {
   const names = (list: string[] = []): string[] => list.map(textOf).filter(Boolean);
   const sources = names([fields.url ?? '', fields.source ?? '']);
   const url = sources.find((source) => isWebAddress(source) || /^www\./.test(source)) ?? '';
@@ -100,9 +100,9 @@ export function draftOfFields(fields: Fields): Draft {
 }
 
 /** Reads the lists from the text under the fields. It may hold several recipes, or none. */
-export function draftsOfBody({ body = '', photos = [], ...fields }: Fields): Draft[] {
+function draftsOfBody({ body = '', photos = [], ...fields }: Fields): Draft[] {
   const shown = [...photos];
-  const text = withoutPhotos(body, (mark) => shown.push(mark)).trim();
+  const text = withoutOwnLinks(withoutPhotos(body, (mark) => shown.push(mark))).trim();
   const head = draftOfFields({ ...fields, photos: shown });
   const listed = head.ingredients.map((line) => `- ${line.text}`).join('\n');
   // With its ingredients in the fields, a text that lists none is the method.
@@ -125,4 +125,8 @@ export function draftsOfBody({ body = '', photos = [], ...fields }: Fields): Dra
       url: head.url || read.url,
     };
   });
+}
+
+export function draftsOfFields(fields: Fields): Draft[] {
+  return fields.body === undefined ? [draftOfFields(fields)] : draftsOfBody(fields);
 }

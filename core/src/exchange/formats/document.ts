@@ -8,7 +8,7 @@ import type { Draft } from '../draft';
 import type { ImportLabels } from '../labels';
 import { IMPORT_LIMITS, orRefuse, refusal } from '../problem';
 import { recipeOfDraft } from '../recipe-of-draft';
-import { draftOfFields, draftsOfBody } from './app-fields';
+import { draftsOfFields } from './app-fields';
 import { foreignKindOf } from './foreign-files';
 import { parseHtml } from './html';
 import { asList, asObject, isObject, type JsonObject, nameOf, parseJson } from './json';
@@ -56,6 +56,8 @@ const APPS = [
 const PLACEHOLDER = /\{\{[^{}]{1,200}\}\}|\{%[^%]{1,200}%\}|<%[^%]{1,200}%>|\$\{[^{}]{1,200}\}/;
 const STAND_IN_TITLE =
   /^\W*(?:(?:your |my |the )?recipe(?:'s)? (?:name|title|template)(?: here)?|title)\W*$/i;
+/** It may show a recipe, but only as an example. */
+const README = /(?:^|\/)(?:readme|licen[cs]e|contributing|changelog|code_of_conduct)[^/]*$/i;
 const PAGE = /^<[!?a-z]|<html[\s>]|<script\s/i;
 
 function isTemplate({ title, ingredients }: Draft): boolean {
@@ -93,16 +95,15 @@ function documentOfListed(listed: Listed[]): RecipeDocument {
   const [first] = listed;
   const only = listed.length === 1 && first && 'read' in first && orRefuse('damaged', first.read);
   if (only === 'damaged') throw refusal('damaged');
-  if (only)
-    return documentOfReadDrafts(
-      only.body === undefined ? [draftOfFields(only)] : draftsOfBody(only),
-    );
+  if (only) return documentOfReadDrafts(draftsOfFields(only));
 
   const isOther = (one: Listed): boolean => 'problem' in one && one.problem === 'no-recipe';
   const draftOf = (one: Listed): Draft => {
     const fields = 'read' in one ? one.read() : 'damaged';
     if (fields === 'damaged') throw refusal('damaged');
-    return draftOfFields(fields);
+    const [draft, another] = draftsOfFields(fields);
+    if (!draft || another) throw refusal(another ? 'unknown-data' : 'no-recipe', fields.title);
+    return draft;
   };
   return {
     recipes: listed.flatMap((one) =>
@@ -150,6 +151,7 @@ async function documentOfText(text: string, origin: Origin): Promise<RecipeDocum
   const { name, pause, address = '', photosNamedAlike = [] } = origin;
   if (/^(?:\{(?!\s*Exported|[{%])|\[\s*[{[\]])/.test(text))
     return documentOfJson(parseJson(text), origin);
+  if (!text || (!address && README.test(name))) return { recipes: [] };
   const isPage = PAGE.test(text);
   if (!address || !isPage) {
     const parse: TextFile['parse'] = (markup, syntax) => parseHtml(markup, syntax).root;

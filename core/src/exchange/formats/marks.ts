@@ -22,7 +22,7 @@ const EMPHASIS = [
 ];
 const LINK_TO_RECIPE =
   /\[recipe:([^\]\n]{1,200})\]|\[\[(?:[^\]|\n]{1,200}\|)?([^\]\n]{1,200})\]\]|\[([^[\]\n]{1,200})\]\((?:[./#][^\s()]*)\)/g;
-const RULE = /^[ \t]*(?:[-*_=][ \t]*){3,}$/gm;
+const RULE = /^[ \t]*(?:[-*_=+~][ \t]*){3,}$/gm;
 const PART_OF_DISH =
   /(?:cookies?|biscuits?|cakes?|icing|frosting|glaze|filling|topping|crust|dough|batter|pastry|sauce|dressing|marinade|salad|syrup|base|masa|relleno|salsa|pâte|garniture|glaçage|عجينة|حشوة|صلصة)$/iu;
 
@@ -34,10 +34,15 @@ export function withoutPhotos(text: string, onPhoto: (mark: string) => void): st
   });
 }
 
+/** A link to another recipe in the same app leads nowhere here, so only its words stay. */
+export function withoutOwnLinks(text: string): string {
+  return text.replace(LINK_TO_RECIPE, '$1$2$3');
+}
+
 /** Keeps every line break. */
 function plain(text: string): string {
-  if (!/[*_[]|^\s*[-=]{3}/m.test(text)) return text;
-  const linked = withoutMarkdown(text.replace(LINK_TO_RECIPE, '$1$2$3')).replace(RULE, '');
+  if (!/[*_[]|^[ \t]*[-=+~]{3}/m.test(text)) return text;
+  const linked = withoutMarkdown(withoutOwnLinks(text)).replace(RULE, '');
   return EMPHASIS.reduce((rest, pattern) => rest.replace(pattern, '$2'), linked);
 }
 
@@ -115,6 +120,7 @@ export function withoutMarks(draft: Draft): Draft {
 
   return {
     ...draft,
+    title: plain(draft.title),
     description: prose(draft.description),
     note: prose(draft.note),
     nutrition: typeof draft.nutrition === 'string' ? prose(draft.nutrition) : draft.nutrition,

@@ -25,12 +25,19 @@ describe('a file that is no recipe', () => {
     ['template', TEXT('{{ recipe.name }}')],
     ['template', `---\ntitle: Recipe name\ningredients: [2 eggs]\ndirections: [Beat]\n---`],
     ['no-recipe', '---\ntitle: About us\n---\nWe like to cook.'],
+    ['no-recipe', named('README.md', TEXT('Flan'))],
+    ['no-recipe', named('empty.csv', '')],
     ['no-recipe', zipOf({ 'README.md': TEXT('Flan') })],
   ])('is refused as %s', async (code, file) => {
     await expect(opened(file)).rejects.toMatchObject({
       code,
       values: { name: expect.any(String) },
     });
+  });
+
+  it('is not one with "mustard" where a tar archive has its mark', async () => {
+    const text = `${TEXT('Flan')}\n2. Add`.padEnd(256) + 'mustard.';
+    expect(await outlines(text)).toMatchObject([{ title: 'Flan' }]);
   });
 
   it('is named when it comes with recipes, the doubtful first', async () => {

@@ -461,6 +461,25 @@ Add @sea salt{} and [- at last -] simmer the @leeks for ~{20%minutes}.`,
     });
   });
 
+  it('that is cut short between two recipes says so', async () => {
+    expect(await read(COOKMATE.slice(0, COOKMATE.lastIndexOf('<recipe>')))).toMatchObject({
+      recipes: [{ title: 'Leek soup' }],
+      problems: [{ code: 'damaged', name: 'file1' }],
+    });
+  });
+
+  it.each([
+    (title) => `---\ntitle: ${title}\n---\n## Ingredients\n- 2 eggs\n\n## Steps\n1. Beat.\n`,
+    (title) => `---\ntitle: ${title}\ningredients: [2 eggs]\nsteps: [Beat.]\n---\nMild.\n`,
+    (title) => `---\nTitle: ${title}\nIngredients:\n- 2 eggs\nSteps:\n- Beat.\n`,
+    (title) => `name: ${title}\ningredients: [2 eggs]\nsteps: [Beat.]\n---\n`,
+  ])('of several recipes with front matter gives each', async (recipe) => {
+    const titles = ['Flan', 'Omelette', 'Crêpes'];
+    expect(await outlines(titles.map(recipe).join('').normalize('NFD'))).toMatchObject(
+      titles.map((title) => ({ title, ingredients: ['2 eggs'], steps: ['Beat.'] })),
+    );
+  });
+
   it('keeps both of two recipes that Recipe Keeper keeps apart', async () => {
     const twins = ['a', 'b'].map((id) => keeperRecipe(id, 'Toast', '1 slice bread', 'Toast it.'));
     const { recipes } = await read(`<html>${twins.join('')}</html>`);

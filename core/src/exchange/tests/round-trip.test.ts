@@ -4,6 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { photoOf, runImport, startArchive } from '..';
 import { schemaOrgOf } from '../write-schema-org';
+import { withPhotos } from '../../recipe';
 import { jpeg, opened, outlines, paprikaEntry, read, SOUP, zipOf } from './kit';
 
 function cookbook() {
@@ -147,6 +148,14 @@ describe('the archive', async () => {
       }),
       { seed: 4 },
     );
+  });
+
+  it('keeps each photo with its step', async () => {
+    const stepId = item.content.steps.find(({ heading }) => !heading).id;
+    const content = withPhotos(item.content, ['a/1.jpg', 'a/2.jpg'], [null, stepId]);
+    expect((await read(archiveOf([{ ...item, content }]))).recipes).toMatchObject([
+      { photos: [{ stepId: undefined }, { stepId }] },
+    ]);
   });
 
   it('is plain schema.org to another app', async () => {

@@ -105,14 +105,14 @@ Flan,2 eggs,Dessert,Spanish,,https://a.example/flan,https://a.example/flan.jpg`;
 
   it('names a footer, a row with a stray delimiter and a row that is cut short', async () => {
     const file = `Title,Ingredients,Steps\nToast,1 slice bread,Toast it.\nFlan,2 eggs, beaten,Bake.
-Title,Ingredients,Steps\n3 recipes,,\nSoup,"2 leeks\n1 tbsp but`;
+Title,Ingredients,Steps\nTotal,3,\nSoup,"2 leeks\n1 tbsp but`;
     expect(await read(file)).toMatchObject({
       recipes: [{ title: 'Toast' }],
       problems: [
         { code: 'damaged', name: 'Flan' },
         { code: 'damaged', name: 'Soup' },
       ],
-      leftOut: [{ name: '3 recipes' }],
+      leftOut: [{ name: 'Total' }],
     });
   });
 
