@@ -60,6 +60,14 @@ const STAND_IN_TITLE =
 const README = /(?:^|\/)(?:readme|licen[cs]e|contributing|changelog|code_of_conduct)[^/]*$/i;
 const PAGE = /^<[!?a-z]|<html[\s>]|<script\s/i;
 
+type Readers = typeof import('../apps');
+let readers: Readers | undefined;
+
+async function loadReaders(): Promise<Readers> {
+  readers ??= await import('../apps');
+  return readers;
+}
+
 function isTemplate({ title, ingredients }: Draft): boolean {
   const unfilled = ingredients.filter(({ text }) => PLACEHOLDER.test(text));
   return (
@@ -121,12 +129,13 @@ function foundInAppRecord(record: JsonObject): Found[] {
   return app ? [found(nameOf(record), () => ({ ...app.draftOf(record), hasMarks: true }))] : [];
 }
 
-async function documentOfJson(data: unknown, { name }: Origin): Promise<RecipeDocument> {
+async function documentOfJson(data: unknown, { name, pause }: Origin): Promise<RecipeDocument> {
   const root = asObject(data);
   if (isNewerArchive(root)) throw refusal('newer-version');
   if (isMealieBackup(root)) throw refusal('mealie-backup');
   if (ownPart(root, 'shelves')) return { recipes: [], shelves: ownShelves(root) };
 
+  await pause();
   const records = asList(data).filter(isObject);
   const fromApps = records.map(foundInAppRecord);
   const graph = graphOf(records.filter((_, index) => fromApps[index]?.length === 0));
@@ -136,7 +145,8 @@ async function documentOfJson(data: unknown, { name }: Origin): Promise<RecipeDo
   const recipes = [...fromApps.flat(), ...linked];
   if (recipes.length > 0) return { recipes };
 
-  const listed = (await import('../apps')).listInJson(data, name);
+  await pause();
+  const listed = (await loadReaders()).listInJson(data, name);
   if (listed.length === 0) throw refusal(records.length > 0 ? 'unknown-data' : 'no-recipe');
   return documentOfListed(listed);
 }
@@ -155,7 +165,7 @@ async function documentOfText(text: string, origin: Origin): Promise<RecipeDocum
   const isPage = PAGE.test(text);
   if (!address || !isPage) {
     const parse: TextFile['parse'] = (markup, syntax) => parseHtml(markup, syntax).root;
-    const { listInText } = await import('../apps');
+    const { listInText } = await loadReaders();
     const listed = await listInText({ name, text, photosNamedAlike, parse, pause });
     if (typeof listed === 'string') throw refusal(listed);
     if (listed) return documentOfListed(listed);
