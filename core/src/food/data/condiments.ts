@@ -76,7 +76,6 @@ aioli, garlic sauce, toum | alioli | aïoli | ثومية | is:sauce of:garlic ma
 dipping sauce | salsa para mojar | trempette | تغميسة | is:sauce any:sauce,peanut
 browning sauce, Kitchen Bouquet, Gravy Master, gravy browning | colorante de caramelo | arôme Patrelle | صلصة التحمير | is:sauce may:celery,barley
 vodka sauce, rosa sauce | salsa al vodka | sauce rosée | صلصة وردية | is:sauce of:tomato,cream may:parmesan,vodka
-puttanesca | puttanesca | puttanesca | بوتانيسكا | is:sauce of:tomato,olive may:anchovy
 carbonara | carbonara | carbonara | كاربونارا | is:sauce may:egg,pecorino,bacon,cream
 sloppy joe sauce, Manwich | salsa sloppy joe | sauce sloppy joe | صلصة سلوبي جو | is:sauce of:tomato may:worcestershire-sauce
 taco sauce, picante sauce, ranchero sauce | salsa para tacos, salsa ranchera, salsa taquera, salsa brava | sauce taco | صلصة تاكو | is:sauce of:tomato,chilli may:onion
