@@ -1,6 +1,7 @@
 import { findFoods, foodById, type FoodMatch } from '../food';
 import {
   findAmounts,
+  isMeasure,
   isTouch,
   keyAt,
   measuresFood,
@@ -121,15 +122,13 @@ function isNoAmountOfFood(step: Step, amount: Amount, food: FoodMatch | undefine
   const { first, numberNext, next, qty, unit, unitMatch } = amount;
   const isWord = tokens[first]?.kind !== 'number';
   const isOne = isWord && (amount.qtyMax ?? qty) === 1;
-  if (isOne && (setsPace(step, amount) || isTouch(unit))) return true;
+  if (isOne && (isTouch(unit) || (setsPace(step, amount) && !isMeasured(amount)))) return true;
   if (isMeasured(amount)) return !food && EQUIPMENT.test(keyAt(tokens, next));
   if (unitMatch) return isOne && !food && first < numberNext;
   // "Half the flour" and "1/3 of the cheese" are shares, which hold at any size.
-  if (qty < 1)
-    return (
-      !food ||
-      (OF_THE.has(keyAt(tokens, numberNext)) && !/^(?:an?|un[ae]?)$/.test(keyAt(tokens, next - 1)))
-    );
+  const isPartOfOne = /^(?:an?|un[ae]?)$/.test(keyAt(tokens, next - 1));
+  const isShare = OF_THE.has(keyAt(tokens, numberNext)) || (isWord && !food);
+  if (qty < 1 && isShare && !isPartOfOne) return true;
   if (isOne) return !isCountable(food) || OF_THE.has(keyAt(tokens, next));
   if (food) return qty >= FEWEST_DEGREES && NOT_A_COUNT_AFTER.has(keyAt(tokens, first - 1));
   if (qty >= FEWEST_DEGREES || NOT_A_COUNT_AFTER.has(keyAt(tokens, first - 1))) return true;
@@ -186,6 +185,9 @@ function hasUnreadAmount(step: Step): boolean {
   return tokens.some(({ kind, key }, index) => {
     const isNumber =
       kind === 'number' && !amounts.some(({ first, next }) => first <= index && index < next);
+    // "The remaining cup of water"
+    const bare = /^(?:remaining|another|other|last)$/.test(key) ? unitAt(tokens, index + 1) : null;
+    if (bare) return isMeasure(bare.spelling.unit) && foodFrom(step, bare.next) !== undefined;
     if (!isNumber && !ROUGH_COUNTS.test(key)) return false;
     const unit = unitAt(tokens, index + 1);
     if (unit) return measuresFood(unit.spelling.unit);

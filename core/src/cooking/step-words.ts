@@ -39,7 +39,7 @@ export const NOT_FOOD = wordSet(`
   time times side sides layer layers batch batches addition additions turn turns fold folds part
   parts half halves third thirds quarter quarters way ways direction end ends hand hands finger
   fingers fork forks knife knives hole holes cut cuts slit slits people step steps stage stages
-  month months at and or to for of in on by with the a an is are will if then until before after
+  full filled done cooked month months at and or to for of in on by with the a an is are will if then until before after
   vez veces lado lados capa capas partes fois cote cotes couche couches de du y et a en par por
   مره مرات طبقات`);
 
