@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema } from '../contract';
 import { postSchema, type Post } from '../post';
 import { personSchema } from '../profile';
-import { RECIPE_LIMITS, recipeSchema, type RecipeView } from '../recipe';
+import { RECIPE_LIMITS, recipeSchema, recipeViewSchema, type RecipeView } from '../recipe';
 import type { CookbookEntry } from './entry';
 import { versionSchema } from './version';
 
@@ -14,6 +14,7 @@ export const contentSchema = z.object({
   author: personSchema,
   /** The version that I last saw, if the author has changed it since. */
   before: versionSchema.nullable(),
+  conflicts: recipeViewSchema.shape.conflicts,
 });
 export type Content = z.infer<typeof contentSchema>;
 

@@ -13,7 +13,7 @@ import {
 } from '../recipe-text';
 import { limitedText } from '../text';
 
-export type ListName = 'ingredients' | 'steps';
+export type { ListName } from '../recipe';
 
 /** A row of either list. An ingredient's timer stays blank. */
 export type LineValues = Pick<z.infer<typeof stepLineSchema>, 'heading' | 'text' | 'videoSec'> & {
@@ -143,6 +143,40 @@ function contentOf(fields: z.output<typeof fieldsSchema>, before: RecipeContent)
     typedYield === yieldAsTyped(before) ? before : readYield(typedYield);
   const language = languageOfLines([...fields.ingredients, ...fields.steps], before);
   return { ...rest, language, servings, yieldText, totalMinutes: time, ingredients, steps };
+}
+
+/** What a form holds while it may still have faults. A field that cannot be read is as it was. */
+export function contentSoFar(values: RecipeValues, before: RecipeContent): RecipeContent {
+  const read = (row: LineValues): ReadLine => {
+    const timer = typedTimerSchema.safeParse(row.timer);
+    const was = before.steps.find(({ id }) => id === row.lineId)?.timerSec ?? null;
+    return { ...row, text: row.text.trim(), timer: timer.success ? timer.data : was };
+  };
+  const time = typedMinutesSchema.safeParse(values.time);
+  const fields = {
+    ...values,
+    title: values.title.trim(),
+    description: values.description.trim(),
+    yield: isYield(values.yield.trim()) ? values.yield.trim() : yieldAsTyped(before),
+    time: time.success ? time.data : before.totalMinutes,
+    ingredients: values.ingredients.map(read),
+    steps: values.steps.map(read),
+  };
+  return contentOf(fields, before);
+}
+
+/** Puts back the typing that `contentSoFar` could not read. */
+export function withUnreadFields(values: RecipeValues, typed: RecipeValues): RecipeValues {
+  const steps = values.steps.map((step) => {
+    const { timer = '' } = typed.steps.find(({ lineId }) => lineId === step.lineId) ?? {};
+    return typedTimerSchema.safeParse(timer).success ? step : { ...step, timer };
+  });
+  return {
+    ...values,
+    steps,
+    ...(!isYield(typed.yield.trim()) && { yield: typed.yield }),
+    ...(!typedMinutesSchema.safeParse(typed.time).success && { time: typed.time }),
+  };
 }
 
 /** Turns the form into a recipe's content. `before` is what the form was opened with. */

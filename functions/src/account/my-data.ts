@@ -4,6 +4,7 @@ import { entriesPath } from '@cooking/core/cookbook';
 import { FieldPath, Timestamp, type Query } from 'firebase-admin/firestore';
 import { rollUpsOf } from '../analytics/roll-ups';
 import { conversations } from '../message/store';
+import { editLogsOf } from '../recipe/edit-log';
 import { db } from '../shared/firebase';
 import { cursorParts } from '../shared/paging';
 import type { Caller, InputOf } from '../shared/serve';
@@ -30,6 +31,7 @@ function sectionsOf(userId: string): Record<string, Query> {
     blocked: by('blockerId', 'blocks'),
     posts: by('authorId', 'posts'),
     recipes: by('authorId', 'recipes'),
+    recipeConflicts: editLogsOf(userId).select('conflicts'),
     uploads: own('uploadTotals'),
     cookbook: db.collection(entriesPath(userId)),
     collections: by('ownerId', 'collections'),

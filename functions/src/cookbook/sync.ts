@@ -11,6 +11,7 @@ import type { CookbookEntry, syncCookbook, SyncCursor, SyncPage } from '@cooking
 import { FieldPath, Timestamp, type QuerySnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { completeThrough } from '../catalogue/change-log';
+import { loadConflicts } from '../recipe/edit-log';
 import { loadMany, parsed } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Caller, InputOf } from '../shared/serve';
@@ -41,12 +42,15 @@ async function withContents(
     .filter(({ id, own }) => !own && contents.get(id)?.recipe)
     .map(({ id }) => pairId(caller.userId, id));
   const saves = await loadMany('saves', seenSchema, saveIds);
+  const conflicts = wanted.some(({ own }) => own) ? await loadConflicts(caller.userId) : null;
   return entries.map((entry) => {
     const content = contents.get(entry.id);
     if (!content) return { entry, content: null };
     const seen = saves.get(pairId(caller.userId, entry.id))?.seen;
     const differs = seen && content.recipe && !isSameVersion(seen, versionOf(content.recipe));
-    return { entry, content: { ...content, before: differs ? seen : null } };
+    const open = conflicts?.get(entry.id);
+    const before = differs ? seen : null;
+    return { entry, content: { ...content, before, ...(open && { conflicts: open }) } };
   });
 }
 

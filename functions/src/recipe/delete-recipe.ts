@@ -1,26 +1,31 @@
-import { photoPathsOf, type deleteRecipe } from '@cooking/core/recipe';
+import type { deleteRecipe } from '@cooking/core/recipe';
 import { isOnlyItsRecipe } from '@cooking/core/recipe-edit';
+import { photosInUse } from '@cooking/core/recipe-merge';
 import { settleCookbooks } from '../cookbook/announce';
 import { removeIfUnused } from '../media/remove';
 import { db } from '../shared/firebase';
 import type { Caller, InputOf } from '../shared/serve';
+import { loadEditLog, writeEditLog } from './edit-log';
 import { loadOwnRecipe } from './own-recipe';
 
 export async function handleDeleteRecipe(
   { id }: InputOf<typeof deleteRecipe>,
   { userId }: Caller,
 ): Promise<null> {
-  const deleted = await db.runTransaction(async (transaction) => {
+  const photos = await db.runTransaction(async (transaction) => {
     const stored = await loadOwnRecipe(transaction, id, userId);
-    if (!stored) return null;
+    if (!stored) return [];
+    const { recipe, post } = stored;
+    const { appliedIds, conflicts } = await loadEditLog(transaction, userId, id);
     transaction.delete(db.doc(`recipes/${id}`));
-    if (!stored.post) return stored.recipe;
-    const post = db.doc(`posts/${stored.post.id}`);
-    if (isOnlyItsRecipe(stored.post, stored.recipe)) transaction.delete(post);
-    else transaction.update(post, { recipe: null, hasRecipe: false });
-    return stored.recipe;
+    // The ids stay, so that an edit which is sent again does not bring the recipe back.
+    if (appliedIds.length > 0) writeEditLog(transaction, userId, id, { appliedIds, conflicts: [] });
+    if (post && isOnlyItsRecipe(post, recipe)) transaction.delete(db.doc(`posts/${post.id}`));
+    else if (post)
+      transaction.update(db.doc(`posts/${post.id}`), { recipe: null, hasRecipe: false });
+    return photosInUse({ content: recipe, conflicts });
   });
   await settleCookbooks({ id, authorId: userId });
-  if (deleted) await Promise.all(photoPathsOf(deleted).map((path) => removeIfUnused(path)));
+  await Promise.all(photos.map((path) => removeIfUnused(path)));
   return null;
 }

@@ -5,7 +5,9 @@ import { recipeSchema, type getRecipe, type RecipeView } from '@cooking/core/rec
 import { maySee } from '@cooking/core/visibility';
 import { loadStanding } from '../relation/standings';
 import { loadOne } from '../shared/documents';
+import { db } from '../shared/firebase';
 import type { Caller, InputOf } from '../shared/serve';
+import { loadEditLog } from './edit-log';
 
 export async function handleGetRecipe(
   { id }: InputOf<typeof getRecipe>,
@@ -21,5 +23,6 @@ export async function handleGetRecipe(
   if (!author || !maySee(standing, post ?? { visibility: 'private' }, now)) {
     throw new Refusal('unavailable');
   }
-  return { recipe, author, post };
+  if (recipe.authorId !== userId) return { recipe, author, post };
+  return { recipe, author, post, conflicts: (await loadEditLog(db, userId, id)).conflicts };
 }

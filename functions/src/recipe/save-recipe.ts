@@ -1,6 +1,8 @@
-import { photoPathsOf, recipeContentSchema, type saveRecipe } from '@cooking/core/recipe';
-import { checkRecipe, postInStep } from '@cooking/core/recipe-edit';
+import type { editRecipe, Recipe, RecipeContent, saveRecipe } from '@cooking/core/recipe';
+import { postInStep, savedRecipe } from '@cooking/core/recipe-edit';
+import { changesFrom, contentOnly, editOf, photosInUse } from '@cooking/core/recipe-merge';
 import { Timestamp } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { requireAccount } from '../account/accounts';
 import { refreshEntries } from '../catalogue/refresh';
@@ -8,36 +10,58 @@ import { settleCookbooks } from '../cookbook/announce';
 import { removeIfUnused } from '../media/remove';
 import { db } from '../shared/firebase';
 import type { Caller, InputOf } from '../shared/serve';
+import { loadEditLog, writeEditLog } from './edit-log';
 import { recipeDocument } from './new-recipe';
 import { loadOwnRecipe } from './own-recipe';
 
-export async function handleSaveRecipe(
-  { id, content: { morePhotoPaths: wanted, ...written } }: InputOf<typeof saveRecipe>,
+/** Devices tell versions apart by their time, so no two may share one. */
+function updateOf(recipe: Recipe, content: RecipeContent, now: number): object {
+  const updatedAt = Timestamp.fromMillis(Math.max(now, recipe.updatedAt + 1));
+  return { ...changesFrom(recipe, content), updatedAt };
+}
+
+export async function handleEditRecipe(
+  { id, edits }: InputOf<typeof editRecipe>,
   { userId, now }: Caller,
 ): Promise<null> {
   await requireAccount(userId);
-  checkRecipe(written, userId);
   const reference = db.doc(`recipes/${id}`);
-  const edit = await db.runTransaction(async (transaction) => {
-    const stored = await loadOwnRecipe(transaction, id, userId);
+  const outcome = await db.runTransaction(async (transaction) => {
+    const [stored, log] = await Promise.all([
+      loadOwnRecipe(transaction, id, userId),
+      loadEditLog(transaction, userId, id),
+    ]);
+    const before = stored && { content: contentOnly(stored.recipe), conflicts: log.conflicts };
+    const fresh = edits.filter((edit) => !log.appliedIds.includes(edit.id));
+    const after = savedRecipe(before, fresh, userId);
+    if (!after || fresh.length === 0) return { postId: stored?.post?.id, dropped: [] };
+    const { content, conflicts } = after;
+    const appliedIds = [...log.appliedIds, ...fresh.map((edit) => edit.id)];
+    writeEditLog(transaction, userId, id, { appliedIds, conflicts });
+
     if (!stored) {
-      const recipe = { ...written, authorId: userId, postId: null, createdAt: now };
+      const recipe = { ...content, authorId: userId, postId: null, createdAt: now };
       transaction.create(reference, recipeDocument(recipe));
-      return null;
+    } else if (!isDeepStrictEqual(before, after)) {
+      // A save that changes nothing must not look like an edit to those who keep the recipe.
+      const { recipe, post } = stored;
+      transaction.update(reference, updateOf(recipe, content, now));
+      if (post) transaction.update(db.doc(`posts/${post.id}`), postInStep(post, recipe, content));
     }
-    const { recipe, post } = stored;
-    const morePhotoPaths = recipe.morePhotoPaths?.filter((path) => wanted?.includes(path) ?? true);
-    const content = { ...written, ...(morePhotoPaths && { morePhotoPaths }) };
-    const dropped = photoPathsOf(recipe).filter((path) => !photoPathsOf(content).includes(path));
-    const outcome = { postId: recipe.postId, dropped };
-    // A save that is sent twice must not look like an edit to those who keep the recipe.
-    if (isDeepStrictEqual(recipeContentSchema.parse(recipe), content)) return outcome;
-    transaction.update(reference, { ...content, updatedAt: Timestamp.fromMillis(now) });
-    if (post) transaction.update(db.doc(`posts/${post.id}`), postInStep(post, recipe, content));
-    return outcome;
+    const dropped = (before ? photosInUse(before) : []).filter(
+      (path) => !photosInUse(after).includes(path),
+    );
+    return { postId: stored?.post?.id, dropped };
   });
   await settleCookbooks({ id, authorId: userId });
-  if (edit?.postId) await refreshEntries('post', [edit.postId]);
-  await Promise.all((edit?.dropped ?? []).map((path) => removeIfUnused(path)));
+  if (outcome.postId) await refreshEntries('post', [outcome.postId]);
+  await Promise.all(outcome.dropped.map((path) => removeIfUnused(path)));
   return null;
+}
+
+export function handleSaveRecipe(
+  { id, content }: InputOf<typeof saveRecipe>,
+  caller: Caller,
+): Promise<null> {
+  return handleEditRecipe({ id, edits: [editOf(randomUUID(), null, content)] }, caller);
 }

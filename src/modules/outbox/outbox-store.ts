@@ -1,3 +1,5 @@
+import type { Callable } from '@cooking/core/contract';
+import type { z } from 'zod';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Entries, Entry } from './types';
@@ -21,6 +23,17 @@ export function useWish<Value>(key: string, fetchedAt: number): Entry<Value> | u
     const entry = entries.get(key);
     return entry && outdates(entry, fetchedAt) ? (entry as Entry<Value>) : undefined;
   });
+}
+
+/** What a wish that still waits will send to a callable, for a newer wish to take over. */
+export function waitingInputs<Input extends z.ZodType>(
+  key: string,
+  { name }: Callable<Input>,
+): z.input<Input>[] {
+  const entry = useOutbox.getState().entries.get(key);
+  if (entry?.outcome.state !== 'waiting') return [];
+  const calls = entry.steps.filter((step) => step.type === 'call');
+  return calls.filter((step) => step.name === name).map(({ input }) => input as z.input<Input>);
 }
 
 /** In the order they were made. */

@@ -19,6 +19,21 @@ export function dropPickedPhoto(path: string | null, storedPath: string | null):
   if (path !== null && path !== storedPath) deviceMediaStore.remove(path).catch(reportFault);
 }
 
+type PickedPhoto = { uri?: string; failure?: unknown };
+
+/** Where this device keeps a photo that was picked in the form, or why it cannot be found. */
+export function usePickedPhoto(path: string | null, storedPath: string | null): PickedPhoto {
+  const [picked, setPicked] = useState<PickedPhoto & { path: string }>();
+  useEffect(() => {
+    if (path === null || path === storedPath) return;
+    deviceMediaStore.getUrl(path).then(
+      (uri) => setPicked({ path, uri }),
+      (failure: unknown) => setPicked({ path, failure }),
+    );
+  }, [path, storedPath]);
+  return picked?.path === path ? picked : {};
+}
+
 type PhotoFieldProps = { form: Form; storedPath: string | null };
 
 export function PhotoField({ form, storedPath }: PhotoFieldProps): ReactElement {
@@ -26,13 +41,9 @@ export function PhotoField({ form, storedPath }: PhotoFieldProps): ReactElement 
   const t = useText();
   const myId = useMyId();
   const { value: path, onChange } = useController({ control, name: 'photoPath' }).field;
-  const [failure, setFailure] = useState<unknown>(null);
-  const [picked, setPicked] = useState<{ path: string; uri: string }>();
-
-  useEffect(() => {
-    if (path === null || path === storedPath) return;
-    deviceMediaStore.getUrl(path).then((uri) => setPicked({ path, uri }), setFailure);
-  }, [path, storedPath]);
+  const picked = usePickedPhoto(path, storedPath);
+  const [pickFailure, setFailure] = useState<unknown>(null);
+  const failure = pickFailure ?? picked.failure;
 
   function replaceWith(next: string | null): void {
     setFailure(null);
@@ -48,11 +59,7 @@ export function PhotoField({ form, storedPath }: PhotoFieldProps): ReactElement 
   return (
     <FieldFrame label={t('recipe.photo')} error={failure ? describeError(t, failure) : undefined}>
       <View style={{ flexDirection: 'row', alignItems: 'center' }}>
-        <Picture
-          path={path === storedPath ? path : null}
-          uri={picked?.path === path ? picked.uri : null}
-          style={PREVIEW}
-        />
+        <Picture path={path === storedPath ? path : null} uri={picked.uri} style={PREVIEW} />
         <View style={{ flex: 1, alignItems: 'flex-start' }}>
           <Button
             compact

@@ -1,10 +1,7 @@
-import { recipeFormSchema, valuesOf, type RecipeValues } from '@cooking/core/recipe-edit';
-import { zodResolver } from '@hookform/resolvers/zod';
-import isEqual from 'lodash/isEqual';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { RecipeDraft } from '@cooking/core/recipe-edit';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import type { Draft } from '@/modules/device-store';
 import {
   Button,
   DiscardGuard,
@@ -17,42 +14,35 @@ import { space } from '@/shared/design';
 import { describeError, useText } from '@/shared/i18n';
 import { CuisineField } from './cuisine-field';
 import { DietsField } from './diets-field';
+import { DraftConflicts } from './draft-conflicts';
 import { DraftNotice } from './draft-notice';
+import type { DraftStore } from './draft-store';
 import { LineList } from './line-list';
 import { PasteButton } from './paste-button';
 import { PastedSource } from './pasted-source';
 import { dropPickedPhoto, PhotoField } from './photo-field';
 import type { Form, RecipeFormProps } from './types';
 import { useAutosave } from './use-autosave';
+import { useRecipeForm } from './use-recipe-form';
 
 type RecipeFieldsProps = Omit<RecipeFormProps, 'draftKey'> & {
-  draft: Draft<RecipeValues>;
-  restored: RecipeValues | null;
+  store: DraftStore;
+  restored: RecipeDraft | null;
   onDraftDiscarded: () => void;
 };
 
 const CHECKED = ['title', 'description', 'yield', 'time', 'ingredients', 'steps', 'diets'] as const;
 
 export function RecipeFields(props: RecipeFieldsProps): ReactElement {
-  const { content, post = null, draft, restored } = props;
+  const { post = null, store, restored } = props;
   const t = useText();
-  const stored = useMemo(() => valuesOf(content), [content]);
-  const form = useForm({
-    resolver: zodResolver(recipeFormSchema(content)),
-    defaultValues: restored ?? stored,
-  });
-  const { control, getValues, reset } = form;
+  const { form, origin, choose } = useRecipeForm(props.content, restored);
+  const { control, getValues } = form;
+  const { base } = origin;
   const { errors, isSubmitting, isSubmitted } = form.formState;
-  const autosave = useAutosave(form, draft, stored);
+  const autosave = useAutosave(form, store, origin);
   const [failure, setFailure] = useState<unknown>(null);
   const [saved, setSaved] = useState(false);
-
-  // The device's copy opens first. A newer one from the server replaces it until typing starts.
-  const opened = useRef(stored);
-  useEffect(() => {
-    if (!isEqual(stored, opened.current) && isEqual(getValues(), opened.current)) reset(stored);
-    opened.current = stored;
-  }, [stored, getValues, reset]);
 
   const leave = useEffectEvent(props.onSaved);
   useEffect(() => {
@@ -61,14 +51,14 @@ export function RecipeFields(props: RecipeFieldsProps): ReactElement {
 
   const save = form.handleSubmit(async (typed) => {
     setFailure(null);
-    await props.onSave(typed);
+    await props.onSave(typed, origin);
     await autosave.end();
     setSaved(true);
   });
 
   async function discardDraft(): Promise<void> {
     await autosave.end();
-    dropPickedPhoto(getValues('photoPath'), content.photoPath);
+    dropPickedPhoto(getValues('photoPath'), base.photoPath);
     props.onDraftDiscarded();
   }
 
@@ -77,6 +67,9 @@ export function RecipeFields(props: RecipeFieldsProps): ReactElement {
     <>
       <ScreenBody>
         {restored && <DraftNotice onDiscard={() => discardDraft().catch(setFailure)} />}
+        {origin.conflicts.length > 0 && (
+          <DraftConflicts form={form} origin={origin} onChoose={choose} />
+        )}
         <PasteButton form={form} />
         <FormField control={control} name="title" label={t('recipe.title')} />
         <View style={{ flexDirection: 'row', gap: space.md }}>
@@ -93,11 +86,11 @@ export function RecipeFields(props: RecipeFieldsProps): ReactElement {
         </View>
         <LineList form={form} list="ingredients" post={null} />
         <LineList form={form} list="steps" post={post} />
-        <PhotoField form={form} storedPath={content.photoPath} />
+        <PhotoField form={form} storedPath={base.photoPath} />
         <FormField multiline control={control} name="description" label={t('recipe.description')} />
-        {content.source === null && <PastedSource form={form} />}
+        {base.source === null && <PastedSource form={form} />}
         <CuisineField form={form} />
-        <DietsField form={form} before={content} />
+        <DietsField form={form} before={base} />
       </ScreenBody>
       <ScreenFooter>
         {faulty.length > 0 && (

@@ -1,26 +1,24 @@
-import type { RecipeValues } from '@cooking/core/recipe-edit';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import type { RecipeDraft } from '@cooking/core/recipe-edit';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { useMyId } from '@/entities/session';
-import { deviceDraft } from '@/modules/device-store';
 import { RowsSkeleton } from '@/shared/components';
+import { draftStore } from './draft-store';
 import { RecipeFields } from './recipe-fields';
 import type { RecipeFormProps } from './types';
 
 export function RecipeForm({ draftKey, ...props }: RecipeFormProps): ReactElement {
   const myId = useMyId();
-  const draft = useMemo(
-    () => deviceDraft<RecipeValues>(myId, `recipe-${draftKey}.v1`),
-    [myId, draftKey],
-  );
-  const [restored, setRestored] = useState<RecipeValues | null>();
-  useEffect(() => void draft.read().then(setRestored, () => setRestored(null)), [draft]);
+  const store = useMemo(() => draftStore(myId, draftKey), [myId, draftKey]);
+  const [restored, setRestored] = useState<RecipeDraft | null>();
+  const read = useEffectEvent(() => store.read(props.content));
+  useEffect(() => void read().then(setRestored, () => setRestored(null)), [store]);
 
   if (restored === undefined) return <RowsSkeleton />;
   return (
     <RecipeFields
       key={restored ? 'draft' : 'stored'}
       {...props}
-      draft={draft}
+      store={store}
       restored={restored}
       onDraftDiscarded={() => setRestored(null)}
     />

@@ -1,9 +1,10 @@
-import type { RecipeValues } from '@cooking/core/recipe-edit';
+import { valuesOf } from '@cooking/core/recipe-edit';
 import isEqual from 'lodash/isEqual';
 import throttle from 'lodash/throttle';
 import { useEffect, useRef, useState } from 'react';
-import { useStorageFault, type Draft } from '@/modules/device-store';
-import type { Form } from './types';
+import { useStorageFault } from '@/modules/device-store';
+import type { DraftStore } from './draft-store';
+import type { Form, Origin } from './types';
 
 const EVERY_MS = 300;
 
@@ -14,35 +15,38 @@ type Autosave = {
   end: () => Promise<void>;
 };
 
-/** Keeps a draft for as long as the form differs from `saved`. */
-export function useAutosave(form: Form, draft: Draft<RecipeValues>, saved: RecipeValues): Autosave {
+/** Keeps a draft for as long as the form differs from the recipe that it started from. */
+export function useAutosave(form: Form, store: DraftStore, origin: Origin): Autosave {
   const { subscribe, getValues } = form;
   const ended = useRef(false);
   const [failed, setFailed] = useState(false);
   const { fault } = useStorageFault();
 
   useEffect(() => {
+    const saved = valuesOf(origin.base);
     const write = throttle(() => {
       if (ended.current) return;
       const values = getValues();
-      draft.write(isEqual(values, saved) ? null : values).then(
+      store.write(isEqual(values, saved) ? null : { ...origin, values }).then(
         () => setFailed(false),
         () => setFailed(true),
       );
     }, EVERY_MS);
+    // A choice between two versions may change no value.
+    write();
     const unsubscribe = subscribe({ formState: { values: true }, callback: write });
     return () => {
       unsubscribe();
       write.flush();
     };
-  }, [subscribe, getValues, draft, saved]);
+  }, [subscribe, getValues, store, origin]);
 
   return {
     failed: failed && fault !== null,
     end: () => {
       ended.current = true;
       setFailed(false);
-      return draft.write(null);
+      return store.write(null);
     },
   };
 }

@@ -7,6 +7,7 @@ import { announceAuthor } from '../../cookbook/announce';
 import { uploadTotals } from '../../media/allowance';
 import { mediaStore } from '../../media/configured-store';
 import { erasePost } from '../../publishing/delete-post';
+import { editLogsOf } from '../../recipe/edit-log';
 import { settleCounts } from '../../shared/counter';
 import { deleteRows, drain } from '../../shared/drain';
 import { db } from '../../shared/firebase';
@@ -21,6 +22,7 @@ export function erasePostsOf(userId: string, now: number): Promise<void> {
 /** Their recipes, cookbook and lists, and what others' saves hold of their recipes. */
 export async function eraseKitchenOf(userId: string): Promise<void> {
   await drain(naming('recipes', 'authorId', userId).select());
+  await drain(editLogsOf(userId).select());
   await announceAuthor(userId);
   for (const field of ['userId', 'authorId']) {
     await drain(naming('saves', field, userId).select(), async (saves) => {

@@ -178,6 +178,7 @@ const OPEN_TO_THE_APP: Row[] = [
 ];
 
 const SERVER_ONLY = [
+  'accounts/owner/recipeEdits',
   'analytics/owner/days',
   'audiences',
   'catalogues',

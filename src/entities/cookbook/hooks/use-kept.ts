@@ -34,7 +34,8 @@ export function useKeptRecipe(id: string): RecipeView | undefined {
   const content = useKeptContent(id);
   return useMemo(() => {
     if (!content?.recipe) return undefined;
-    return { recipe: content.recipe, post: content.post, author: content.author };
+    const { recipe, post, author, conflicts } = content;
+    return { recipe, post, author, conflicts };
   }, [content]);
 }
 

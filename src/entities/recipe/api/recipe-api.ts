@@ -1,9 +1,18 @@
 import { idSchema, Refusal } from '@cooking/core/contract';
 import type { Person } from '@cooking/core/profile';
-import { deleteRecipe, getRecipe, saveRecipe } from '@cooking/core/recipe';
-import type { Recipe, RecipeContent, RecipeView } from '@cooking/core/recipe';
+import {
+  deleteRecipe,
+  editRecipe,
+  EDITS_A_CALL,
+  getRecipe,
+  saveRecipe,
+} from '@cooking/core/recipe';
+import type { Conflict, Recipe, RecipeContent, RecipeEdit, RecipeView } from '@cooking/core/recipe';
+import { applyEdit, editOf, photosInUse } from '@cooking/core/recipe-merge';
+import { randomUUID } from 'expo-crypto';
+import chunk from 'lodash/chunk';
 import { call } from '@/modules/firebase';
-import { callStep, useOutbox, wish, type Step } from '@/modules/outbox';
+import { callStep, useOutbox, waitingInputs, wish, type Step } from '@/modules/outbox';
 
 export const recipeKeys = { one: (id: string): string[] => ['recipe', id] };
 
@@ -21,13 +30,18 @@ export type RecipeSave = {
   content: RecipeContent;
   /** Absent for a new recipe. */
   before?: RecipeView;
+  /** What the cook started from, if that is not `before`. */
+  base?: RecipeContent;
+  undecided?: Conflict[];
+  decidedIds?: string[];
 };
 
-function uploadsOf({ content: { photoPath: path }, before }: RecipeSave): Step[] {
-  if (path === null) return [];
-  // This wish replaces any earlier one, and so takes over an upload that still waits.
-  const onDeviceOnly = path !== before?.recipe.photoPath || useOutbox.getState().uploads.has(path);
-  return onDeviceOnly ? [{ type: 'upload', path }] : [];
+/** A wish replaces any earlier one, and so takes over the edits that have had no answer. */
+function waitingEdits(key: string): RecipeEdit[] {
+  return [
+    ...waitingInputs(key, saveRecipe).map(({ content }) => editOf(randomUUID(), null, content)),
+    ...waitingInputs(key, editRecipe).flatMap(({ edits }) => edits),
+  ];
 }
 
 function typedText({ title, description, ingredients, steps }: RecipeContent): string {
@@ -35,20 +49,36 @@ function typedText({ title, description, ingredients, steps }: RecipeContent): s
   return [title, description, ...lists].filter(Boolean).join('\n\n');
 }
 
-export function wishRecipe(me: Person, save: RecipeSave): Promise<void> {
-  const { id, content, before } = save;
+export async function wishRecipe(me: Person, save: RecipeSave): Promise<void> {
+  const { id, content, before, base = before?.recipe, undecided = [], decidedIds = [] } = save;
+  const key = RECIPE_WISH + id;
+  const edit = { ...editOf(randomUUID(), base ?? null, content), undecided, decidedIds };
+  const known = before ? { content: before.recipe, conflicts: before.conflicts ?? [] } : null;
+  const merged = applyEdit(known, edit);
+
+  const { uploads } = useOutbox.getState();
+  const onServer = known ? photosInUse(known).filter((path) => !uploads.has(path)) : [];
+  const steps = [
+    ...photosInUse(merged)
+      .filter((path) => !onServer.includes(path))
+      .map((path): Step => ({ type: 'upload', path })),
+    ...chunk([...waitingEdits(key), edit], EDITS_A_CALL).map((edits) =>
+      callStep(editRecipe, { id, edits }),
+    ),
+  ];
   const now = Date.now();
   const stored = before?.recipe ?? { id, authorId: me.id, postId: null, createdAt: now };
-  return wish<RecipeView>({
-    key: RECIPE_WISH + id,
+  await wish<RecipeView>({
+    key,
     value: {
-      recipe: { ...stored, ...content, updatedAt: now },
+      recipe: { ...stored, ...merged.content, updatedAt: now },
       author: before?.author ?? me,
       post: before?.post ?? null,
+      conflicts: merged.conflicts,
     },
     what: content.title,
     text: typedText(content),
-    steps: [...uploadsOf(save), callStep(saveRecipe, { id, content })],
+    steps,
     refresh: [recipeKeys.one(id), ['post']],
   });
 }

@@ -25,7 +25,9 @@ export function EditRecipeScreen(): ReactElement {
               draftKey={id}
               content={view.recipe}
               post={view.post}
-              onSave={(content) => saveRecipe({ id, content, before: view })}
+              onSave={(content, { base, conflicts }) =>
+                saveRecipe({ id, content, before: view, base, undecided: conflicts })
+              }
               onSaved={openRecipe}
             />
           ) : (

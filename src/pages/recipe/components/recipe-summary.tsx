@@ -5,6 +5,7 @@ import { space } from '@/shared/design';
 import { AvoidWarning } from '@/widgets/avoid-warning';
 import { ChangedBanner } from '@/widgets/mine';
 import type { Cooking } from '@/widgets/recipe';
+import { StoredConflicts } from '@/widgets/recipe-conflicts';
 import { Byline } from './byline';
 import { Description } from './description';
 import { DietFindings } from './diet-findings';
@@ -22,6 +23,7 @@ export function RecipeSummary({ cooking }: { cooking: Cooking }): ReactElement {
       <Byline view={view} />
       <RecipeActions cooking={cooking} />
       <AvoidWarning post={view.post} recipe={recipe} />
+      <StoredConflicts view={view} />
       <ChangedBanner recipeId={recipe.id} />
       {recipe.description !== '' && <Description text={recipe.description} />}
       <RecipeTags recipe={recipe} />

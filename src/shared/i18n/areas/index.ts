@@ -23,4 +23,5 @@ export { search } from './search';
 export { settings } from './settings';
 export { share } from './share';
 export { shopping } from './shopping';
+export { sync } from './sync';
 export { wallet } from './wallet';

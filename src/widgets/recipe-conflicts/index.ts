@@ -1,0 +1,2 @@
+export { ConflictChoices } from './conflict-choices';
+export { StoredConflicts } from './stored-conflicts';
