@@ -1,5 +1,6 @@
 import 'tsx/cjs';
 import { appSettings, linkSettings, readSettings } from '@cooking/core/config';
+import { APP_VERSION } from '@cooking/core/contract';
 import { LANGUAGES, type Language } from '@cooking/core/language';
 import type { ExpoConfig } from 'expo/config';
 import mapValues from 'lodash/mapValues';
@@ -34,7 +35,7 @@ const config: ExpoConfig = {
   name: 'Cooking Video Social',
   slug: 'cooking-video-social',
   scheme: 'cookingvideosocial',
-  version: '0.1.0',
+  version: APP_VERSION,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',

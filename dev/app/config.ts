@@ -20,5 +20,6 @@ export const config: Config = {
   googleIosClientId: '',
   webUrl: servingOrigin,
   mediaUrl: `http://${host}:${functions}/${PROJECT_ID}/us-central1/media`,
+  appStoreId: undefined,
   sentryDsn: undefined,
 };

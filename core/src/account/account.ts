@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { callable } from '../contract';
+import { callable, whenUnknown } from '../contract';
 import { languageSchema } from '../language';
 import { DISPLAY_NAME_LIMIT, handleSchema } from '../profile';
 import { REPORT_REASONS } from '../report';
@@ -16,10 +16,10 @@ export const cellSchema = z.string().regex(/^[0-9b-hjkmnp-z]{5}$/);
 
 /** The fields that the owner may write. Interests are empty until onboarding is done. */
 export const accountSettingsSchema = z.object({
-  language: languageSchema,
-  theme: z.enum(THEME_CHOICES),
+  language: whenUnknown(languageSchema, 'en'),
+  theme: whenUnknown(z.enum(THEME_CHOICES), 'system'),
   interests: z.array(interestSchema),
-  defaultVisibility: visibilitySchema,
+  defaultVisibility: whenUnknown(visibilitySchema, 'friends'),
   /** Set only while an adult has chosen to be listed as nearby. */
   nearbyCell: cellSchema.nullish(),
 });
@@ -28,7 +28,7 @@ export type AccountSettings = z.infer<typeof accountSettingsSchema>;
 /** `accounts/{uid}`: the part of a user that only they can read. */
 export const accountSchema = accountSettingsSchema.extend({
   birthDate: birthDateSchema,
-  suspendedFor: z.enum(REPORT_REASONS).nullish(),
+  suspendedFor: whenUnknown(z.enum(REPORT_REASONS), 'other').nullish(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { whenUnknown } from '../contract';
 import { fold, requiredText } from '../text';
 import { maySee, VISIBILITIES, type Standing } from '../visibility';
 import { COMMENT_LIMITS } from './comment';
@@ -7,7 +8,7 @@ export const COMMENT_AUDIENCES = [...VISIBILITIES, 'nobody'] as const;
 
 /** `commentSettings/{uid}`: they hold for all of a creator's posts. */
 export const commentSettingsSchema = z.object({
-  audience: z.enum(COMMENT_AUDIENCES),
+  audience: whenUnknown(z.enum(COMMENT_AUDIENCES), 'friends'),
   filteredWords: z
     .array(requiredText(COMMENT_LIMITS.filteredWord))
     .max(COMMENT_LIMITS.filteredWords, `too-many:${COMMENT_LIMITS.filteredWords}`),
@@ -27,7 +28,7 @@ export function withFilteredWords(words: readonly string[], typed: string): stri
   return [...byFolded.values()];
 }
 
-export const closureSchema = z.enum(['off', 'followers', 'friends']);
+export const closureSchema = whenUnknown(z.enum(['off', 'followers', 'friends']), 'off');
 export type Closure = z.infer<typeof closureSchema>;
 
 /** Why someone who may see a post may not comment on it, or null if they may. */

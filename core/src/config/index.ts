@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { APP_VERSION, FIRST_APP_VERSION, isOlderVersion, VERSION_PATTERN } from '../contract';
 
 // Every setting of a deployment, under the name that it has in `.env`.
 
@@ -31,6 +32,7 @@ export const appSettings = z.object({
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: googleClientId,
   EXPO_PUBLIC_WEB_URL: baseUrl.pipe(text.regex(/^https:\/\/[^/]+$/, 'must have no path')),
   EXPO_PUBLIC_MEDIA_URL: baseUrl,
+  EXPO_PUBLIC_APP_STORE_ID: shaped(/^\d+$/, '1234567890').optional(),
   EXPO_PUBLIC_SENTRY_DSN: httpsUrl.optional(),
 });
 
@@ -41,7 +43,14 @@ export const linkSettings = z.object({
   ANDROID_CERT_SHA256: listOf(shaped(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, '14:6D:E9:… (32 pairs)')),
 });
 
-export const serverSettings = z.object({
+export const versionSettings = z.object({
+  /** An older app is told to update. */
+  OLDEST_APP_VERSION: shaped(VERSION_PATTERN, APP_VERSION)
+    .refine((version) => !isOlderVersion(APP_VERSION, version), `must be ${APP_VERSION} or lower`)
+    .default(FIRST_APP_VERSION),
+});
+
+export const serverSettings = versionSettings.extend({
   MEDIA_BUCKET_URL: baseUrl,
   MEDIA_REGION: text,
   MEDIA_ACCESS_KEY_ID: text,

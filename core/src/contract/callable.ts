@@ -14,8 +14,3 @@ export function callable<Input extends z.ZodType, Output extends z.ZodType>(
 ): Callable<Input, Output> {
   return { name, input, output };
 }
-
-/** Every callable is served by the one Cloud Function `api`. */
-export function callablePath(name: string): string {
-  return `api/${name}`;
-}

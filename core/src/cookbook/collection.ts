@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../contract';
+import { idSchema, whenUnknown } from '../contract';
 import { LANGUAGES, type Language } from '../language';
 import { requiredText } from '../text';
 import { VISIBILITIES } from '../visibility';
@@ -14,7 +14,7 @@ export const collectionSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   name: z.string(),
-  visibility: z.enum(['private', ...VISIBILITIES]),
+  visibility: whenUnknown(z.enum(['private', ...VISIBILITIES]), 'friends'),
   coverId: z.string().nullable(),
   position: z.number(),
   /** The document stays, so that other devices hear of it and Undo loses nothing. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { callable, cursorSchema, idSchema, pageOf, sentTimeSchema } from '../contract';
+import { callable, cursorSchema, idSchema, pageOf, sentTimeSchema, neverInPart } from '../contract';
 import { personSchema } from '../profile';
 import { RECIPE_LIMITS, recipeContentSchema } from '../recipe';
 import { limitedText } from '../text';
@@ -114,7 +114,7 @@ export type ImportOutcome = z.infer<typeof importOutcomeSchema>;
 export const importRecipes = callable(
   'importRecipes',
   z.object({ arrivals: z.array(arrivalSchema).max(COOKBOOK_LIMITS.importBatch) }),
-  z.array(importOutcomeSchema),
+  neverInPart(z.array(importOutcomeSchema)),
 );
 
 export function importedId(userId: string, fingerprint: string): string {

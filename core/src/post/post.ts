@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timeSchema } from '../contract';
+import { idSchema, timeSchema, whenUnknown } from '../contract';
 import { cuisineIdSchema } from '../cuisine';
 import { dietIdSchema } from '../diet';
 import { listedPersonSchema } from '../relation';
@@ -21,7 +21,7 @@ export const postSchema = z.object({
   id: idSchema,
   authorId: idSchema,
   type: z.enum(['video', 'photo', 'story', 'recipe']),
-  kind: z.enum(CONTENT_KINDS),
+  kind: whenUnknown(z.enum(CONTENT_KINDS), 'recipe'),
   /** Empty on a recipe that was posted without a picture. */
   mediaPaths: z.array(z.string()),
   thumbPath: z.string().nullable(),
@@ -38,7 +38,7 @@ export const postSchema = z.object({
     .object({ id: idSchema, title: z.string(), totalMinutes: z.int().nullable() })
     .nullable(),
   hasRecipe: z.boolean(),
-  visibility: visibilitySchema,
+  visibility: whenUnknown(visibilitySchema, 'friends'),
   commentsOn: z.boolean(),
   allowRemix: z.boolean(),
   remixOfId: idSchema.nullable(),

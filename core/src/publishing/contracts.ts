@@ -53,9 +53,10 @@ const newPostSchema = z
 /** Sent again with the same id, it replaces what was sent before. */
 export const publishPost = callable('publishPost', newPostSchema, z.null());
 
+/** Changes only what differs from `before`, the details as the author saw them, if that is given. */
 export const editPost = callable(
   'editPost',
-  z.object({ id: idSchema, details: postDetailsSchema }),
+  z.object({ id: idSchema, details: postDetailsSchema, before: postDetailsSchema.optional() }),
   z.null(),
 );
 

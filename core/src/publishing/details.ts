@@ -4,6 +4,7 @@ import { idSchema } from '../contract';
 import { cuisineIdSchema } from '../cuisine';
 import { DIET_IDS, dietIdSchema } from '../diet';
 import { CAPTION_LIMIT, CONTENT_KINDS, type Post } from '../post';
+import { mergeMembers } from '../recipe-merge';
 import { fitsLength, fold, limitedText } from '../text';
 import { visibilitySchema } from '../visibility';
 
@@ -70,4 +71,17 @@ export function detailsOf(post: Post): PostDetails {
   const hashtags = typed.map((tag) => `#${tag}`).join(' ');
   const recipeId = post.recipe?.id ?? null;
   return { caption, hashtags, kind, cuisine, diets, recipeId, visibility, commentsOn, allowRemix };
+}
+
+/** The stored details with an edit's changes, which leave what another device or a newer app set. */
+export function withDetailChanges(
+  stored: PostDetails,
+  before: PostDetails,
+  edited: PostDetails,
+): PostDetails {
+  const changed = Object.entries(edited).filter(
+    ([name, value]) => value !== before[name as keyof PostDetails],
+  );
+  const diets = mergeMembers(before.diets, edited.diets, stored.diets);
+  return { ...stored, ...Object.fromEntries(changed), diets };
 }

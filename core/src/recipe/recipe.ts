@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timeSchema } from '../contract';
+import { idSchema, timeSchema, neverInPart } from '../contract';
 import { cuisineIdSchema, type CuisineId } from '../cuisine';
 import { DIET_IDS, dietIdSchema } from '../diet';
 import { languageSchema } from '../language';
@@ -61,10 +61,14 @@ export const recipeContentSchema = z.object({
   /** A yield that says more than a number of servings, as typed: "24 biscuits", "4–6". */
   yieldText: requiredText(RECIPE_LIMITS.yieldText).nullable(),
   totalMinutes: z.int().positive().max(RECIPE_LIMITS.minutes).nullable(),
-  ingredients: z
-    .array(ingredientLineSchema)
-    .max(RECIPE_LIMITS.ingredients, `too-many:${RECIPE_LIMITS.ingredients}`),
-  steps: z.array(stepLineSchema).max(RECIPE_LIMITS.steps, `too-many:${RECIPE_LIMITS.steps}`),
+  ingredients: neverInPart(
+    z
+      .array(ingredientLineSchema)
+      .max(RECIPE_LIMITS.ingredients, `too-many:${RECIPE_LIMITS.ingredients}`),
+  ),
+  steps: neverInPart(
+    z.array(stepLineSchema).max(RECIPE_LIMITS.steps, `too-many:${RECIPE_LIMITS.steps}`),
+  ),
   photoPath: mediaPathSchema.nullable(),
   /** An import's further photos. An edit can remove them, but add none. */
   morePhotoPaths: z.array(mediaPathSchema).max(RECIPE_LIMITS.morePhotos).optional(),

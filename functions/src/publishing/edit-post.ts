@@ -1,5 +1,5 @@
 import { Refusal } from '@cooking/core/contract';
-import type { editPost } from '@cooking/core/publishing';
+import { detailsOf, withDetailChanges, type editPost } from '@cooking/core/publishing';
 import { requireAccount } from '../account/accounts';
 import { db } from '../shared/firebase';
 import type { Caller, InputOf } from '../shared/serve';
@@ -13,12 +13,13 @@ import {
 } from './details';
 
 export async function handleEditPost(
-  { id, details }: InputOf<typeof editPost>,
+  { id, details: edited, before }: InputOf<typeof editPost>,
   { userId }: Caller,
 ): Promise<null> {
   await requireAccount(userId);
   const movedRecipeIds = await db.runTransaction(async (transaction) => {
     const post = requireEditable(await readPost(transaction, id), userId);
+    const details = before ? withDetailChanges(detailsOf(post), before, edited) : edited;
     if (post.type === 'recipe' && post.recipe && post.recipe.id !== details.recipeId) {
       throw new Refusal('invalid-input', { field: 'details.recipeId' });
     }

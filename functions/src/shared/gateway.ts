@@ -1,4 +1,5 @@
-import { isRefusal } from '@cooking/core/contract';
+import { readSettings, versionSettings } from '@cooking/core/config';
+import { isOlderVersion, isRefusal, readCallablePath, type TooOld } from '@cooking/core/contract';
 import {
   HttpsError,
   onCall,
@@ -16,6 +17,13 @@ const STATUS_OF_REFUSAL = new Map<string, FunctionsErrorCode>([
   ['too-fast', 'resource-exhausted'],
 ]);
 
+function turnAwayIfTooOld(appVersion: string): void {
+  const oldestAppVersion = readSettings(versionSettings, process.env).OLDEST_APP_VERSION;
+  if (!isOlderVersion(appVersion, oldestAppVersion)) return;
+  const details: TooOld = { oldestAppVersion };
+  throw new HttpsError('failed-precondition', 'This app is too old. Update it.', details);
+}
+
 /**
  * One Cloud Function that answers every callable, by the last part of the request's path. They then
  * share one cold start and one copy of the catalogue.
@@ -23,7 +31,9 @@ const STATUS_OF_REFUSAL = new Map<string, FunctionsErrorCode>([
 export function gateway(callables: Served[]): CallableFunction<unknown, Promise<unknown>> {
   const byName = new Map(callables.map((served) => [served.contract.name, served]));
   return onCall({ memory: '1GiB' }, async (request) => {
-    const served = byName.get(request.rawRequest.path.split('/').at(-1) ?? '');
+    const { name, appVersion } = readCallablePath(request.rawRequest.path);
+    turnAwayIfTooOld(appVersion);
+    const served = byName.get(name);
     if (!served) throw new HttpsError('unimplemented', 'There is no callable of that name.');
     try {
       return await served(request);

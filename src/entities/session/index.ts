@@ -1,3 +1,4 @@
+export { useIsTooOld } from '@/modules/firebase';
 export { isSignInLink } from './api/sign-in-api';
 export { releaseSignIn } from './api/confirm-api';
 export * from './hooks/use-confirm-sign-in';

@@ -1,8 +1,9 @@
-import { callablePath, type Callable } from '@cooking/core/contract';
+import { callablePath, readKnown, type Callable, type Reading } from '@cooking/core/contract';
 import { httpsCallable } from 'firebase/functions';
 import type { z } from 'zod';
 import { asRefusal } from './refusals';
 import { functions } from './services';
+import { noteIfTooOld } from './too-old';
 
 const TIMEOUT_MS = 30_000;
 
@@ -12,13 +13,22 @@ export async function callByName(name: string, input: unknown): Promise<unknown>
   try {
     return (await httpsCallable(functions, callablePath(name), { timeout: TIMEOUT_MS })(data)).data;
   } catch (error) {
+    noteIfTooOld(error);
     throw asRefusal(error);
   }
+}
+
+/** As `call`, for an answer that is kept, and must be asked for again if part of it was unknown. */
+export async function callAndRead<Input extends z.ZodType, Output extends z.ZodType>(
+  contract: Callable<Input, Output>,
+  input: z.input<Input>,
+): Promise<Reading<z.output<Output>>> {
+  return readKnown(contract.output, await callByName(contract.name, input));
 }
 
 export async function call<Input extends z.ZodType, Output extends z.ZodType>(
   contract: Callable<Input, Output>,
   input: z.input<Input>,
 ): Promise<z.output<Output>> {
-  return contract.output.parse(await callByName(contract.name, input));
+  return (await callAndRead(contract, input)).value;
 }

@@ -2,7 +2,7 @@ import type { Page } from '@cooking/core/contract';
 import { documentId, limit, orderBy, query, startAfter, Timestamp } from 'firebase/firestore';
 import type { DocumentSnapshot, Query, QueryConstraint } from 'firebase/firestore';
 import type { z } from 'zod';
-import { parseSnapshot, readSnapshots } from './read';
+import { parseRows, readSnapshots } from './read';
 
 type PageRequest<Schema> = {
   from: Query;
@@ -40,7 +40,7 @@ export async function readPage<Schema extends z.ZodType>({
   const snapshots = await readSnapshots(cursor === null ? ordered : query(ordered, after(cursor)));
   const last = snapshots[size - 1];
   return {
-    items: snapshots.map((snapshot) => parseSnapshot(snapshot, schema)),
+    items: parseRows(snapshots, schema),
     next: last ? cursorAt(last, newestBy) : null,
   };
 }

@@ -1,6 +1,9 @@
+import { checkAppVersion, readKnown } from '@cooking/core/contract';
 import { doc, getDocFromServer, getDocsFromServer, onSnapshot } from 'firebase/firestore';
 import type { DocumentSnapshot, Query } from 'firebase/firestore';
-import type { z } from 'zod';
+import noop from 'lodash/noop';
+import { z } from 'zod';
+import { call } from './call';
 import { asRefusal } from './refusals';
 import { firestore } from './services';
 
@@ -10,11 +13,29 @@ function rethrow(error: unknown): never {
   throw asRefusal(error);
 }
 
+function fieldsOf(snapshot: DocumentSnapshot): object {
+  return { ...snapshot.data({ serverTimestamps: 'estimate' }), id: snapshot.id };
+}
+
 export function parseSnapshot<Schema extends z.ZodType>(
   snapshot: DocumentSnapshot,
   schema: Schema,
 ): z.output<Schema> {
-  return schema.parse({ ...snapshot.data({ serverTimestamps: 'estimate' }), id: snapshot.id });
+  try {
+    return readKnown(schema, fieldsOf(snapshot)).value;
+  } catch (error) {
+    // A document that cannot be read at all may be why the server would have this app updated.
+    call(checkAppVersion, null).catch(noop);
+    throw error;
+  }
+}
+
+/** Skips the rows that this version of the app does not know. */
+export function parseRows<Schema extends z.ZodType>(
+  snapshots: readonly DocumentSnapshot[],
+  schema: Schema,
+): z.output<Schema>[] {
+  return readKnown(z.array(schema), snapshots.map(fieldsOf)).value;
 }
 
 export async function readDocument<Schema extends z.ZodType>(
@@ -45,7 +66,13 @@ export function watchDocument<Schema extends z.ZodType>(
     { includeMetadataChanges: true },
     (snapshot) => {
       if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
-      onChange(snapshot.exists() ? parseSnapshot(snapshot, schema) : null);
+      let value;
+      try {
+        value = snapshot.exists() ? parseSnapshot(snapshot, schema) : null;
+      } catch (error) {
+        return onError(error);
+      }
+      onChange(value);
     },
     (error) => onError(asRefusal(error)),
   );

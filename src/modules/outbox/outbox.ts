@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { reportFault } from '@/modules/crash-reports';
 import { deviceTable } from '@/modules/device-store';
-import { auth } from '@/modules/firebase';
+import { auth, maySend } from '@/modules/firebase';
 import { deviceMediaStore } from '@/modules/media-store';
 import { queryClient } from '@/shared/query';
 import { useOutbox } from './outbox-store';
@@ -36,7 +36,7 @@ export async function openOutbox(uid: string): Promise<() => void> {
       if (auth.currentUser?.uid !== uid) throw new Error('Another account is signed in.');
       return performStep(step);
     },
-    isOnline: () => onlineManager.isOnline(),
+    isOnline: maySend,
     newId: randomUUID,
     afterPaint: (send) => setTimeout(send, PAINT_MS),
     onChange: (entries) =>

@@ -1,4 +1,4 @@
-import type { Callable } from '@cooking/core/contract';
+import { checkAppVersion, isRefusal, type Callable } from '@cooking/core/contract';
 import {
   arrayRemove,
   arrayUnion,
@@ -9,11 +9,13 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import type { z } from 'zod';
-import { asRefusal, callByName, firestore } from '@/modules/firebase';
+import { asRefusal, call, callByName, firestore } from '@/modules/firebase';
 import { deviceMediaStore, sharedMediaStore } from '@/modules/media-store';
 import type { Step } from './types';
 
 const WRITE_TIMEOUT_MS = 15_000;
+
+type WriteStep = Exclude<Step, { type: 'call' | 'upload' }>;
 
 export function callStep<Input extends z.ZodType>(
   contract: Callable<Input>,
@@ -22,7 +24,7 @@ export function callStep<Input extends z.ZodType>(
   return { type: 'call', name: contract.name, input };
 }
 
-async function write(step: Exclude<Step, { type: 'call' | 'upload' }>): Promise<void> {
+async function write(step: WriteStep): Promise<void> {
   const reference = doc(firestore, step.path);
   if (step.type === 'delete') return deleteDoc(reference);
   const transforms = [
@@ -40,7 +42,15 @@ export async function performStep(step: Step): Promise<unknown> {
   if (step.type === 'upload') {
     return sharedMediaStore.put(step.path, { uri: await deviceMediaStore.getUrl(step.path) });
   }
-  // With no connection, a Firestore write never settles.
+  return writeInTime(step).catch(async (error: unknown) => {
+    // The rules cannot say that they refuse an old format. If so this throws, and the wish waits.
+    if (isRefusal(error)) await call(checkAppVersion, null);
+    throw error;
+  });
+}
+
+/** With no connection, a Firestore write never settles. */
+function writeInTime(step: WriteStep): Promise<void> {
   return new Promise((resolve, reject) => {
     const timeout = setTimeout(
       () => reject(new Error('The write got no answer.')),

@@ -11,6 +11,7 @@ export const config = {
   googleIosClientId: settings.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
   webUrl: settings.EXPO_PUBLIC_WEB_URL,
   mediaUrl: settings.EXPO_PUBLIC_MEDIA_URL,
+  appStoreId: settings.EXPO_PUBLIC_APP_STORE_ID,
   sentryDsn: settings.EXPO_PUBLIC_SENTRY_DSN,
 };
 

@@ -1,5 +1,4 @@
-import { MIN_INTERESTS } from '@cooking/core/account';
-import type { Account, AccountSettings, NewAccount } from '@cooking/core/account';
+import type { Account, AccountSettings, Interest, NewAccount } from '@cooking/core/account';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useMyId } from '@/entities/session';
@@ -11,9 +10,10 @@ import {
   fetchAccount,
   SETTING_WISH,
   submitNewAccount,
+  wishInterests,
   wishSettings,
 } from '../api/account-api';
-import type { AccountAnswer } from '../api/account-api';
+import type { AccountAnswer, SettingChanges } from '../api/account-api';
 
 export type MyAccount = Loadable<Account | null> & {
   /** True once the server holds the interests, since the first feed is ranked by them. */
@@ -41,7 +41,7 @@ export function useAccount(): MyAccount {
     [stored, wishes],
   );
   const onboarded =
-    (stored?.interests.length ?? 0) >= MIN_INTERESTS ||
+    (stored?.interests.length ?? 0) > 0 ||
     wishes.some(({ value, outcome }) => value.interests && outcome.state === 'sent');
   return { data, error, refetch, onboarded };
 }
@@ -53,7 +53,13 @@ export function useCreateAccount(): UseMutationResult<AccountAnswer, Error, NewA
   });
 }
 
-export function useChangeSettings(): (changes: Partial<AccountSettings>) => void {
+export function useChangeSettings(): (changes: SettingChanges) => void {
   const myId = useMyId();
   return (changes) => wishSettings(myId, changes);
+}
+
+export function useChangeInterests(): (interests: Interest[]) => void {
+  const myId = useMyId();
+  const before = useAccount().data?.interests ?? [];
+  return (interests) => wishInterests(myId, before, interests);
 }

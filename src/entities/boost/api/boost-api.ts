@@ -3,7 +3,7 @@ import { boostProductId } from '@cooking/core/wallet';
 import { randomUUID } from 'expo-crypto';
 import { collection, query, where } from 'firebase/firestore';
 import { buy, type PurchaseOutcome, type Shop } from '@/entities/wallet';
-import { call, firestore, parseSnapshot, readSnapshots } from '@/modules/firebase';
+import { call, firestore, parseRows, readSnapshots } from '@/modules/firebase';
 import { queryClient } from '@/shared/query';
 
 export const boostKeys = { ofPost: (postId: string): string[] => ['boost', postId] };
@@ -17,8 +17,7 @@ export async function fetchPaidBoosts(myId: string, postId: string): Promise<Boo
     where('buyerId', '==', myId),
     where('postId', '==', postId),
   );
-  return (await readSnapshots(mine))
-    .map((snapshot) => parseSnapshot(snapshot, boostSchema))
+  return parseRows(await readSnapshots(mine), boostSchema)
     .filter(({ paymentId }) => paymentId !== null)
     .sort((a, b) => b.createdAt - a.createdAt);
 }

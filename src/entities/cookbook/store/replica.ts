@@ -1,3 +1,4 @@
+import { APP_VERSION, type Reading } from '@cooking/core/contract';
 import { itemOf } from '@cooking/core/cookbook';
 import type {
   Collection,
@@ -15,9 +16,11 @@ export type Replica = Cookbook & {
   cursor: SyncCursor | null;
   /** When the last complete reading was asked for, by this device's clock; 0 before the first. */
   syncedAt: number;
+  /** The version of the app that left out something which it did not know. */
+  partlyReadBy?: string;
 };
 
-type Head = Pick<Replica, 'cursor' | 'syncedAt'> & { collections: Collection[] };
+type Head = Pick<Replica, 'cursor' | 'syncedAt' | 'partlyReadBy'> & { collections: Collection[] };
 
 const HEAD = 'head';
 
@@ -36,10 +39,13 @@ function byId<Value extends { id: string }>(values: Value[]): Map<string, Value>
 export async function readReplica(uid: string): Promise<Replica> {
   // The head first: items that another tab writes meanwhile are then only read twice.
   const head = await headOf(uid).read(HEAD);
+  // An updated app reads everything again, since it may know what the older one skipped.
+  const readsAgain = (head?.partlyReadBy ?? APP_VERSION) !== APP_VERSION;
   return {
     items: byId(await itemsOf(uid).readAll()),
     collections: byId(head?.collections ?? []),
-    cursor: head?.cursor ?? null,
+    cursor: readsAgain ? null : (head?.cursor ?? null),
+    partlyReadBy: readsAgain ? undefined : head?.partlyReadBy,
     syncedAt: head?.syncedAt ?? 0,
   };
 }
@@ -48,7 +54,7 @@ export async function readReplica(uid: string): Promise<Replica> {
 export async function storePage(
   uid: string,
   replica: Replica,
-  { entries, collections, cursor }: SyncPage,
+  { value: { entries, collections, cursor }, whole }: Reading<SyncPage>,
   askedAt: number,
 ): Promise<Replica> {
   const items = entries.map(({ entry, content }) => {
@@ -65,8 +71,10 @@ export async function storePage(
         : replica.collections,
     cursor,
     syncedAt: cursor.after ? replica.syncedAt : askedAt,
+    partlyReadBy: whole ? replica.partlyReadBy : APP_VERSION,
   };
-  const head = { cursor, syncedAt: next.syncedAt, collections: [...next.collections.values()] };
+  const { syncedAt, partlyReadBy } = next;
+  const head = { cursor, syncedAt, partlyReadBy, collections: [...next.collections.values()] };
   // A device that is full still shows the page, from memory.
   await Promise.all([
     contentsOf(uid).write(entries.map(({ entry, content }) => [entry.id, content])),

@@ -3,7 +3,7 @@ import { SEATS } from '@cooking/core/live';
 import { collection, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
 import { z } from 'zod';
 import { reportFault } from '@/modules/crash-reports';
-import { firestore, parseSnapshot } from '@/modules/firebase';
+import { firestore, parseRows } from '@/modules/firebase';
 
 const seatSchema = z.object({ userId: idSchema, visitId: idSchema });
 
@@ -41,7 +41,7 @@ export function serveSeats(
       limit(SEATS),
     ),
     ({ docs }) => {
-      seats = docs.map((seat) => parseSnapshot(seat, seatSchema));
+      seats = parseRows(docs, seatSchema);
       reseat();
     },
     reportFault,

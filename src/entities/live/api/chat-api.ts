@@ -16,7 +16,7 @@ import {
   type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
-import { asRefusal, call, firestore, parseSnapshot, readSnapshots } from '@/modules/firebase';
+import { asRefusal, call, firestore, parseRows, readSnapshots } from '@/modules/firebase';
 
 const ASK_EVERY_MS = 1000;
 
@@ -43,16 +43,15 @@ function latestLines(liveId: string, most: number): Query {
 
 async function readLinesSince(liveId: string, time: number): Promise<ChatLine[]> {
   const since = query(latestLines(liveId, CHAT_PAGE), endAt(new Date(time)));
-  return (await readSnapshots(since)).map((line) => parseSnapshot(line, chatLineSchema));
+  return parseRows(await readSnapshots(since), chatLineSchema);
 }
 
 /** Listens to a live's chat. If a block forbids that, it asks the server for the lines I may see. */
 export function watchChat(liveId: string, onLines: OnLines): () => void {
   let heardUpTo = Infinity;
   function hear({ docs }: QuerySnapshot): void {
-    const lines = docs
-      .filter((line) => line.get('createdAt') !== null)
-      .map((line) => parseSnapshot(line, chatLineSchema));
+    const stamped = docs.filter((line) => line.get('createdAt') !== null);
+    const lines = parseRows(stamped, chatLineSchema);
     // After a burst or a break in the connection, more may have been said than the window holds.
     if (docs.length === CHAT_WINDOW && lines.every(({ createdAt }) => createdAt > heardUpTo)) {
       readLinesSince(liveId, heardUpTo).then(onLines, () => undefined);

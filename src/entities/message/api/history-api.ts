@@ -14,7 +14,8 @@ import {
   Timestamp,
 } from 'firebase/firestore';
 import type { DocumentSnapshot, Query } from 'firebase/firestore';
-import { firestore, parseSnapshot, readSnapshots } from '@/modules/firebase';
+import { firestore, parseRows, readSnapshots } from '@/modules/firebase';
+import { translate } from '@/shared/i18n';
 
 export function conversationPath(myId: string, friendId: string): string {
   return `conversations/${conversationId(myId, friendId)}`;
@@ -29,7 +30,12 @@ function newestIn(path: string): Query {
 }
 
 function messagesIn(snapshots: DocumentSnapshot[]): Message[] {
-  return snapshots.map((snapshot) => parseSnapshot(snapshot, messageSchema));
+  // A message is never empty, unless it shares a kind of thing that this app does not know.
+  return parseRows(snapshots, messageSchema).map((message) =>
+    message.text || message.photoPath || message.subject
+      ? message
+      : { ...message, text: translate('sync.updateToSee') },
+  );
 }
 
 export async function fetchMessages(path: string, before?: Message): Promise<Message[]> {

@@ -1,5 +1,5 @@
 import { becomeCreator, deletePost, editPost, type PostDetails } from '@cooking/core/publishing';
-import { callStep, wish } from '@/modules/outbox';
+import { callStep, waitingInputs, wish } from '@/modules/outbox';
 import { translate } from '@/shared/i18n';
 
 /** Followed by the post's id. The value is its details, or null once it is deleted. */
@@ -13,13 +13,18 @@ export function wishCreator(): void {
   void wish({ key: 'creator', value: true, steps, refresh: [['profile']] });
 }
 
-export function wishPostEdited(id: string, details: PostDetails): Promise<void> {
+export function wishPostEdited(
+  id: string,
+  details: PostDetails,
+  before: PostDetails,
+): Promise<void> {
+  const edits = [...waitingInputs(POST_WISH + id, editPost), { id, details, before }];
   return wish({
     key: POST_WISH + id,
     value: details,
     what: translate('create.editPost'),
     text: details.caption,
-    steps: [callStep(editPost, { id, details })],
+    steps: edits.map((edit) => callStep(editPost, edit)),
     refresh: POST_QUERIES,
   });
 }

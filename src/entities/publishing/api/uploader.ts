@@ -2,7 +2,7 @@ import { Refusal } from '@cooking/core/contract';
 import { afterFailure, pathsOf, publishPost, type PostDraft } from '@cooking/core/publishing';
 import { onlineManager } from '@tanstack/react-query';
 import { RECIPE_WISH } from '@/entities/recipe';
-import { call } from '@/modules/firebase';
+import { call, maySend } from '@/modules/firebase';
 import { bytesAt, deviceMediaStore, sharedMediaStore } from '@/modules/media-store';
 import { useOutbox } from '@/modules/outbox';
 import { queryClient } from '@/shared/query';
@@ -58,8 +58,8 @@ async function send(draft: PostDraft): Promise<boolean> {
     for (const queryKey of POST_QUERIES) void queryClient.invalidateQueries({ queryKey });
     return true;
   } catch (error) {
-    // Losing the network is no failure: the post waits for it.
-    if (sending?.state === 'queued' && isStillWanted(draft) && onlineManager.isOnline()) {
+    // Losing the network is no failure, nor is needing an update: the post waits.
+    if (sending?.state === 'queued' && isStillWanted(draft) && maySend()) {
       changeDraft(id, { sending: afterFailure(sending.failures, error) });
     }
     return false;
@@ -73,7 +73,7 @@ async function send(draft: PostDraft): Promise<boolean> {
 export function startUploader(onPublished: (postId: string) => void): () => void {
   let busy = false;
   const next = (): PostDraft | undefined =>
-    onlineManager.isOnline() ? useDraftsStore.getState().drafts?.filter(mayGo).at(-1) : undefined;
+    maySend() ? useDraftsStore.getState().drafts?.filter(mayGo).at(-1) : undefined;
 
   async function drain(): Promise<void> {
     if (busy) return;

@@ -1,6 +1,6 @@
 import type { Post } from '@cooking/core/post';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { usePost } from '@/entities/post';
 import { usePostDetails, wishPostEdited } from '@/entities/publishing';
 import { useMyId } from '@/entities/session';
@@ -35,14 +35,15 @@ export function EditPostScreen(): ReactElement {
 function OwnPostForm({ post }: { post: Fetched<Post> }): ReactElement {
   const t = useText();
   const online = useOnline();
+  const [opened] = useState(usePostDetails(post));
   return (
     <Screen>
       <PostForm
         title={t('create.editPost')}
         submitLabel={t('common.save')}
-        details={usePostDetails(post)}
+        details={opened}
         recipe={post.type === 'recipe' && post.recipe ? 'fixed' : 'optional'}
-        onSubmit={(details) => wishPostEdited(post.id, details)}
+        onSubmit={(details) => wishPostEdited(post.id, details, opened)}
         onSubmitted={() => {
           if (!online) showToast(t('create.changesWait'));
           goBack();

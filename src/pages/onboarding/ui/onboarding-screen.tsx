@@ -1,6 +1,6 @@
 import { MIN_INTERESTS } from '@cooking/core/account';
 import type { ReactElement } from 'react';
-import { useAccount, useChangeSettings } from '@/entities/account';
+import { useAccount, useChangeInterests } from '@/entities/account';
 import { Screen, ScreenHeader } from '@/shared/components';
 import { useText } from '@/shared/i18n';
 import { useOnline } from '@/shared/query';
@@ -9,7 +9,7 @@ import { InterestPicker } from '@/widgets/interest-picker';
 export function OnboardingScreen(): ReactElement {
   const t = useText();
   const online = useOnline();
-  const changeSettings = useChangeSettings();
+  const changeInterests = useChangeInterests();
   const onTheirWay = useAccount().data?.interests ?? [];
   return (
     <Screen>
@@ -18,7 +18,7 @@ export function OnboardingScreen(): ReactElement {
         saveLabel={t('account.startWatching')}
         busy={onTheirWay.length >= MIN_INTERESTS}
         error={online ? undefined : t('common.offlineHint')}
-        onSave={(interests) => changeSettings({ interests })}
+        onSave={changeInterests}
       />
     </Screen>
   );

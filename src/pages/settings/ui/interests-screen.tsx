@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useChangeSettings } from '@/entities/account';
+import { useChangeInterests } from '@/entities/account';
 import { Screen, ScreenHeader, showToast } from '@/shared/components';
 import { useText } from '@/shared/i18n';
 import { goBack } from '@/shared/navigation';
@@ -7,14 +7,14 @@ import { InterestPicker } from '@/widgets/interest-picker';
 
 export function InterestsScreen(): ReactElement {
   const t = useText();
-  const changeSettings = useChangeSettings();
+  const changeInterests = useChangeInterests();
   return (
     <Screen>
       <ScreenHeader title={t('settings.interests')} />
       <InterestPicker
         saveLabel={t('common.save')}
         onSave={(interests) => {
-          changeSettings({ interests });
+          changeInterests(interests);
           showToast(t('settings.interestsSaved'));
           goBack();
         }}

@@ -2,12 +2,20 @@ import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAccount, watchAccount } from '@/entities/account';
-import { MyIdContext, signOut, useMyId, useSession, watchSession } from '@/entities/session';
+import {
+  MyIdContext,
+  signOut,
+  useIsTooOld,
+  useMyId,
+  useSession,
+  watchSession,
+} from '@/entities/session';
 import { BrandMark, QueryState } from '@/shared/components';
 import { deferred } from '@/shared/deferred';
 import { usePreferences } from '@/shared/store/preferences-store';
 import { RefusedChangeCard } from '@/widgets/refused-change';
 import { useLinkAfterSignIn } from '../hooks/use-link-after-sign-in';
+import { UpdateScreen } from '../ui/update-screen';
 import { CrashNotice } from './crash-notice';
 
 const SuspendedScreen = deferred('SuspendedScreen');
@@ -19,6 +27,7 @@ export function SessionGate(): ReactElement {
   const session = useSession();
   const [tries, setTries] = useState(0);
   useEffect(() => watchSession(), [tries]);
+  if (useIsTooOld()) return <UpdateScreen />;
 
   switch (session.status) {
     case 'opening':

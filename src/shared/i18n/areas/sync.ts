@@ -46,4 +46,56 @@ export const sync = {
     fr: 'Retiré, car un ingrédient l’exclut désormais : {{diets}}',
     ar: 'أُزيل لأن أحد المكوّنات صار يتعارض معه: {{diets}}',
   },
+  tooOld: {
+    en: 'Time to update',
+    es: 'Toca actualizar',
+    fr: 'Une mise à jour s’impose',
+    ar: 'حان وقت التحديث',
+  },
+  tooOldHint: {
+    en: 'This version of the app is too old to go on.',
+    es: 'Esta versión de la aplicación es demasiado antigua para continuar.',
+    fr: 'Cette version de l’application est trop ancienne pour continuer.',
+    ar: 'هذه النسخة من التطبيق أقدم من أن تواصل العمل.',
+  },
+  allKept: {
+    en: 'Your recipes and drafts will still be here.',
+    es: 'Tus recetas y borradores seguirán aquí.',
+    fr: 'Vos recettes et vos brouillons seront toujours là.',
+    ar: 'ستبقى وصفاتك ومسوداتك كما هي.',
+  },
+  unsentKept: {
+    en: {
+      one: '{{count}} unsent change is kept, and will be sent after the update.',
+      other: '{{count}} unsent changes are kept, and will be sent after the update.',
+    },
+    es: {
+      one: 'Se conserva {{count}} cambio sin enviar, que se enviará tras actualizar.',
+      other: 'Se conservan {{count}} cambios sin enviar, que se enviarán tras actualizar.',
+    },
+    fr: {
+      one: '{{count}} modification non envoyée est conservée et partira après la mise à jour.',
+      other:
+        '{{count}} modifications non envoyées sont conservées et partiront après la mise à jour.',
+    },
+    ar: {
+      one: 'حُفظ تغيير واحد لم يُرسل، وسيُرسل بعد التحديث.',
+      two: 'حُفظ تغييران لم يُرسلا، وسيُرسلان بعد التحديث.',
+      few: 'حُفظت {{count}} تغييرات لم تُرسل، وستُرسل بعد التحديث.',
+      many: 'حُفظ {{count}} تغييرًا لم يُرسل، وستُرسل بعد التحديث.',
+      other: 'حُفظ {{count}} تغيير لم يُرسل، وستُرسل بعد التحديث.',
+    },
+  },
+  update: {
+    en: 'Update the app',
+    es: 'Actualizar la aplicación',
+    fr: 'Mettre à jour l’application',
+    ar: 'تحديث التطبيق',
+  },
+  updateToSee: {
+    en: 'Update the app to see this message.',
+    es: 'Actualiza la aplicación para ver este mensaje.',
+    fr: 'Mettez à jour l’application pour voir ce message.',
+    ar: 'حدّث التطبيق لترى هذه الرسالة.',
+  },
 } satisfies Phrases;
