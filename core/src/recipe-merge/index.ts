@@ -2,3 +2,4 @@
 export * from './apply-edit';
 export * from './conflicts';
 export * from './merge';
+export * from './same';

@@ -1,5 +1,5 @@
 import { valuesOf } from '@cooking/core/recipe-edit';
-import isEqual from 'lodash/isEqual';
+import { isSame } from '@cooking/core/recipe-merge';
 import throttle from 'lodash/throttle';
 import { useEffect, useRef, useState } from 'react';
 import { useStorageFault } from '@/modules/device-store';
@@ -27,7 +27,7 @@ export function useAutosave(form: Form, store: DraftStore, origin: Origin): Auto
     const write = throttle(() => {
       if (ended.current) return;
       const values = getValues();
-      store.write(isEqual(values, saved) ? null : { ...origin, values }).then(
+      store.write(isSame(values, saved) ? null : { ...origin, values }).then(
         () => setFailed(false),
         () => setFailed(true),
       );

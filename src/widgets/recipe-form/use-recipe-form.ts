@@ -1,8 +1,8 @@
 import type { Conflict } from '@cooking/core/recipe';
 import { caughtUp, recipeFormSchema, valuesOf, valuesWithOther } from '@cooking/core/recipe-edit';
 import type { RecipeDraft, RecipeVersion } from '@cooking/core/recipe-edit';
+import { isSame } from '@cooking/core/recipe-merge';
 import { zodResolver } from '@hookform/resolvers/zod';
-import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { dropPickedPhoto } from './photo-field';
@@ -32,7 +32,7 @@ export function useRecipeForm(
   const typed = (): RecipeDraft => ({ ...origin, values: form.getValues() });
 
   function show({ base, conflicts, values }: RecipeDraft): void {
-    if (!isEqual(values, form.getValues())) form.reset(values, { keepIsSubmitted: true });
+    if (!isSame(values, form.getValues())) form.reset(values, { keepIsSubmitted: true });
     setOrigin({ base, conflicts });
   }
 
