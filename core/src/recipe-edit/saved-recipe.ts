@@ -21,7 +21,7 @@ export function savedRecipe(
 
   const own = editedContent(last);
   const claimed = own.diets.filter((diet) => !last.base?.diets.includes(diet));
-  checkRecipe({ ...own, diets: claimed }, authorId);
+  checkRecipe({ ...own, diets: claimed, morePhotoPaths: [] }, authorId);
 
   // One device may claim a diet while another adds a line that rules it out. The line stands.
   const diets = uncontradictedDiets(merged.content, merged.content.diets);
