@@ -15,6 +15,7 @@ import {
   shown,
   stored,
   test,
+  userOf,
 } from './kit';
 
 /** Changes a callable's answers as a newer server might. */
@@ -97,6 +98,8 @@ test('an app that is too old says so, and sends its outbox after the update', as
   await Promise.all([page.waitForResponse('**/checkAppVersion'), goOnline(page)]);
   await expect(page.getByRole('heading', { name: 'Time to update' })).toBeVisible();
   await expect(shown(page, '2 unsent changes are kept')).toBeVisible();
+  // This screen no longer follows the account, so its pictures cannot change language.
+  userOf.delete(page);
   await checkScreen(page, 'update-needed');
 
   await lockout.delete();

@@ -71,6 +71,9 @@ test('two devices edit a recipe offline: all edits stay, and the cook chooses wh
   await expect(shown(visitor, /two devices|warm water/)).toHaveCount(0);
 
   await button(version(phone, '150 ml warm water'), 'Keep').click();
+  await button(phone, 'Undo').click();
+  await expect(version(phone, '120 ml milk')).toContainText('As it is now');
+  await button(version(phone, '150 ml warm water'), 'Keep').click();
   await button(version(tablet, 'very hot pan'), 'Keep').click();
   for (const device of [phone, tablet]) {
     await expect(heading(device, CONFLICTS)).toBeHidden();

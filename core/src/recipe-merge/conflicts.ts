@@ -16,7 +16,9 @@ export function versionAt(content: RecipeContent, { part, lineId }: Place): Reci
   if (isList(part)) return { [part]: content[part].filter(({ id }) => id === lineId) };
   const keys: readonly (keyof RecipeContent)[] = part === 'diets' ? [part] : FIELD_GROUPS[part];
   // An absent field would mean "unchanged". Only lists are ever absent.
-  return Object.fromEntries(keys.map((key) => [key, content[key] === undefined ? [] : content[key]]));
+  return Object.fromEntries(
+    keys.map((key) => [key, content[key] === undefined ? [] : content[key]]),
+  );
 }
 
 /** The recipe once the cook has chosen the other version. */

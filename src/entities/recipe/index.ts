@@ -1,2 +1,8 @@
-export { fetchRecipe, RECIPE_WISH, recipeKeys, wishRecipeDeleted } from './api/recipe-api';
+export {
+  fetchRecipe,
+  RECIPE_WISH,
+  recipeKeys,
+  wishRecipeDeleted,
+  type RecipeSave,
+} from './api/recipe-api';
 export * from './hooks/use-recipe';

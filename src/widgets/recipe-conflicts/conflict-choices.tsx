@@ -128,6 +128,6 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: corners.field,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   photo: { width: 120, height: 88, marginTop: space.xs, borderRadius: corners.field },
 });

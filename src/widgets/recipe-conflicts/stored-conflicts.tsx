@@ -1,7 +1,7 @@
 import type { Conflict, RecipeView } from '@cooking/core/recipe';
-import { withOtherVersion } from '@cooking/core/recipe-merge';
-import type { ReactElement } from 'react';
-import { useSaveRecipe } from '@/entities/recipe';
+import { isList, versionAt, withOtherVersion } from '@cooking/core/recipe-merge';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useSaveRecipe, type RecipeSave } from '@/entities/recipe';
 import { showToast } from '@/shared/components';
 import { describeError, useText } from '@/shared/i18n';
 import { ConflictChoices } from './conflict-choices';
@@ -12,11 +12,28 @@ export function StoredConflicts({ view }: { view: RecipeView }): ReactElement | 
   const saveRecipe = useSaveRecipe();
   const { recipe, conflicts = [] } = view;
 
+  // Undo is pressed on a later drawing of the recipe than the choice was.
+  const shown = useRef(view);
+  useEffect(() => {
+    shown.current = view;
+  });
+
+  function save(edit: Omit<RecipeSave, 'id' | 'before'>): void {
+    saveRecipe({ id: recipe.id, before: shown.current, ...edit }).catch((error: unknown) =>
+      showToast(describeError(t, error)),
+    );
+  }
+
   function choose(conflict: Conflict, other: boolean): void {
     const content = other ? withOtherVersion(recipe, conflict) : recipe;
-    saveRecipe({ id: recipe.id, content, before: view, decidedIds: [conflict.id] }).catch(
-      (error: unknown) => showToast(describeError(t, error)),
-    );
+    save({ content, decidedIds: [conflict.id] });
+    // The server deletes the photo that was not chosen.
+    if (conflict.part === 'photo' || conflict.part === 'diets') return;
+    const before = { ...recipe, ...(!isList(conflict.part) && versionAt(recipe, conflict)) };
+    showToast(t('sync.kept'), {
+      label: t('common.undo'),
+      onPress: () => save({ base: content, content: before, undecided: [conflict] }),
+    });
   }
 
   return <ConflictChoices content={recipe} conflicts={conflicts} onChoose={choose} />;

@@ -3,7 +3,7 @@ import { shoppingEntrySchema } from '@cooking/core/shopping';
 import type { ShoppingChange, ShoppingEntry } from '@cooking/core/shopping';
 import { randomUUID } from 'expo-crypto';
 import { collection, onSnapshot } from 'firebase/firestore';
-import { asRefusal, firestore } from '@/modules/firebase';
+import { asRefusal, firestore, parseRows } from '@/modules/firebase';
 import { wish, type Step } from '@/modules/outbox';
 import { translate } from '@/shared/i18n';
 
@@ -26,11 +26,7 @@ export function watchShoppingList(uid: string, listeners: ListListeners): () => 
     { includeMetadataChanges: true },
     ({ docs, metadata }) => {
       if (metadata.fromCache) return listeners.onUnreachable();
-      listeners.onEntries(
-        docs.flatMap(
-          (row) => shoppingEntrySchema.safeParse({ ...row.data(), id: row.id }).data ?? [],
-        ),
-      );
+      listeners.onEntries(parseRows(docs, shoppingEntrySchema));
     },
     (error) => listeners.onError(asRefusal(error)),
   );

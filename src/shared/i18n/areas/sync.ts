@@ -26,6 +26,7 @@ export const sync = {
     ar: 'النسخة الأخرى',
   },
   keep: { en: 'Keep', es: 'Conservar', fr: 'Garder', ar: 'إبقاء' },
+  kept: { en: 'Version kept', es: 'Versión conservada', fr: 'Version gardée', ar: 'أُبقيت النسخة' },
   lineRemoved: {
     en: 'Without this line',
     es: 'Sin esta línea',
