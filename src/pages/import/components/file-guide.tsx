@@ -32,32 +32,35 @@ const APPS: App[] = [
   ['Tandoor', '.zip (Default)'],
 ];
 
+type PartProps = { title: string; hint: string; children?: ReactElement };
+
+function Part({ title, hint, children }: PartProps): ReactElement {
+  return (
+    <View style={{ gap: space.xs }}>
+      <AppText role="heading" variant="strong">
+        {title}
+      </AppText>
+      <AppText variant="small" color="secondary">
+        {hint}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
 export function FileGuide({ onChooseFiles }: { onChooseFiles: () => void }): ReactElement {
   const t = useText();
   const [open, setOpen] = useState<App | null>(null);
   return (
     <>
-      <View style={{ gap: space.xs }}>
-        <AppText role="heading" variant="strong">
-          {t('exchange.apps')}
-        </AppText>
-        <AppText variant="small" color="secondary">
-          {t('exchange.appsHint')}
-        </AppText>
+      <Part title={t('exchange.apps')} hint={t('exchange.appsHint')}>
         <ChipWrap>
           {APPS.map((app) => (
             <Chip key={app[0]} label={app[0]} onPress={() => setOpen(app)} />
           ))}
         </ChipWrap>
-      </View>
-      <View style={{ gap: space.xs }}>
-        <AppText role="heading" variant="strong">
-          {t('exchange.elsewhere')}
-        </AppText>
-        <AppText variant="small" color="secondary">
-          {t('exchange.elsewhereHint')}
-        </AppText>
-      </View>
+      </Part>
+      <Part title={t('exchange.elsewhere')} hint={t('exchange.elsewhereHint')} />
       {open && (
         <Sheet title={open[0]} onClose={() => setOpen(null)}>
           <AppText color="secondary">
