@@ -77,6 +77,7 @@ ratatouille, pisto, راتاتوي
 flammkuchen, flammekueche, tarte flambée
 pierogi, pierogies, vareniki, varenyky
 hash browns, rösti, galettes de pommes de terre
+buckwheat crêpes, breton crêpes, breton galettes, galettes de sarrasin, galettes bretonnes
 spring rolls, egg rolls, rollitos de primavera, rouleaux de printemps, nems, سبرينغ رول
 bread pudding, budín de pan, pudín de pan, pudding de pain
 eggs benedict, huevos benedictinos, œufs bénédicte, بيض بنديكت

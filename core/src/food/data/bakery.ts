@@ -11,12 +11,12 @@ focaccia | focaccia | focaccia, fougasse | فوكاتشيا | is:bread
 brioche | brioche | brioche | بريوش | is:bread of:butter,egg
 challah | jalá | hallah | خبز الشالة | is:bread of:egg may:honey
 panettone | panettone, pan dulce | panettone | بانيتوني | is:bread of:butter,egg,raisin may:nut,honey
-bun, roll, bread roll, dinner roll, bap, hoagie, Kaiser roll, sub roll, hoagie roll, slider bun, sandwich roll, barm, pav, telera, bolillo, hero roll | panecillo, bollo, bolillo, telera, mollete, marraqueta | petit pain, pain à sous-marin | صمون, صامولي, خبز فينو, كايزر | is:bread may:milk,egg,sesame,soybean
+bun, roll, bread roll, dinner roll, bap, hoagie, Kaiser roll, sub roll, hoagie roll, slider bun, sandwich roll, barm, pav, telera, bolillo, hero roll, sandwich thin | panecillo, bollo, bolillo, telera, mollete, marraqueta | petit pain, pain à sous-marin | صمون, صامولي, خبز فينو, كايزر | is:bread may:milk,egg,sesame,soybean
 burger bun, hamburger bun, hamburger roll | pan de hamburguesa | pain à burger, pain burger, pain à hamburger | خبز برغر, خبز برجر | is:bun
 hot dog bun, hotdog bun, hot dog roll | pan de perrito | pain à hot-dog | خبز هوت دوغ | is:bun
 bagel, bialy | bagel | bagel | بيغل | is:bread may:sesame,egg
 English muffin, crumpet | muffin inglés | muffin anglais | مافن إنجليزي | is:bread may:milk,soybean
-flatbread, flat bread, lavash, piadina, markook, yufka | pan plano | pain plat | خبز صاج, خبز مرقوق, خبز شراك, خبز تنور, مرقوق | is:bread
+flatbread, flat bread, lavash, piadina, markook, yufka, Flatout | pan plano | pain plat | خبز صاج, خبز مرقوق, خبز شراك, خبز تنور, مرقوق | is:bread
 pita, pitta, pide bread, Lebanese bread, khubz, pocket bread | pita, pan árabe | pita, pain libanais | خبز عربي, خبز شامي, خبز لبناني, عيش بلدي | is:flatbread
 naan | naan | naan | نان | is:flatbread of:yogurt may:egg
 chapati, roti, paratha, chapatti, phulka, parotta, rotis | chapati | chapati | شباتي, براتا | is:flatbread may:ghee
@@ -25,7 +25,7 @@ msemen, rghaif, baghrir | msemen | msemen | مسمن, بغرير | is:flatbread 
 puri, poori, bhatura, papdi, pani puri | puri | puri | خبز بوري | is:flatbread may:milk
 kulcha | kulcha | kulcha | كولتشا | is:flatbread may:yogurt
 matzo, matzoh, matzah, matzo meal, matzoh meal, matza, matzah meal, matzo cake meal | matzá | pain azyme | ماتزو | is:bread
-Hawaiian roll, potato roll, potato bun, milk bun, milk bread, shokupan, Parker House roll | pan de leche | pain au lait, pain viennois | خبز الحليب | is:bread of:milk may:egg,soybean
+Hawaiian roll, potato roll, potato bun, milk bun, milk bread, shokupan, Parker House roll | pan de leche | pain au lait, pain viennois | خبز الحليب | is:bread of:milk may:egg,soybean,potato
 bao, bao bun, steamed bun, mantou | pan bao | pain bao | خبز باو | is:bread may:milk,lard
 garlic bread | pan de ajo | pain à l'ail | خبز الثوم | is:bread of:garlic may:butter,cheese
 soda bread, bannock | pan de soda | pain irlandais, bannique | خبز الصودا | is:bread may:buttermilk
@@ -51,8 +51,8 @@ pizza dough, pizza base, pizza crust | masa de pizza, masa para pizza, base de p
 pastry, pastry dough | masa para tarta | pâte à tarte | عجينة فطائر, عجينة تارت | is:dough any:butter,egg,lard
 puff pastry | hojaldre | pâte feuilletée | بف باستري, عجينة مورقة, عجينة ميلفاي | is:pastry may:butter
 butter puff pastry, all-butter puff pastry | hojaldre de mantequilla | pâte feuilletée pur beurre | عجينة مورقة بالزبدة | is:puff-pastry of:butter
-shortcrust pastry, shortcrust, pie crust, pie dough, pie shell, pie pastry, piecrust, tart shell, tart case, pastry shell, pastry case | masa quebrada, masa brisa, pasta brisa | pâte brisée, fond de tarte | عجينة هشة | is:pastry may:butter,egg,lard
-sweet pastry, sweet shortcrust pastry, pâte sucrée, pâte sablée | masa sablé | pâte sablée, pâte sucrée | عجينة سابليه | is:shortcrust-pastry may:almond
+shortcrust pastry, shortcrust, pie crust, pie dough, pie shell, pie pastry, piecrust, tart shell, tart case, pastry shell, pastry case, tartlet shell, tartlet case | masa quebrada, masa brisa, pasta brisa | pâte brisée, fond de tarte, pâte sablée | عجينة هشة | is:pastry may:butter,egg,lard
+sweet pastry, sweet shortcrust pastry, pâte sucrée | masa sablé | pâte sucrée | عجينة سابليه | is:shortcrust-pastry may:almond
 filo pastry, filo, phyllo, fillo, strudel dough, strudel pastry | masa filo, pasta filo | pâte filo, pâte phyllo, filo | جلاش, عجينة فيلو, عجينة بقلاوة, رقائق البقلاوة | is:pastry
 brik pastry, spring roll wrapper, spring roll pastry, egg roll wrapper | pasta brick, masa brick | feuille de brick | عجينة سمبوسة, عجينة سمبوسك, رقائق سمبوسة, رقائق سمبوسك, ورقة بسطيلة, ملسوقة | is:pastry may:egg
 kataifi, kadaif | kataifi | kadaïf | كنافة | is:pastry
@@ -68,21 +68,22 @@ waffle, waffle mix | gofre | gaufre | وافل | of:flour may:egg,milk
 cake, sponge cake, cupcake, muffin, shortcake, parkin | bizcocho, pastel, tarta, magdalena | gâteau, génoise, cake | كيك, كعكة, كعك | of:flour may:egg,butter,soybean
 brownie, blondie | brownie | brownie | براوني, براونيز | is:cake of:chocolate may:nut
 gingerbread | pan de jengibre | pain d'épices, pain d'épice | خبز الزنجبيل | is:cake may:honey
-angel food cake, angel cake, chiffon cake | pastel de ángel | gâteau des anges | كيكة الملاك | is:cake of:egg
+angel food cake, angel cake, chiffon cake, angel food cake mix | pastel de ángel | gâteau des anges | كيكة الملاك | is:cake of:egg
 pound cake, Madeira cake, poundcake, madeleine, butter cake | panqué, sobao | quatre-quarts, madeleine | باوند كيك | is:cake of:egg,butter
 Swiss roll, jelly roll, Twinkie, lamington, trifle sponge | brazo de gitano | gâteau roulé | سويس رول | is:cake of:egg may:suet
 fruitcake, fruit cake, Christmas cake, Christmas pudding, mince pie | pastel de frutas | cake aux fruits | كيكة الفواكه | is:cake of:dried-fruit may:nut,alcohol,suet
-carrot cake, banana bread | tarta de zanahoria, pan de plátano | gâteau aux carottes, pain aux bananes | كيكة الجزر | is:cake may:nut
+carrot cake | tarta de zanahoria | gâteau aux carottes | كيكة الجزر | is:cake of:carrot may:nut
+banana bread | pan de plátano | pain aux bananes | خبز الموز | is:cake of:banana may:nut
 doughnut, donut, zeppole, youtiao, cruller, beignet | dónut, rosquilla | beignet, donut | دونات | of:flour may:egg,milk,soybean
 roux | roux | roux blanc, roux brun | خليط الرو | of:flour may:butter
-streusel, crumble topping | streusel | streusel, pâte à crumble | كرامبل | of:flour may:butter,nut
+streusel, crumble topping, streusel topping, crumb topping, crumble mix | streusel | streusel, pâte à crumble | كرامبل | of:flour may:butter,nut
 dosa, idli, dosa batter, idli batter, uttapam, appam | dosa | dosa | دوسا | of:rice may:lentil,wheat
 arepa, pupusa, gordita, sope | arepa, gordita, sope, pupusa | arepa | أريبا | of:cornmeal may:cheese,lard
 scone, buttermilk biscuit, biscuit dough, refrigerated biscuit, canned biscuit, Grands biscuit | scone | scone | سكون | of:flour may:butter,egg,soybean
 Yorkshire pudding, popover | pudin de Yorkshire | Yorkshire pudding | بودينغ يوركشاير | of:flour,egg,milk may:suet
 crumb crust, graham cracker crust, graham crust, cookie crust, Oreo crust, biscuit base | base de galleta | fond biscuité | قاعدة بسكويت | of:flour may:butter,soybean,honey
 vol-au-vent | volován | vol-au-vent | فولوفان | of:puff-pastry
-Danish pastry, pain au chocolat, cinnamon roll, cinnamon bun | napolitana, rollo de canela | pain au chocolat, viennoiserie, chocolatine | سينابون | of:flour may:butter,egg,nut,soybean
+Danish pastry, pain au chocolat, cinnamon roll, cinnamon bun | napolitana, rollo de canela | pain au chocolat, viennoiserie, chocolatine | سينابون | of:flour may:butter,egg,nut,soybean,chocolate,cinnamon
 churro | churro | chichi | تشورو | of:flour may:egg,butter
 Bakewell, Bakewell tart, Battenberg, financier, friand, dacquoise | tarta de Santiago | galette des rois, dacquoise, amandine | تارت بيكويل | of:almond,egg may:flour,butter
 cheesecake | tarta de queso | gâteau au fromage | تشيز كيك | of:cream-cheese may:egg,flour,gelatine,nut

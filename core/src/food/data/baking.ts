@@ -1,5 +1,5 @@
 export const BAKING = `
-flour, all-purpose flour, plain flour, white flour, wheat flour, AP flour, maida, APF, Wondra, cream flour, unbleached flour, flour blend, flour mix | harina, harina de trigo, harina común, harina todo uso | farine, farine de blé, farine de froment, farine tout usage, farine ménagère | دقيق, طحين, دقيق قمح, طحين قمح | of:wheat staple
+flour, all-purpose flour, plain flour, white flour, wheat flour, AP flour, maida, APF, Wondra, cream flour, unbleached flour, flour blend, flour mix, flour substitute, flour alternative | harina, harina de trigo, harina común, harina todo uso | farine, farine de blé, farine de froment, farine tout usage, farine ménagère | دقيق, طحين, دقيق قمح, طحين قمح | of:wheat staple
 bread flour, strong flour, strong white flour, high-gluten flour | harina de fuerza, harina panadera | farine de gruau, farine à pain | دقيق خبز, طحين خبز | is:flour
 cake flour, pastry flour | harina de repostería, harina floja | farine à pâtisserie | دقيق كيك, دقيق حلويات, طحين كيك, طحين حلويات | is:flour
 self-raising flour, self-rising flour, SR flour, self raising, self rising | harina leudante, harina con levadura | farine à gâteaux, farine avec levure | دقيق ذاتي التخمير | is:flour
@@ -24,7 +24,7 @@ tapioca, tapioca starch, tapioca flour, cassava flour, sago, tapioca pearl, boba
 arrowroot, arrowroot flour, arrowroot powder, arrowroot starch | arrurruz | arrow-root | أروروت | is:starch
 wheat starch | almidón de trigo | amidon de blé | نشا القمح | is:starch of:wheat
 sweet potato starch, kuzu, kudzu | almidón de boniato | fécule de patate douce | نشا البطاطا الحلوة | is:starch
-sugar, granulated sugar, white sugar, cane sugar, granulated white sugar, beet sugar, evaporated cane juice, cane juice, rock sugar, mishri | azúcar | sucre, sucre semoule, sucre en poudre | سكر | staple
+sugar, granulated sugar, white sugar, cane sugar, granulated white sugar, beet sugar, evaporated cane juice, cane juice, rock sugar, mishri, boora, khand | azúcar | sucre, sucre semoule, sucre en poudre | سكر | staple
 caster sugar, castor sugar, superfine sugar, caster | azúcar extrafino | sucre extra-fin | سكر ناعم | is:sugar staple
 icing sugar, powdered sugar, confectioners sugar, confectioner's sugar, icing mixture, confectioner sugar, confectionery sugar | azúcar glas, azúcar glass, azúcar glasé, azúcar impalpable, azúcar en polvo, azúcar flor, azúcar pulverizada, azúcar lustre | sucre glace, sucre à glacer | سكر بودرة, سكر مطحون | is:sugar
 brown sugar, muscovado, Sucanat, rapadura, muscavado | azúcar moreno, azúcar morena, azúcar mascabado, azúcar rubia | cassonade, sucre roux, sucre brun, vergeoise, cassonnade, muscovado | سكر بني, سكر أسمر | is:sugar
@@ -70,7 +70,7 @@ lecithin | lecitina | lécithine | ليسيثين | may:soybean,egg
 rennet | cuajo | présure | منفحة | has:rennet
 glycerine, glycerin | glicerina | glycérine | جلسرين
 carmine, cochineal | carmín, cochinilla | carmin, cochenille | قرمز | has:insect
-food colouring, food coloring, food color, food colour, food dye, colouring, coloring, gel colour, gel color, gel food coloring, gel food colouring | colorante, colorante alimentario | colorant, colorant alimentaire | ملون طعام, لون طعام, صبغة طعام, ألوان طعام
+food colouring, food coloring, food color, food colour, food dye, colouring, coloring, gel colour, gel color, gel food coloring, gel food colouring, gel paste, decorating gel, piping gel | colorante, colorante alimentario | colorant, colorant alimentaire | ملون طعام, لون طعام, صبغة طعام, ألوان طعام
 red food colouring, red food coloring, pink food colouring, pink food coloring, red food dye, red gel food coloring | colorante rojo | colorant rouge | ملون طعام أحمر | is:food-colouring may:carmine
 vanilla, vanillin | vainilla | vanille | فانيليا, فانيلا
 vanilla extract, vanilla essence, vanilla paste, vanilla bean paste, vanilla flavouring, vanilla flavoring | extracto de vainilla, esencia de vainilla, aroma de vainilla, pasta de vainilla | extrait de vanille, arôme de vanille, essence de vanille, arôme vanille | خلاصة فانيليا, مستخلص فانيليا, فانيليا سائلة | is:vanilla may:alcohol
@@ -87,25 +87,25 @@ dark chocolate, bittersweet chocolate, semisweet chocolate, semi-sweet chocolate
 unsweetened chocolate, baking chocolate, cacao paste, cocoa mass, cacao mass | pasta de cacao | pâte de cacao, masse de cacao | كتلة الكاكاو | is:dark-chocolate
 milk chocolate, milk chocolate chip, milk choc | chocolate con leche | chocolat au lait | شوكولاتة الحليب | is:chocolate of:milk
 white chocolate, white chocolate chip, white choc, white choc chip, white baking chip, vanilla chip, Milkybar | chocolate blanco | chocolat blanc | شوكولاتة بيضاء | is:chocolate of:milk
-chocolate chip, choc chip, chocolate morsel, chocolate chunk, choco chip, chocochip, Toll House morsel, semisweet morsel, semi-sweet morsel | pepita de chocolate, chispa de chocolate, gota de chocolate | pépite de chocolat, brisure de chocolat | رقائق شوكولاتة, حبيبات شوكولاتة | is:chocolate
+chocolate chip, choc chip, chocolate morsel, chocolate chunk, choco chip, chocochip, Toll House morsel, semisweet morsel, semi-sweet morsel, chocolate pastille, chocolate callet | pepita de chocolate, chispa de chocolate, gota de chocolate | pépite de chocolat, brisure de chocolat | رقائق شوكولاتة, حبيبات شوكولاتة | is:chocolate
 ruby chocolate, blond chocolate, Dulcey, caramelised white chocolate | chocolate rubí | chocolat blond, chocolat rubis | شوكولاتة روبي | is:chocolate of:milk
 ganache | ganache | ganache | غاناش, جناش | of:chocolate,cream
-marzipan, almond paste | mazapán, pasta de almendra | pâte d'amande, massepain | مرزبان, عجينة اللوز | of:almond,sugar may:egg
+marzipan, almond paste, almond filling | mazapán, pasta de almendra | pâte d'amande, massepain | مرزبان, عجينة اللوز | of:almond,sugar may:egg
 frangipane | franchipán | frangipane, crème d'amande | فرانجيبان | of:almond,butter,egg may:flour
-icing, frosting, glaze | glaseado | glaçage, nappage | كريمة تزيين | of:sugar any:butter,egg,soybean
+icing, frosting, glaze, frosting mix, icing pen, writing icing | glaseado | glaçage, nappage | كريمة تزيين | of:sugar any:butter,egg,soybean
 buttercream | crema de mantequilla | crème au beurre | كريمة الزبدة | is:icing of:butter
 royal icing | glasa real | glace royale | رويال آيسنغ | is:icing of:egg-white
 cream cheese frosting, cream cheese icing | glaseado de queso | glaçage au fromage | كريمة الجبن للتزيين | is:icing of:cream-cheese
 fondant, sugar paste, gum paste, gumpaste, sugarpaste, flower paste, ready to roll icing | fondant | pâte à sucre | عجينة سكر, فوندان | of:sugar may:gelatine
-sprinkles, hundreds and thousands, jimmies | fideos de colores, granillo, chispitas, grageas | vermicelles en sucre, vermicelles colorés | سبرنكلز | of:sugar may:gelatine,carmine,wheat
+sprinkles, hundreds and thousands, jimmies, edible pearl, confetti sprinkles, conversation heart | fideos de colores, granillo, chispitas, grageas | vermicelles en sucre, vermicelles colorés | سبرنكلز | of:sugar may:gelatine,carmine,wheat
 custard powder, pudding mix, pudding powder, Bird's custard | preparado para natillas | poudre à crème, poudre à flan | بودرة كاسترد | of:cornstarch may:milk,egg
-protein powder | proteína en polvo | protéine en poudre | مسحوق بروتين | any:whey,soybean,egg
+protein powder, protein blend, protein shake, plant protein, vegan protein | proteína en polvo | protéine en poudre | مسحوق بروتين | any:whey,soybean,egg
 pea protein, pea protein powder | proteína de guisante | protéine de pois | بروتين البازلاء | is:protein-powder of:pea
 hemp protein, hemp protein powder, rice protein, rice protein powder | proteína de cáñamo | protéine de chanvre | بروتين القنب | is:protein-powder
 crystallised ginger, crystallized ginger, candied ginger, stem ginger | jengibre confitado | gingembre confit | زنجبيل مسكر | of:ginger,sugar may:sulphite
 salep, sahlab | salep | salep | سحلب | may:milk,nut,starch
-cake mix, box cake mix, boxed cake mix, yellow cake mix, white cake mix, Funfetti, muffin mix, cookie mix, brownie mix | preparado para bizcocho, harina para pastel | préparation pour gâteau, mélange à gâteau | خليط كيك | of:flour may:milk,egg,soybean
-baking mix, Bisquick, biscuit mix, scone mix | mezcla para hornear | mélange à pâtisserie | خليط خبز | of:flour may:milk,egg,soybean
+cake mix, box cake mix, boxed cake mix, yellow cake mix, white cake mix, Funfetti, muffin mix, cookie mix, brownie mix, gingerbread mix | preparado para bizcocho, harina para pastel | préparation pour gâteau, mélange à gâteau | خليط كيك | of:flour may:milk,egg,soybean,chocolate
+baking mix, Bisquick, biscuit mix, scone mix, hot roll mix, bread mix, quick bread mix, pizza crust mix, pie crust mix, batter mix, baking blend | mezcla para hornear | mélange à pâtisserie | خليط خبز | of:flour may:milk,egg,soybean
 cornbread mix, corn muffin mix, Jiffy mix | mezcla para pan de maíz | mélange à pain de maïs | خليط خبز الذرة | of:cornmeal,flour may:lard,milk,egg
 pie filling, fruit filling, fruit pie filling | relleno de fruta | garniture à tarte | حشوة الفاكهة | of:sugar any:fruit
 cherry pie filling | relleno de cereza | garniture aux cerises | حشوة الكرز | is:pie-filling of:cherry
@@ -124,7 +124,7 @@ sodium citrate | citrato de sodio | citrate de sodium | سترات الصودي�
 ascorbic acid, vitamin C, malic acid, tartaric acid, lactic acid | ácido ascórbico | acide ascorbique | حمض الأسكوربيك
 carrageenan, gellan, sodium alginate, Irish moss, sea moss | carragenina, alginato | carraghénane, alginate | كاراجينان
 locust bean gum, tara gum, tragacanth, tylose, CMC, methylcellulose, glucomannan | goma garrofín | gomme de caroube | صمغ الخروب
-inulin, oat fiber, oat fibre | inulina | inuline | إينولين
+inulin, oat fiber, oat fibre, bamboo fiber, acacia fiber | inulina | inuline | إينولين
 bread improver, dough enhancer, dough conditioner | mejorante panario | améliorant | محسن خبز | may:wheat,soybean
 starter culture, scoby, mesophilic culture, thermophilic culture, probiotic, probiotic capsule, kefir grain | fermento | ferment, ferment lactique | بادئ تخمير | may:milk
 koji, rice koji, shio koji | koji | koji | كوجي | of:rice may:barley
@@ -133,7 +133,7 @@ sunflower lecithin | lecitina de girasol | lécithine de tournesol | ليسيث�
 collagen, collagen peptide, collagen powder | colágeno | collagène | كولاجين | has:gelatine may:beef,fish,pork
 isinglass | ictiocola | ichtyocolle | غراء السمك | of:fish
 spirulina, chlorella | espirulina | spiruline | سبيرولينا
-maca, maca powder, lucuma, baobab, ashwagandha, moringa powder | maca, lúcuma | maca | ماكا
+maca, maca powder, lucuma, baobab, ashwagandha, moringa powder, camu camu, mesquite powder, adaptogen | maca, lúcuma | maca | ماكا
 wheatgrass, barley grass | hierba de trigo | herbe de blé | عشبة القمح | may:wheat
 activated charcoal | carbón activado | charbon actif | فحم نشط
 gold leaf, silver leaf, edible gold, vark | pan de oro | feuille d'or | ورق الذهب
@@ -143,6 +143,6 @@ rum extract, rum essence, rum flavoring, brandy extract | esencia de ron | arôm
 maple extract, maple flavoring | esencia de arce | arôme d'érable | نكهة القيقب | may:alcohol
 butter extract, butter flavoring, cake batter extract | esencia de mantequilla | arôme de beurre | نكهة الزبدة | may:milk
 kewra, kewra water, screwpine water | agua de kewra | eau de kewra | ماء الكادي
-baking chip, cinnamon chip, yogurt chip, caramel chip | chispa para hornear | pépite à pâtisserie | رقائق الخبز المحلاة | of:sugar may:milk,soybean
+baking chip, cinnamon chip, yogurt chip, caramel chip, baking bits, baking morsel | chispa para hornear | pépite à pâtisserie | رقائق الخبز المحلاة | of:sugar may:milk,soybean
 shellac, confectioner's glaze | goma laca | gomme-laque | شيلاك | has:insect
 `;

@@ -24,7 +24,7 @@ cream of mushroom soup, cream of mushroom, mushroom soup | crema de champiñones
 cream of chicken soup, cream of chicken | crema de pollo | crème de poulet | شوربة كريمة الدجاج | is:cream-soup of:chicken
 cream of celery soup, cream of celery | crema de apio | crème de céleri | شوربة الكرفس | is:cream-soup of:celery
 tomato soup, gazpacho | sopa de tomate, gazpacho, salmorejo | soupe de tomate, gaspacho | شوربة طماطم | is:soup of:tomato may:wheat,milk
-onion soup, onion soup mix, French onion soup, French onion soup mix, soup mix | sopa de cebolla | soupe à l'oignon | شوربة بصل | is:soup of:onion may:wheat,soybean,beef,milk
+onion soup, onion soup mix, French onion soup, French onion soup mix, soup mix, onion dip mix | sopa de cebolla | soupe à l'oignon | شوربة بصل | is:soup of:onion may:wheat,soybean,beef,milk
 chowder, clam chowder | crema de almejas | chaudrée | شاودر | is:soup may:clam,fish,milk,wheat,bacon
 sambar, rasam | sambar | sambar | سامبار | is:soup may:lentil,tamarind,mustard-seed,asafoetida
 minestrone | minestrone | minestrone | مينستروني | is:soup of:vegetable may:pasta,parmesan,stock
@@ -50,7 +50,7 @@ kecap manis, sweet soy sauce, ketjap manis, ketjap, kecap | kecap manis | sauce 
 mushroom soy sauce, vegetarian stir-fry sauce, Golden Mountain sauce | salsa de soja con setas | sauce soja aux champignons | صلصة صويا بالفطر | is:soy-sauce
 tamari, tamari soy sauce, liquid aminos, Bragg's aminos, aminos | tamari | tamari | تماري | is:sauce of:soybean
 coconut aminos, coco aminos | aminos de coco | aminos de coco | أمينو جوز الهند | is:sauce of:coconut
-Maggi seasoning, Maggi | jugo Maggi | arôme Maggi, Viandox | صلصة ماجي | is:sauce may:wheat,soybean
+Maggi seasoning, Maggi, seasoning sauce | jugo Maggi | arôme Maggi, Viandox | صلصة ماجي | is:sauce may:wheat,soybean
 teriyaki | teriyaki | teriyaki | ترياكي | is:sauce of:soy-sauce may:mirin,sesame
 ponzu, mentsuyu, tsuyu, tentsuyu | ponzu | ponzu | بونزو | is:sauce of:soy-sauce may:fish,mirin
 hoisin | hoisin | hoisin | هويسن | is:sauce of:soybean may:wheat,sesame,peanut,garlic
@@ -66,14 +66,14 @@ barbecue sauce, BBQ sauce, barbeque sauce, Sweet Baby Ray's, bar-b-q sauce | sal
 hot sauce, hot pepper sauce, pepper sauce, red pepper sauce, hot red pepper sauce, piri-piri sauce, peri-peri sauce, Tabasco, Frank's RedHot, Frank's Red Hot, RedHot, Cholula, Tapatío, Valentina, Texas Pete, shatta, peri peri, piri piri, piripiri | salsa picante, tabasco, salsa Valentina | sauce piquante, tabasco, sauce forte | صلصة حارة, صوص حار, تاباسكو | is:sauce of:chilli may:garlic
 sriracha, siracha, sriacha, rooster sauce | sriracha | sriracha | سريراتشا | is:hot-sauce of:garlic may:sulphite
 buffalo sauce, wing sauce, buffalo wing sauce | salsa búfalo | sauce buffalo | صلصة بافلو | is:hot-sauce may:butter
-chilli sauce, sweet chilli sauce, chilli garlic sauce, sweet chilli, Thai sweet chilli sauce, Mae Ploy | salsa de chile | sauce chili, sauce pimentée | صلصة الفلفل الحار, سويت تشيلي | is:sauce of:chilli may:garlic
+chilli sauce, sweet chilli sauce, chilli garlic sauce, sweet chilli, Thai sweet chilli sauce, Mae Ploy, chipotle sauce, habanero sauce, jalapeño sauce | salsa de chile | sauce chili, sauce pimentée | صلصة الفلفل الحار, سويت تشيلي | is:sauce of:chilli may:garlic
 cranberry sauce | salsa de arándanos | sauce aux canneberges | صلصة التوت البري | is:sauce of:cranberry
 mint sauce | salsa de menta | sauce à la menthe | صلصة النعناع | is:sauce of:mint,vinegar may:barley,yogurt
 horseradish sauce, prepared horseradish, creamed horseradish, horseradish cream | salsa de rábano picante | sauce au raifort | صلصة الفجل | is:sauce of:horseradish may:cream,egg,mustard
 tartar sauce, tartare sauce, remoulade, gribiche | salsa tártara | sauce tartare, rémoulade, gribiche, sauce gribiche | صلصة تارتار | is:sauce of:mayonnaise may:anchovy,milk
-tzatziki, raita, cacik, tsatsiki | tzatziki | tzatziki | تزاتزيكي | is:sauce of:yogurt,cucumber
+tzatziki, raita, cacik, tsatsiki, gyro sauce | tzatziki | tzatziki | تزاتزيكي | is:sauce of:yogurt,cucumber
 aioli, garlic sauce, toum | alioli | aïoli | ثومية | is:sauce of:garlic may:mayonnaise,milk
-dipping sauce | salsa para mojar | trempette | تغميسة | is:sauce any:sauce,peanut
+dipping sauce, gyoza sauce, dumpling sauce, spring roll sauce | salsa para mojar | trempette | تغميسة | is:sauce any:sauce,peanut
 browning sauce, Kitchen Bouquet, Gravy Master, gravy browning | colorante de caramelo | arôme Patrelle | صلصة التحمير | is:sauce may:celery,barley
 vodka sauce, rosa sauce | salsa al vodka | sauce rosée | صلصة وردية | is:sauce of:tomato,cream may:parmesan,vodka
 carbonara | carbonara | carbonara | كاربونارا | is:sauce may:egg,pecorino,bacon,cream
@@ -89,7 +89,7 @@ stir-fry sauce, stir fry sauce mix, General Tso sauce, General Tso's sauce, Szec
 kung pao sauce, kung pao | salsa kung pao | sauce kung pao | صلصة كونغ باو | is:sauce of:soy-sauce may:peanut,sesame,oyster
 pad Thai sauce, pad Thai paste | salsa pad thai | sauce pad thaï | صلصة باد تاي | is:sauce may:fish-sauce,peanut,soy-sauce,tamarind
 curry sauce, simmer sauce, katsu curry sauce | salsa de curry | sauce curry, sauce au curry | صلصة كاري | is:sauce of:curry-powder may:milk,wheat,nut,coconut
-burger sauce, fry sauce, Thousand Island, Thousand Island dressing, Russian dressing, Marie Rose sauce, Big Mac sauce | salsa rosa, salsa golf, salsa mil islas | sauce burger, sauce cocktail | صلصة البرغر, ألف جزيرة | is:sauce of:mayonnaise,tomato may:worcestershire-sauce
+burger sauce, fry sauce, Thousand Island, Russian dressing, Marie Rose sauce, Big Mac sauce, special sauce, secret sauce | salsa rosa, salsa golf, salsa mil islas | sauce burger, sauce cocktail | صلصة البرغر, ألف جزيرة | is:sauce of:mayonnaise,tomato may:worcestershire-sauce
 cocktail sauce, seafood sauce | salsa cóctel | sauce pour fruits de mer | صلصة كوكتيل | is:sauce of:tomato may:worcestershire-sauce,mayonnaise,horseradish
 Henderson's Relish | salsa Henderson | sauce Henderson | صلصة هندرسون | is:sauce of:tamarind
 tahini sauce, tahini dressing | salsa de tahini | sauce tahini | صلصة الطحينة | is:sauce of:tahini may:garlic,lemon
@@ -101,8 +101,12 @@ bread sauce | salsa de pan | sauce au pain | صلصة الخبز | is:sauce of:b
 red pesto, pesto rosso, sun-dried tomato pesto, tomato pesto | pesto rojo | pesto rouge, pesto rosso | بيستو أحمر | is:sauce of:tomato may:nut,parmesan,egg,basil
 zhoug, zhug, schug, skhug | zhoug | zhoug | سحاوق | is:sauce of:cilantro,chilli,garlic
 jerk paste, jerk marinade, jerk sauce | salsa jerk | sauce jerk | صلصة جيرك | is:sauce of:chilli,allspice may:soy-sauce
+fruit sauce, fruit topping, dessert sauce | salsa de fruta | sauce aux fruits | صلصة الفاكهة | is:sauce any:fruit
+strawberry sauce, strawberry topping, strawberry glaze | salsa de fresa | sauce aux fraises | صلصة الفراولة | is:fruit-sauce of:strawberry
+raspberry sauce | salsa de frambuesa | sauce aux framboises | صلصة توت العليق | is:fruit-sauce of:raspberry
+yogurt sauce, yoghurt sauce, yogurt dressing, kadhi | salsa de yogur | sauce au yaourt | صلصة الزبادي | is:sauce of:yogurt
 ketchup, catsup, tomato ketchup, banana ketchup | kétchup, cátsup | ketchup | كاتشب, كاتشاب | of:tomato may:celery,onion
-mayonnaise, mayo, Kewpie, mayonaise, Hellmann's, Hellman's, Miracle Whip, salad cream, mayonnese, Best Foods mayo | mayonesa, mahonesa | mayonnaise | مايونيز | of:egg may:mustard-seed
+mayonnaise, mayo, Kewpie, mayonaise, Hellmann's, Hellman's, Miracle Whip, salad cream, mayonnese, Best Foods mayo, sandwich spread | mayonesa, mahonesa | mayonnaise | مايونيز | of:egg may:mustard-seed
 bang bang sauce, yum yum sauce, spicy mayo, boom boom sauce, sriracha mayo, chipotle mayo | mayonesa picante | sauce samouraï, sauce algérienne, sauce andalouse | مايونيز حار | is:mayonnaise of:chilli may:peanut
 mustard, yellow mustard, American mustard, deli mustard, Creole mustard, kasundi, karashi, senf | mostaza | moutarde, Savora | خردل, مستردة, ماسترد | of:mustard-seed may:sulphite
 Dijon mustard, Dijon, Grey Poupon | mostaza de Dijon, mostaza Dijon | moutarde de Dijon | خردل ديجون | is:mustard
@@ -110,8 +114,8 @@ wholegrain mustard, whole grain mustard, grain mustard, grainy mustard, seeded m
 English mustard, Colman's mustard | mostaza inglesa | moutarde anglaise | خردل إنجليزي | is:mustard may:wheat
 honey mustard, honey mustard dressing, honey mustard sauce | mostaza con miel | moutarde au miel | خردل بالعسل | is:mustard of:honey may:egg
 dressing, salad dressing | aliño, aderezo | sauce salade | صلصة السلطة, تتبيلة السلطة, دريسنج | may:mustard any:egg,cheese,anchovy,soybean,honey,sesame
-vinaigrette, French dressing | vinagreta | vinaigrette | فينيغريت | is:dressing of:vinegar
-Italian dressing, Italian salad dressing, Greek dressing | aderezo italiano | vinaigrette italienne | تتبيلة إيطالية | is:vinaigrette may:cheese
+vinaigrette, French dressing, balsamic dressing | vinagreta | vinaigrette | فينيغريت | is:dressing of:vinegar
+Italian dressing, Italian salad dressing, Greek dressing, Italian dressing mix, Italian salad dressing mix | aderezo italiano | vinaigrette italienne | تتبيلة إيطالية | is:vinaigrette may:cheese
 ranch dressing, ranch | salsa ranch | sauce ranch | رانش | is:dressing of:buttermilk,mayonnaise
 Caesar dressing | salsa César | sauce César | صلصة سيزر, صوص سيزر | is:dressing of:anchovy,egg,parmesan
 blue cheese dressing, blue cheese dip | aderezo de queso azul | sauce au bleu | صلصة الجبن الأزرق | is:dressing of:blue-cheese may:mayonnaise
@@ -123,19 +127,19 @@ passata, tomato passata, passato, strained tomato | puré de tomate, passata, to
 red pepper paste, pepper paste, ajvar, biber salçası | pasta de pimiento | pâte de poivron | دبس فليفلة, دبس فلفل, معجون فليفلة, معجون فلفل | of:red-pepper may:chilli
 garlic paste | pasta de ajo | pâte d'ail | معجون ثوم | is:garlic
 ginger paste | pasta de jengibre | pâte de gingembre | معجون زنجبيل | is:ginger
-harissa, harissa paste, rose harissa | harissa | harissa | هريسة حارة, هريسة | of:chilli,garlic
+harissa, harissa paste, rose harissa, harissa sauce | harissa | harissa | هريسة حارة, هريسة | of:chilli,garlic
 chilli paste, sambal | pasta de chile, pasta de ají, sambal | pâte de piment, purée de piment, sambal | معجون الشطة, معجون الفلفل الحار | of:chilli any:shrimp,soybean
 sambal oelek, sambal ulek | sambal oelek | sambal oelek | سامبال أوليك | is:chilli-paste
 ají amarillo paste, ají panca paste, chipotle paste, ancho paste, Calabrian chilli paste | pasta de ají amarillo, pasta de ají panca, pasta de chipotle | pâte de chipotle | معجون الشيبوتلي | is:chilli-paste
-nam prik pao, Thai chilli paste, Thai chilli jam, tom yum paste, tom yum, sambal belacan, sambal terasi | pasta tom yum | pâte tom yum | معجون توم يام | is:chilli-paste may:shrimp,fish,soybean
-gochujang, gochujang paste, kochujang, gochuchang | gochujang | gochujang | غوتشوجانغ | of:chilli,soybean may:wheat,barley
+nam prik pao, Thai chilli paste, Thai chilli jam, tom yum paste, tom yum | pasta tom yum | pâte tom yum | معجون توم يام | is:chilli-paste may:shrimp,fish,soybean
+gochujang, gochujang paste, kochujang, gochuchang, gochujang sauce | gochujang | gochujang | غوتشوجانغ | of:chilli,soybean may:wheat,barley
 doubanjiang, chilli bean paste, chilli bean sauce, toban djan, douban, Pixian | doubanjiang | doubanjiang | دوبانجيانغ | of:chilli,fava-bean may:wheat,soybean
 miso, miso paste, doenjang, soybean paste, shiro miso, aka miso, awase miso | miso, pasta de miso | miso, pâte miso, pâte de miso | ميسو | of:soybean may:barley
 curry paste | pasta de curry | pâte de curry | معجون كاري | of:chilli may:garlic any:shrimp,fish,nut,mustard,soybean,milk
 Thai curry paste, red curry paste, green curry paste, yellow curry paste, Thai red curry paste, Thai green curry paste, Thai yellow curry paste, red Thai curry paste, green Thai curry paste | pasta de curry tailandés, pasta de curry rojo, pasta de curry verde | pâte de curry thaï, pâte de curry rouge, pâte de curry vert | معجون كاري تايلندي, معجون كاري أحمر, معجون كاري أخضر | is:curry-paste may:shrimp,fish
 massaman paste, massaman curry paste, massaman, panang curry paste, panang paste, panang | pasta massaman | pâte massaman | معجون ماسامان | is:curry-paste may:shrimp,fish,peanut
 laksa paste, laksa, rendang paste, rendang | pasta laksa | pâte laksa | معجون لاكسا | is:curry-paste may:shrimp,fish,nut,soybean
-korma paste, korma, korma curry paste, korma sauce, butter chicken sauce, tikka masala sauce | pasta korma | pâte korma | معجون كورما | is:curry-paste may:nut,milk,coconut,mustard-seed
+korma paste, korma, korma curry paste, korma sauce, butter chicken sauce, tikka masala sauce, tikka sauce | pasta korma | pâte korma | معجون كورما | is:curry-paste may:nut,milk,coconut,mustard-seed
 tikka paste, tandoori paste, tikka masala paste, tikka curry paste, Madras paste, Madras curry paste, balti paste, vindaloo paste, rogan josh paste, jalfrezi paste | pasta tandoori | pâte tandoori | معجون تندوري | is:curry-paste may:mustard-seed,milk
 curry | guiso al curry | plat au curry | طبق كاري | may:curry-powder any:meat,shrimp,milk,nut
 shrimp paste, belacan, terasi, bagoong, kapi, saeujeot, salted shrimp, balichão | pasta de gambas, pasta de camarón | pâte de crevette | معجون الروبيان | of:shrimp
@@ -145,7 +149,7 @@ yeast extract, Marmite, Vegemite, Promite | extracto de levadura | extrait de le
 olive, Kalamata, Castelvetrano, Niçoise olive, Calamata, Kalamon, Picholine, Taggiasca, Gaeta olive, Cerignola, Manzanilla olive | aceituna, oliva, arbequina | olive | زيتون
 black olive | aceituna negra, oliva negra | olive noire | زيتون أسود | is:olive
 green olive | aceituna verde, oliva verde | olive verte | زيتون أخضر | is:olive
-tapenade | tapenade, olivada | tapenade | تابيناد | of:olive,caper may:anchovy
+tapenade, olive spread | tapenade, olivada | tapenade | تابيناد | of:olive,caper may:anchovy
 caper, caperberry, caper berry | alcaparra | câpre | قبار, كبر
 pickle, gherkin, cornichon, dill pickle, pickled cucumber, bread and butter pickle, bread and butter chip, pickle chip, hamburger dill pickle, hamburger pickle | pepinillo, encurtido | cornichon | مخلل, خيار مخلل, مخلل خيار, طرشي, كبيس | may:cucumber,mustard-seed,sulphite
 giardiniera, pickled vegetable, torshi, escabeche | encurtidos variados, escabeche | pickles de légumes | مخلل مشكل | is:pickle may:celery,cauliflower,carrot
@@ -154,7 +158,7 @@ piccalilli, Branston pickle, Branston, sweet pickle chutney | piccalilli | picca
 chutney | chutney | chutney | تشاتني, عمبة | may:fruit,mustard-seed,sulphite any:peanut
 mango chutney, Major Grey's chutney | chutney de mango | chutney de mangue | تشاتني المانجو | is:chutney of:mango
 green chutney, mint chutney, coriander chutney, cilantro chutney | chutney verde | chutney vert | تشاتني أخضر | is:chutney of:herb,chilli may:peanut,yogurt
-tamarind chutney, imli chutney, date chutney, sweet chutney | chutney de tamarindo | chutney de tamarin | تشاتني التمر الهندي | is:chutney of:tamarind
+tamarind chutney, imli chutney, date chutney, sweet chutney, tamarind sauce | chutney de tamarindo | chutney de tamarin | تشاتني التمر الهندي | is:chutney of:tamarind
 coconut chutney | chutney de coco | chutney de coco | تشاتني جوز الهند | is:chutney of:coconut may:peanut,yogurt
 onion chutney, onion jam, onion marmalade, onion relish | mermelada de cebolla | confit d'oignon | مربى البصل | is:chutney of:onion
 pickled ginger, gari | jengibre encurtido | gingembre mariné | زنجبيل مخلل | of:ginger
@@ -176,7 +180,8 @@ chilli jam, pepper jelly, hot pepper jelly, jalapeño jelly, red pepper jelly | 
 fig jam, fig preserves, fig spread | mermelada de higo | confiture de figue | مربى تين | is:jam of:fig
 apple jelly, mint jelly, quince jelly, crab apple jelly | jalea de manzana | gelée de pomme, gelée de coing | جيلي التفاح | is:jam
 guava paste, goiabada, guava jelly | pasta de guayaba, ate de guayaba | pâte de goyave | عجينة الجوافة | is:jam of:guava
-lemon curd, lime curd, orange curd, fruit curd, passion fruit curd, passionfruit curd | crema de limón | crème de citron, lemon curd | كريمة الليمون | of:lemon,egg,butter
+gulkand, rose petal jam | mermelada de rosas | confiture de roses | مربى الورد | is:jam of:rose-petal
+lemon curd, lime curd, orange curd, fruit curd, passion fruit curd, passionfruit curd, lemon filling, lemon pie filling | crema de limón | crème de citron, lemon curd | كريمة الليمون | of:lemon,egg,butter
 mincemeat | picadillo de frutas | mincemeat | حشوة الفواكه المجففة | of:dried-fruit may:suet,nut,brandy,butter
 chilli con carne, chilli bean, chilli with beans, canned chilli, can chilli, can of chilli, leftover chilli, prepared chilli, homemade chilli, ranch style beans | chili con carne | chili con carne | تشيلي كون كارني | may:beef,kidney-bean,chilli,wheat,soybean,tomato
 ratatouille | pisto | ratatouille | راتاتوي | of:tomato,zucchini may:eggplant,onion,garlic,bell-pepper
@@ -203,6 +208,6 @@ kaya, coconut jam | mermelada de coco | confiture de coco | مربى جوز ال
 mostarda | mostarda | mostarda | موستاردا | of:fruit,mustard-seed
 aspic | áspic | aspic | أسبيك | of:gelatine may:meat
 chickpea miso | miso de garbanzo | miso de pois chiche | ميسو الحمص | of:chickpea,rice
-creamy dip, French onion dip, onion dip, spinach dip, artichoke dip | dip cremoso | trempette crémeuse | تغميسة كريمية | of:milk may:mayonnaise,wheat
+creamy dip, French onion dip, onion dip, spinach dip, artichoke dip | dip cremoso | trempette crémeuse | تغميسة كريمية | of:milk may:mayonnaise,wheat,onion,spinach,artichoke
 ceviche | ceviche, cebiche | ceviche | سيفيتشي | may:seafood,lime
 `;

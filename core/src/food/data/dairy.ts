@@ -24,11 +24,11 @@ butter, sweet cream butter, buttered, makhan, Lurpak, beurre noisette, beurre, b
 unsalted butter, sweet butter | mantequilla sin sal | beurre doux | زبدة غير مملحة | is:butter
 salted butter | mantequilla salada, mantequilla con sal | beurre demi-sel, beurre salé | زبدة مملحة | is:butter
 ghee, clarified butter, desi ghee, niter kibbeh, samneh, smen | ghee, mantequilla clarificada | ghee, beurre clarifié, smen | سمن, سمن بلدي, سمن بقري, سمن حيواني | of:butter
-margarine, oleo, buttery spread, sunflower spread, olive oil spread, baking spread, marg, Stork, Flora spread, Nuttelex, Country Crock, butter substitute, butter spread | margarina | margarine, beurre végétal | مارغرين, مارجرين, زبدة نباتية | may:milk,soybean
+margarine, oleo, buttery spread, sunflower spread, olive oil spread, baking spread, marg, Stork, Flora spread, Nuttelex, Country Crock, butter substitute, butter spread, low-fat spread, vegetable spread, soft spread, buttery stick, baking block, vegetable oil spread, plant spread | margarina | margarine, beurre végétal | مارغرين, مارجرين, زبدة نباتية | may:milk,soybean
 cream | nata, crema, crema de leche | crème | كريمة, قشدة | of:milk
 heavy cream, double cream, whipping cream, heavy whipping cream, thickened cream, pure cream, whipping creme, heavy creme | nata para montar, crema para batir, crema espesa, nata de montar, crema doble | crème entière, crème fleurette, crème liquide, crème à fouetter, crème à battre | كريمة خفق | is:cream
 single cream, light cream, cooking cream, half-and-half, pouring cream, table cream, half n half, media crema, Elmlea | nata para cocinar, nata de cocina, media crema, nata líquida | crème légère, crème à cuisson, crème de table | كريمة طبخ, كريمة طهي | is:cream
-whipped cream, Chantilly, Cool Whip, whipped topping, Reddi-wip, Dream Whip, squirty cream, whip cream, Chantilly cream | nata montada, crema batida | chantilly, crème fouettée | كريمة مخفوقة, كريم شانتيه | is:cream
+whipped cream, Chantilly, Cool Whip, whipped topping, Reddi-wip, Dream Whip, squirty cream, whip cream, Chantilly cream, whipped topping mix, dessert topping | nata montada, crema batida | chantilly, crème fouettée | كريمة مخفوقة, كريم شانتيه | is:cream
 clotted cream, kaymak, malai, ashta, Devonshire cream | nata cuajada | crème caillée | قشطة, قيمر | is:cream
 sour cream, soured cream, crema, smetana, Mexican crema, crema Mexicana, schmand | crema agria, nata agria, crema ácida | crème aigre, crème sure | كريمة حامضة, قشدة حامضة | of:cream
 crème fraîche | nata fresca, crema fresca | crème fraîche, crème épaisse | كريم فريش | of:cream
@@ -48,7 +48,7 @@ burrata, stracciatella | burrata | burrata | بوراتا | is:cheese
 ricotta, ricotta salata | requesón, ricota | ricotta, brousse | ريكوتا | is:cheese
 mascarpone | mascarpone | mascarpone | ماسكاربوني, ماسكربون | is:cheese
 paneer, chenna, chhena, panir | paneer | paneer | بانير | is:cheese
-cream cheese, Philadelphia, Boursin, Neufchâtel, soft cheese, Philly cheese, creamcheese | queso crema, queso de untar, queso para untar, queso Philadelphia, queso untable | fromage à tartiner, fromage à la crème, Saint-Môret, Philadelphia, Kiri, Boursin, St Môret, Carré Frais | جبن كريمي, جبن كريم, كيري | is:cheese
+cream cheese, Philadelphia, Boursin, Neufchâtel, soft cheese, Philly cheese, creamcheese, cream cheese spread | queso crema, queso de untar, queso para untar, queso Philadelphia, queso untable | fromage à tartiner, fromage à la crème, Saint-Môret, Philadelphia, Kiri, Boursin, St Môret, Carré Frais | جبن كريمي, جبن كريم, كيري | is:cheese
 cottage cheese, farmer cheese, curd cheese | queso cottage | cottage | جبن قريش, قريش | is:cheese
 quark, fromage blanc, fromage frais | quark, queso batido | fromage blanc, fromage frais, séré, faisselle, petit-suisse | كوارك | is:cheese
 feta | feta | feta | فيتا | is:cheese
@@ -104,7 +104,7 @@ nut cheese, cashew cheese, almond cheese, cashew parmesan, almond ricotta, cashe
 sheep's cheese, sheep cheese, sheep's milk cheese, sheep milk cheese | queso de oveja | fromage de brebis | جبن غنم | is:cheese
 Vacherin, Mont d'Or | vacherin | mont-d'or | فاشران | is:cheese of:rennet
 Wensleydale, Lancashire cheese, Caerphilly | wensleydale | wensleydale | وينسليديل | is:cheese
-Mexican cheese blend, Mexican blend, Mexican blend cheese, taco cheese, Italian cheese blend, Italian blend cheese, cheese blend, cheese mix | mezcla de quesos | mélange de fromages | خليط أجبان | is:cheese
+Mexican cheese blend, Mexican blend, Mexican blend cheese, taco cheese, Italian cheese blend, Italian blend cheese, cheese blend, cheese mix, fiesta blend, fiesta blend cheese, pizza blend | mezcla de quesos | mélange de fromages | خليط أجبان | is:cheese
 Chihuahua cheese, asadero, queso asadero, queso quesadilla, queso Chihuahua | queso Chihuahua, queso asadero | fromage Chihuahua | جبن تشيواوا | is:cheese
 cheese curd, squeaky cheese | queso en grano | fromage en grains | خثارة الجبن | is:cheese
 Idiazabal, Mahón, Tetilla, Zamorano, Roncal | idiazábal, mahón, tetilla, torta del Casar | idiazabal, ossau-iraty, etorki | إيديازابال | is:cheese may:rennet,egg
@@ -121,7 +121,7 @@ brunost, gjetost | brunost | brunost | برونوست | is:cheese
 omelette, omelet, Spanish tortilla, frittata | tortilla francesa, tortilla de patata, tortilla española | omelette | أومليت, عجة | of:egg may:milk
 mung bean egg, Just Egg | huevo vegetal | œuf végétal | بيض الماش | of:mung-bean may:soybean
 eggnog, egg nog, advocaat | rompope, ponche de huevo | lait de poule | شراب البيض | of:egg may:milk,alcohol
-plant butter, Earth Balance, Miyoko's, Naturli, Vitalite | mantequilla vegetal | beurre végane | زبدة نباتية خالصة | may:soybean,nut
+plant butter, Earth Balance, Miyoko's, Naturli, Vitalite, vegan spread, dairy-free spread, plant-based spread, vegan block | mantequilla vegetal | beurre végane | زبدة نباتية خالصة | may:soybean,nut
 coffee creamer, creamer, Coffee-mate, coffee whitener | crema para café | colorant à café | مبيض قهوة | may:milk,soybean,almond
 khoya, khoa, mawa | khoya | khoya | خويا | of:milk
 lassi | lassi | lassi | لاسي | of:yogurt
@@ -131,6 +131,6 @@ plant cheese, Daiya, Violife, Chao, Sheese, cheeze, veggie cheese | queso vegeta
 almond yogurt, almond yoghurt, almond milk yogurt, cashew yogurt, cashew yoghurt, Kite Hill | yogur de almendra | yaourt d'amande | زبادي اللوز | of:nut
 oat yogurt, oat yoghurt, oatgurt | yogur de avena | yaourt d'avoine | زبادي الشوفان | of:oats
 coconut condensed milk, condensed coconut milk | leche condensada de coco | lait de coco concentré | حليب جوز الهند المكثف | of:coconut,sugar
-cheese fondue | fondue de queso | fondue savoyarde, fondue au fromage | فوندو الجبن | of:cheese may:wine,wheat,rennet
-tofu cheese, tofu ricotta, tofu feta, soy cheese, tofu cream cheese, tofu sour cream | queso de tofu | fromage de soja | جبن الصويا | of:soybean may:nut
+cheese fondue | fondue de queso | fondue au fromage | فوندو الجبن | of:cheese may:wine,wheat,rennet
+tofu cheese, tofu ricotta, tofu feta, soy cheese, tofu cream cheese, tofu sour cream | queso de tofu | fromage de soja | جبن الصويا | of:tofu may:nut
 `;

@@ -8,24 +8,24 @@ soft drink, soda, Sprite, lemon-lime soda, Fanta, Mountain Dew, cream soda, oran
 cola, Coca-Cola, Coke, Pepsi, Dr Pepper, root beer | Coca-Cola, refresco de cola | cola, Coca-Cola | كولا, بيبسي | is:soft-drink
 ginger ale, ginger beer | ginger ale, cerveza de jengibre | ginger ale, bière de gingembre | جنجر إيل | is:soft-drink of:ginger
 energy drink, Red Bull, sports drink, Gatorade | bebida energética | boisson énergisante | مشروب طاقة | is:soft-drink
-lemonade | limonada | limonade, citronnade | ليموناضة | of:lemon
+lemonade, lemonade concentrate | limonada | limonade, citronnade | ليموناضة | of:lemon
 cordial | concentrado de fruta | sirop de fruit | شراب مركز | may:fruit,sulphite
-apple juice, apple cider | zumo de manzana, jugo de manzana | jus de pomme | عصير تفاح | of:apple
+apple juice, apple cider, apple juice concentrate, cider mix | zumo de manzana, jugo de manzana | jus de pomme | عصير تفاح | of:apple
 pineapple juice | zumo de piña, jugo de piña | jus d'ananas | عصير أناناس | of:pineapple
 cranberry juice | zumo de arándano, jugo de arándano | jus de canneberge | عصير توت بري | of:cranberry
 grape juice | mosto, zumo de uva, jugo de uva | jus de raisin | عصير عنب | of:grape may:sulphite
 pomegranate juice | zumo de granada, jugo de granada | jus de grenade | عصير رمان | of:pomegranate
 tomato juice | zumo de tomate, jugo de tomate | jus de tomate | عصير طماطم, عصير بندورة | of:tomato
-coffee, coffee bean, cold brew, decaf, coffee grounds | café | café | قهوة, بن
+coffee, coffee bean, cold brew, decaf, coffee grounds, coffee concentrate, cold brew concentrate | café | café | قهوة, بن
 espresso, espresso bean, expresso, ristretto | espresso, café expreso | expresso | إسبريسو | is:coffee
 instant coffee, espresso powder, Nescafé | café soluble, café instantáneo | café soluble, café instantané | نسكافيه, قهوة سريعة الذوبان | is:coffee
-hot chocolate, hot cocoa, hot cocoa powder, drinking chocolate | chocolate caliente, chocolate a la taza | chocolat chaud | شوكولاتة ساخنة | of:cocoa may:milk,soybean,wheat
+hot chocolate, hot cocoa, hot cocoa powder, drinking chocolate, hot cocoa mix, hot chocolate mix, cocoa mix, Nesquik | chocolate caliente, chocolate a la taza, Cola Cao, ColaCao | chocolat chaud, Banania | شوكولاتة ساخنة, نسكويك | of:cocoa may:milk,soybean,wheat
 tea, teabag | té | thé | شاي
 black tea, Earl Grey, Assam, Darjeeling, lapsang souchong, English breakfast tea, Ceylon tea, orange pekoe | té negro | thé noir | شاي أسود, شاي أحمر | is:tea
 green tea, jasmine tea, sencha, hojicha, genmaicha | té verde | thé vert | شاي أخضر | is:tea
 matcha | matcha | matcha | ماتشا | is:green-tea
 rooibos | rooibos | rooibos | رويبوس | is:tea
-chai, masala chai, chai tea | té chai | thé chaï | شاي كرك | is:tea may:milk,cardamom
+chai, masala chai, chai tea, chai concentrate | té chai | thé chaï | شاي كرك | is:tea may:milk,cardamom
 oolong, pu-erh, white tea | té oolong, té blanco | thé oolong, thé blanc | شاي أولونغ | is:tea
 herbal tea, tisane | infusión, tisana | tisane | شاي أعشاب | is:tea
 yerba mate | yerba mate | maté | متة
@@ -71,7 +71,7 @@ amaro, Campari, Aperol, Fernet, Fernet-Branca, Cynar, Averna, Suze | Campari, fe
 herbal liqueur, Chartreuse, Bénédictine, Drambuie, Jägermeister, Galliano, Strega | licor de hierbas | chartreuse, génépi | ليكير الأعشاب | is:liqueur may:honey
 fruit liqueur, Chambord, Midori, peach schnapps, sloe gin, Pimm's, crème de mûre, Cherry Heering | licor de frutas, pacharán | crème de mûre, crème de pêche, crème de framboise | ليكير الفواكه | is:liqueur may:fruit
 elderflower liqueur, St-Germain, crème de violette | licor de saúco | liqueur de sureau | ليكير البيلسان | is:liqueur
-chocolate liqueur, crème de cacao, Godiva liqueur | licor de chocolate | crème de cacao | ليكير الشوكولاتة | is:liqueur of:cocoa may:cream
+chocolate liqueur, crème de cacao, Godiva liqueur | licor de chocolate | crème de cacao | ليكير الشوكولاتة | is:liqueur of:cocoa may:cream,chocolate
 nut liqueur, hazelnut liqueur, almond liqueur, nocino, crème de noyaux, falernum | licor de avellana, licor de almendra | liqueur de noix, vin de noix | ليكير المكسرات | is:liqueur of:nut
 cream liqueur, RumChata, Amarula | licor de crema | liqueur à la crème | ليكير الكريمة | is:liqueur of:cream
 mead | hidromiel | hydromel | نبيذ العسل | is:alcohol of:honey
@@ -82,11 +82,11 @@ drink mix, Kool-Aid, Crystal Light, Tang powder | refresco en polvo | boisson en
 sour mix, sweet and sour mix, margarita mix | mezcla para margarita | mélange à margarita | خليط حامض | of:sugar,citrus may:egg
 Bloody Mary mix, Clamato | Clamato | Clamato | كلاماتو | of:tomato may:clam,worcestershire-sauce,celery
 limeade | agua de limón | limonade au citron vert | عصير ليمون أخضر محلى | of:lime
-fruit juice, fruit nectar, fruit punch | zumo de fruta, jugo de fruta | jus de fruit | عصير فواكه | any:fruit
+fruit juice, fruit nectar, fruit punch, juice concentrate, juice cocktail | zumo de fruta, jugo de fruta | jus de fruit | عصير فواكه | any:fruit
 vegetable juice | zumo de verduras | jus de légumes | عصير خضار | of:vegetable may:tomato,celery
 horchata | horchata | horchata | هورتشاتا | may:tiger-nut,rice,almond,milk
 malt drink, malta, kvass | bebida de malta | kvas | شراب الشعير | of:barley
-chocolate milk, Nesquik | batido de chocolate, Cola Cao, ColaCao, Nesquik | lait chocolaté, Nesquik, Banania | حليب بالشوكولاتة, نسكويك | of:cocoa may:milk,soybean,wheat
+chocolate milk | batido de chocolate | lait chocolaté | حليب بالشوكولاتة | of:milk,chocolate
 latte, cappuccino, flat white, café au lait | café con leche, capuchino | café au lait, cappuccino | لاتيه, كابتشينو | of:coffee may:milk
 sangria, mulled wine, glühwein | sangría | sangria, vin chaud | سانغريا | of:wine
 `;

@@ -1,5 +1,5 @@
 export const FRUIT = `
-fruit | fruta | fruit | فاكهة, فواكه
+fruit, smoothie mix | fruta | fruit | فاكهة, فواكه
 apple, Granny Smith, Bramley, Golden Delicious, Honeycrisp, Braeburn, Pink Lady, McIntosh, Jonagold, Cox apple, pippin, Cortland, crab apple, crabapple, honey crisp apple, apple chip | manzana | pomme, reinette | تفاح | is:fruit
 pear, Bosc, Bartlett, Anjou, Comice, nashi, Asian pear | pera | poire | كمثرى, إجاص, إنجاص | is:fruit
 quince | membrillo | coing | سفرجل | is:fruit
@@ -12,7 +12,7 @@ lime, key lime, kaffir lime, makrut lime, finger lime | lima, limón verde, lim�
 lime juice | zumo de lima, jugo de lima | jus de citron vert, jus de lime | عصير ليمون أخضر | is:lime
 lime zest, lime peel, lime rind | ralladura de lima | zeste de citron vert | قشر ليمون أخضر | is:lime
 orange, navel orange, Seville orange, Cara Cara, Valencia orange | naranja | orange | برتقال | is:citrus
-orange juice, OJ | zumo de naranja, jugo de naranja | jus d'orange | عصير برتقال | is:orange
+orange juice, OJ, orange juice concentrate | zumo de naranja, jugo de naranja | jus d'orange | عصير برتقال | is:orange
 orange zest, orange peel, orange rind | ralladura de naranja, piel de naranja, cáscara de naranja | zeste d'orange, écorce d'orange | قشر برتقال, بشر برتقال, برش برتقال | is:orange
 blood orange | naranja sanguina | orange sanguine | برتقال أحمر, برتقال دموي | is:orange
 mandarin, mandarin orange, tangerine, clementine, satsuma, tangelo | mandarina, clementina | mandarine, clémentine | يوسفي, مندرين, كلمنتينا | is:citrus
@@ -69,7 +69,7 @@ star fruit, carambola | carambola | carambole | فاكهة النجمة | is:fru
 cherimoya, custard apple, soursop | chirimoya, guanábana | corossol | فاكهة القشطة | is:fruit
 prickly pear | higo chumbo | figue de Barbarie | تين شوكي | is:fruit
 physalis, cape gooseberry, ground cherry, goldenberry | uchuva, aguaymanto | physalis, cerise de terre | حرنكش | is:fruit
-melon | melón | melon | شمام, بطيخ أصفر | is:fruit
+melon, melon ball | melón | melon | شمام, بطيخ أصفر | is:fruit
 cantaloupe, rockmelon, muskmelon, cantelope | cantalupo | cantaloup | كنتالوب | is:melon
 honeydew | melón verde | melon miel | كوز العسل | is:melon
 watermelon | sandía | pastèque | بطيخ, حبحب, دلاح | is:fruit
@@ -103,5 +103,5 @@ naranjilla, lulo | naranjilla | naranjilla | لولو | is:fruit
 medlar | níspero europeo | nèfle commune | مشملة | is:fruit
 fruit cocktail, fruit salad | macedonia de frutas, cóctel de frutas | salade de fruits | سلطة فواكه | is:fruit any:fruit
 dry fruits, fruit and nut | mezcla de frutas y frutos secos | mélange de fruits secs | ياميش | may:nut,raisin
-fruit butter, pumpkin butter, pear butter, plum butter, lekvar | cabello de ángel | beurre de fruit | زبدة الفاكهة | of:sugar any:fruit
+fruit butter, pumpkin butter, pear butter, plum butter, lekvar | cabello de ángel | beurre de fruit | زبدة الفاكهة | of:sugar may:pumpkin any:fruit
 `;

@@ -25,8 +25,8 @@ nut cereal, Crunchy Nut, Honey Nut Cheerios, Reese's Puffs, Honey Bunches of Oat
 Lucky Charms, Rice Krispie treat | Lucky Charms | Lucky Charms | لاكي تشارمز | is:cereal of:marshmallow may:butter
 buckwheat, kasha, buckwheat groats, kuttu | trigo sarraceno, alforfón | sarrasin, blé noir | حنطة سوداء
 quinoa, quinoa flour | quinoa, quinua, harina de quinoa | quinoa, farine de quinoa | كينوا
-millet, ragi, bajra, foxtail millet, fonio | mijo | millet | دخن
-amaranth, amaranth flour | amaranto | amarante | قطيفة
+millet, ragi, bajra, foxtail millet, fonio, samak, varagu, thinai | mijo | millet | دخن
+amaranth, amaranth flour, rajgira | amaranto | amarante | قطيفة
 sorghum, sorghum flour, jowar | sorgo | sorgho | ذرة رفيعة
 teff, teff flour | teff | teff | تيف
 cornmeal, corn meal, maize flour, maize meal, mealie meal, makki atta, masa de arepa, ugali | harina de maíz, harina PAN, Maseca | farine de maïs, semoule de maïs | دقيق ذرة, طحين ذرة | of:corn
@@ -96,6 +96,6 @@ tabbouleh, tabouli, tabouleh | tabulé | taboulé | تبولة | of:wheat,parsle
 macaroni cheese, mac and cheese, macaroni and cheese, mac n cheese, Kraft Dinner | macarrones con queso | macaroni au fromage | معكرونة بالجبن | of:macaroni,cheese
 sushi, maki | sushi | sushi | سوشي | may:fish,shellfish,soy-sauce,sesame,egg,rice
 rice bran, corn bran | salvado de arroz | son de riz | نخالة الأرز | may:rice,corn
-boxed dinner, Hamburger Helper, Tuna Helper, Pasta Roni | pasta instantánea | pâtes instantanées | معكرونة سريعة التحضير | of:pasta may:milk,soybean,egg,meat
+boxed dinner, Hamburger Helper, Pasta Roni | pasta instantánea | pâtes instantanées | معكرونة سريعة التحضير | of:pasta may:milk,soybean,egg,meat
 jollof, jollof rice, jambalaya, paella, khichdi | paella | paella | جولوف, باييلا | of:rice may:stock,seafood
 `;

@@ -46,4 +46,5 @@ hoja santa, huacatay, papalo | hoja santa, huacatay, pápalo | hoja santa | هو
 avocado leaf | hoja de aguacate | feuille d'avocatier | ورق الأفوكادو | is:herb
 mugwort, wormwood | artemisa, ajenjo | armoise | شيح | is:herb
 butterfly pea, butterfly pea flower | flor de guisante mariposa | pois papillon | زهرة البازلاء الزرقاء | is:herb
+betel leaf, paan | hoja de betel | feuille de bétel | ورق التنبول | is:herb
 `;

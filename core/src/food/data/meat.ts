@@ -1,6 +1,6 @@
 export const MEAT = `
-meat, gosht, stew meat, tenderloin, burnt ends, rib tips | carne, solomillo, pechuga, espinazo | viande, paupiette, jarret | لحم, لحوم | has:meat any:pork
-ground meat, minced meat, mince, keema, qeema, kheema, meatloaf mix | carne picada, carne molida | viande hachée | لحم مفروم | is:meat any:pork,beef
+meat, gosht, stew meat, tenderloin, burnt ends, rib tips, stew cube, loin roast, crown roast, backstrap, loin chop, forequarter chop | carne, solomillo, pechuga, espinazo | viande, paupiette, jarret | لحم, لحوم | has:meat any:pork
+ground meat, minced meat, mince, keema, qeema, kheema, meatloaf mix, taco filling | carne picada, carne molida | viande hachée | لحم مفروم | is:meat any:pork,beef
 beef, Wagyu, Angus, Kobe beef | ternera, res, vacuno, buey, carne de vaca, carne de res, añojo | bœuf | لحم بقري, لحم بقر, بقري | is:meat
 ground beef, minced beef, beef mince, ground chuck, hamburger meat, ground round, ground sirloin, hamburger mince, minced steak, steak mince | ternera picada, carne picada de ternera, carne molida de res | bœuf haché, steak haché | لحم بقري مفروم, لحم بقر مفروم | is:beef,ground-meat
 steak, beefsteak, minute steak, cube steak, cubed steak, round steak, Swiss steak, carne asada | bistec, bife, bistek, churrasco, carne asada, milanesa de res | steak, bifteck, pavé de bœuf | ستيك, بفتيك | is:beef
@@ -37,9 +37,9 @@ pork belly, belly pork | panceta | poitrine de porc | بطن الخنزير | is
 pork chop | chuleta de cerdo | côte de porc | ريش الخنزير | is:pork
 pork shoulder, pork butt, Boston butt, picnic shoulder, picnic roast, pork collar | paleta de cerdo, lacón, cabeza de lomo, bondiola | épaule de porc, échine de porc | كتف الخنزير | is:pork
 pork loin, pork tenderloin, pork fillet | lomo de cerdo, solomillo de cerdo | filet mignon de porc, filet de porc | فيليه الخنزير | is:pork
-spare rib, sparerib, pork rib, baby back rib, baby back, St Louis rib, country style rib, back rib | costilla de cerdo, costillar de cerdo | travers de porc, côte levée | ضلوع الخنزير | is:pork
+spare rib, sparerib, pork rib, baby back rib, baby back, St Louis rib, country style rib, back rib, riblet | costilla de cerdo, costillar de cerdo | travers de porc, côte levée | ضلوع الخنزير | is:pork
 pork rind, crackling, chicharron, pork scratching, pork panko, cracklin | chicharrón, torrezno, corteza de cerdo | couenne | جلد الخنزير | is:pork
-bacon, rasher, lardon, bacon bits, Canadian bacon, back bacon, peameal | beicon, bacon, tocino, tocineta, bacón, panceta ahumada | lardon, lard, bacon, poitrine fumée, ventrèche, allumettes de lardons | لحم خنزير مقدد, بيكون | is:pork
+bacon, rasher, lardon, bacon bits, Canadian bacon, back bacon, peameal, bacon crumble | beicon, bacon, tocino, tocineta, bacón, panceta ahumada | lardon, lard, bacon, poitrine fumée, ventrèche, allumettes de lardons | لحم خنزير مقدد, بيكون | is:pork
 pancetta | panceta curada | pancetta | بانشيتا | is:bacon
 guanciale | guanciale | guanciale | غوانشالي | is:pork
 salt pork, fatback, lardo | tocino salado | petit salé | دهن خنزير مملح | is:pork
@@ -47,7 +47,7 @@ ham, gammon, tasso, Black Forest ham, hamhock | jamón, jamón York, jamón de Y
 prosciutto, Parma ham, serrano ham, Iberico ham, prosciutto di Parma, speck, jamón ibérico, jamon serrano, culatello, proscuitto, proscuito, country ham | jamón serrano, jamón ibérico, paleta ibérica | jambon cru, jambon de Parme, jambon de Bayonne, jambon sec | بروشوتو | is:ham
 ham hock | codillo | jambonneau | كراع الخنزير | is:ham
 coppa, capicola, capocollo, gabagool, capicollo, lonza | cabecero de lomo, lomo embuchado | coppa | كابيكولا | is:pork
-sausage, sausage meat, sausagemeat, breakfast link, breakfast sausage, wurst, salsiccia, boerewors, hot link, snags, bangers | salchicha, embutido | saucisse, chair à saucisse | نقانق, سجق, مقانق | is:meat may:wheat,sulphite any:pork,milk,soybean,mustard-seed
+sausage, sausage meat, sausagemeat, breakfast link, breakfast sausage, wurst, salsiccia, boerewors, hot link, snags, bangers, sausage crumble | salchicha, embutido | saucisse, chair à saucisse | نقانق, سجق, مقانق | is:meat may:wheat,sulphite any:pork,milk,soybean,mustard-seed
 pork sausage, Italian sausage, chipolata, bratwurst, Cumberland sausage, Toulouse sausage, weisswurst, knockwurst, cotechino, luganega, loukaniko, longanisa, longaniza, brats | longaniza, butifarra, botillo | chipolata, saucisse de Toulouse, saucisse de Morteau, saucisse de Montbéliard, crépinette, diot | نقانق الخنزير | is:sausage of:pork
 beef sausage, sujuk, sucuk, soujouk | salchicha de res | saucisse de bœuf | سجق بقري, نقانق بقري | is:sausage of:beef
 chicken sausage | salchicha de pollo | saucisse de poulet, saucisse de volaille | نقانق دجاج | is:sausage of:chicken
@@ -55,7 +55,7 @@ chorizo, chouriço, linguiça | chorizo, chistorra, choricito | chorizo | تشو
 nduja | sobrasada | soubressade | ندويا | is:sausage of:pork,chilli
 kielbasa, andouille, kabanos, kabana, cabanossi, kransky, rookworst, falukorv, Polish sausage | kielbasa | andouille, andouillette | كيلباسا | is:sausage of:pork
 merguez | merguez | merguez | مرقاز | is:sausage may:lamb,beef
-hot dog, hotdog, frankfurter, wiener, frank sausage, Vienna sausage, saveloy, weiner, Lil Smokies, little smokies, cocktail sausage, beef frank | perrito caliente, frankfurt, vienesa, pancho | knack, saucisse de Strasbourg, saucisse de Francfort, cervelas | هوت دوغ, هوت دوج | is:sausage may:pork,milk,soybean,mustard-seed
+hot dog, hotdog, frankfurter, wiener, frank sausage, Vienna sausage, saveloy, weiner, Lil Smokies, little smokies, cocktail sausage, beef frank, smokies | perrito caliente, frankfurt, vienesa, pancho | knack, saucisse de Strasbourg, saucisse de Francfort, cervelas | هوت دوغ, هوت دوج | is:sausage may:pork,milk,soybean,mustard-seed
 corn dog | banderilla de salchicha | pogo | كورن دوغ | is:hot-dog of:flour,cornmeal may:egg
 salami, soppressata, Genoa salami, sopressata, sopressa, finocchiona, saucisson, summer sausage | salami, salchichón, fuet, salame | saucisson, salami, rosette de Lyon | سلامي | is:sausage may:pork,milk
 pepperoni | pepperoni | pepperoni | بيبروني, ببروني | is:sausage may:pork
@@ -70,7 +70,7 @@ cold cuts, charcuterie, deli meat, lunch meat, lunchmeat, cured meat, salumi | f
 meatball, kofta, kofte, kefta, köfte, frikadelle, rissole, faggots | albóndiga | boulette de viande, kefta, fricadelle | كفتة, كرات اللحم | is:meat may:pork,beef,breadcrumbs,egg,milk
 burger, hamburger, patty, burger patty | hamburguesa | burger, hamburger | برغر, برجر, همبرغر | is:meat may:beef,breadcrumbs,egg
 pâté, terrine, liverwurst, rillettes, braunschweiger, head cheese, liver spread | paté | pâté, rillettes, cretons, mousse de foie | باتيه | is:meat may:pork,liver,milk,egg,wheat,nut,alcohol
-poultry, fowl | ave | volaille | دواجن | is:meat
+poultry, fowl, whole bird | ave | volaille | دواجن | is:meat
 chicken, hen, poussin, capon, Cornish hen, Cornish game hen, broiler chicken, fryer chicken, rotisserie chicken, chook, murgh, spatchcock chicken, cockerel, rooster | pollo, gallina, picantón, pularda | poulet, poule, coq, chapon, coquelet, poularde | دجاج, فراخ, فروج, فرخة | is:poultry
 chicken breast, chicken tender, chicken cutlet, chicken tenderloin, chicken fillet, chicken supreme | pechuga de pollo, suprema de pollo | blanc de poulet, filet de poulet, escalope de poulet, aiguillette de poulet, poitrine de poulet, suprême de poulet | صدر دجاج, صدر فراخ, صدور دجاج, صدور فراخ | is:chicken
 chicken thigh | contramuslo de pollo | haut de cuisse de poulet | فخذ دجاج, أفخاذ دجاج, أوراك دجاج | is:chicken

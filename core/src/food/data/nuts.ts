@@ -1,5 +1,5 @@
 export const NUTS = `
-nut, tree nut, mixed nuts, nutmeat | fruto seco | fruit à coque, fruit sec, noix mélangées, oléagineux | مكسرات | has:tree-nuts any:peanut
+nut, tree nut, mixed nuts, nutmeat, nut blend, nut mix, nut medley | fruto seco | fruit à coque, fruit sec, noix mélangées, oléagineux | مكسرات | has:tree-nuts any:peanut
 peanut, groundnut, monkey nut, goober, moongphali, beer nut, pea nut | cacahuete, maní, cacahuate | cacahuète, arachide, cacahouète, pinotte | فول سوداني, سوداني, فستق عبيد, فستق سوداني, كاوكاو | is:nut has:peanuts not:tree-nuts
 almond, Marcona, badam | almendra, almendra marcona, almendrita | amande | لوز | is:nut
 walnut, akhrot, black walnut, wall nut | nuez, nuez de Castilla | noix, cerneau de noix, noix de Grenoble | جوز, عين جمل | is:nut
@@ -12,20 +12,20 @@ macadamia, Queensland nut, mac nut | macadamia, nuez de macadamia | macadamia, n
 Brazil nut, Brazils | nuez de Brasil | noix du Brésil | جوز برازيلي | is:nut
 chestnut, marron glacé | castaña | châtaigne, marron, marron glacé | كستناء, أبو فروة | is:nut
 candlenut | nuez de kukui | noix de bancoul | جوز الشمع | is:nut
-ground almonds, ground almond, almond flour, almond meal, almond powder | almendra molida, harina de almendra, almendra en polvo | poudre d'amande, farine d'amande, amande en poudre | لوز مطحون, دقيق لوز, طحين لوز, بودرة لوز | is:almond
+ground almonds, ground almond, almond flour, almond meal, almond powder, almond flour blend | almendra molida, harina de almendra, almendra en polvo | poudre d'amande, farine d'amande, amande en poudre | لوز مطحون, دقيق لوز, طحين لوز, بودرة لوز | is:almond
 hickory nut, pili nut, beechnut, shea nut | nuez de nogal americano | noix de caryer, faîne | جوز الهيكوري | is:nut
 chironji, charoli | chironji | chironji | شيرونجي | is:nut
 ginkgo nut, ginkgo | nuez de ginkgo | noix de ginkgo | جوز الجنكة | is:nut
 nut flour, hazelnut flour, hazelnut meal, pecan flour, pecan meal, walnut flour, walnut meal, cashew flour, cashew meal, pistachio flour, nut meal | harina de avellana | farine de noisette | دقيق البندق | of:nut
 nut butter, hazelnut butter, walnut butter, macadamia butter, pecan butter, nut paste, hazelnut paste, walnut paste, pecan paste | crema de frutos secos, pasta de avellana | purée d'oléagineux, pâte de noisette, purée de noisette, beurre de noisette | زبدة المكسرات | of:nut
 peanut butter, PB, peanutbutter, Skippy, Jif, peanut paste, groundnut paste | crema de cacahuete, crema de maní, crema de cacahuate, mantequilla de cacahuete, mantequilla de maní, mantequilla de cacahuate, pasta de cacahuete, pasta de maní, pasta de cacahuate, manteca de maní | beurre de cacahuète, pâte de cacahuète, beurre d'arachide, pâte d'arachide, beurre de cacahouète, beurre de pinotte, Dakatine, purée de cacahuète | زبدة الفول السوداني | of:peanut
-almond butter | crema de almendra, mantequilla de almendra | purée d'amande, beurre d'amande | زبدة اللوز | of:almond
+almond butter, almond spread | crema de almendra, mantequilla de almendra | purée d'amande, beurre d'amande | زبدة اللوز | of:almond
 cashew butter, cashew paste | crema de anacardo | purée de cajou, beurre de cajou | زبدة الكاجو | of:cashew
 pistachio paste, pistachio cream, pistachio butter | pasta de pistacho, crema de pistacho | pâte de pistache, crème de pistache | زبدة الفستق, معجون الفستق, كريمة الفستق | of:pistachio may:milk,soybean
 chestnut purée, chestnut spread, chestnut cream | crema de castaña | crème de marron | هريس الكستناء | of:chestnut
-desiccated coconut, shredded coconut, flaked coconut, coconut flake, coconut chip, copra, dessicated coconut | coco rallado | noix de coco râpée, coco râpé | جوز هند مبشور | is:coconut may:sulphite
+desiccated coconut, shredded coconut, flaked coconut, coconut flake, coconut chip, copra, dessicated coconut, kopra | coco rallado | noix de coco râpée, coco râpé | جوز هند مبشور | is:coconut may:sulphite
 tiger nut | chufa | souchet | حب العزيز
-mixed seeds, seed mix | mezcla de semillas | mélange de graines | بذور مشكلة | may:sesame,sunflower-seed,pumpkin-seed,flaxseed,pine-nut
+mixed seeds, seed mix, seed blend | mezcla de semillas | mélange de graines | بذور مشكلة | may:sesame,sunflower-seed,pumpkin-seed,flaxseed,pine-nut
 sesame, sesame seed, benne, gingelly, til seed | sésamo, ajonjolí | sésame | سمسم, جلجلان | has:sesame
 tahini, tahina, sesame paste, tahini paste, tehina, tahin, sesame butter, tahini butter | tahini, tahín, pasta de sésamo, tahina | tahini, tahin, purée de sésame, crème de sésame, pâte de sésame, tahiné, beurre de sésame | طحينة, طحينية | of:sesame
 sunflower seed, sunflower kernel | pipa de girasol, semilla de girasol, pipas, semilla de maravilla | graine de tournesol | بذور دوار الشمس, بذور عباد الشمس
@@ -34,7 +34,7 @@ pumpkin seed, pepita | pipa de calabaza, semilla de calabaza, pepita de calabaza
 flaxseed, flax, linseed, flax seed, flax egg, flax meal, flaxseed meal, flaxmeal, linseed meal, alsi | linaza, lino, semilla de lino | graine de lin, lin | بذور الكتان, بذر الكتان
 chia seed, chia, chia egg | chía, semilla de chía | chia, graine de chia | بذور الشيا, شيا
 hemp seed, hemp, hemp heart | cáñamo, semilla de cáñamo | chanvre, graine de chanvre | بذور القنب
-poppy seed, poppyseed, khus khus | semilla de amapola | pavot, graine de pavot | بذور الخشخاش, خشخاش
+poppy seed, poppyseed, khus khus, khuskhus | semilla de amapola | pavot, graine de pavot | بذور الخشخاش, خشخاش
 melon seed, egusi, magaz, watermelon seed, ogbono | semilla de melón | graine de melon | بذور البطيخ
 psyllium, psyllium husk, isabgol, psyllium powder | psyllium | psyllium | سيليوم, قاطونة
 apricot kernel | hueso de albaricoque | amande d'abricot | نوى المشمش | may:almond

@@ -36,14 +36,14 @@ meat substitute, Quorn, Quorn mince, veggie burger, veggie sausage, veggie mince
 plant mince, Beyond Meat, Beyond Beef, Beyond Burger, Beyond Sausage, Impossible Burger, Impossible Beef, Impossible meat, Gardein, Tofurky, Field Roast, mock meat, mock duck, mock chicken, chick'n, veggie crumbles, meatless crumbles, veggie dog, facon | carne vegana, Heura | simili-carne, viande végétale | لحم نباتي خالص | is:meat-substitute
 mycoprotein | micoproteína | mycoprotéine | بروتين فطري | is:meat-substitute may:egg,milk
 bean burger, black bean burger, lentil burger | hamburguesa de legumbres | galette végétale | برغر البقول | is:meat-substitute of:legume may:egg,nut
-plant bacon, tempeh bacon, coconut bacon, mushroom bacon, tofu bacon, eggplant bacon, veggie bacon | beicon vegetal | lardon végétal, lardons végétaux | بيكون نباتي خالص | is:meat-substitute
+plant bacon, tempeh bacon, coconut bacon, mushroom bacon, tofu bacon, eggplant bacon, veggie bacon | beicon vegetal | lardon végétal, lardons végétaux | بيكون نباتي خالص | is:meat-substitute may:mushroom,coconut,eggplant,tofu
 aquafaba, chickpea water, chickpea liquid, chickpea brine | aquafaba | aquafaba | ماء الحمص | of:chickpea
 hummus, houmous, hommus, humus, hoummos | hummus, humus | houmous, hoummous, hummus | حمص بطحينة, حمص بالطحينة | of:chickpea,tahini may:garlic
-falafel | falafel | falafel | فلافل, طعمية | may:chickpea,fava-bean,wheat,sesame
+falafel, falafel mix | falafel | falafel | فلافل, طعمية | may:chickpea,fava-bean,wheat,sesame
 red bean paste, anko | anko | pâte de haricot rouge | معجون الفاصوليا الحمراء | of:adzuki-bean may:lard
 pork and beans | alubias con cerdo, fabada | fèves au lard, cassoulet | فاصوليا بلحم الخنزير | of:bean,pork may:wheat
 natto | natto | natto | ناتو | of:soybean may:soy-sauce,fish,mustard
-fermented tofu, fermented bean curd | tofu fermentado | tofu fermenté | توفو مخمر | of:soybean may:wheat,alcohol,sesame
+fermented tofu, fermented bean curd | tofu fermentado | tofu fermenté | توفو مخمر | of:tofu may:wheat,alcohol,sesame
 okara | okara | okara | أوكارا | of:soybean
 nut roast, nut loaf | pastel de frutos secos | rôti aux noix | رغيف المكسرات | of:nut may:breadcrumbs,egg,milk
 `;

@@ -1,5 +1,5 @@
 export const SEAFOOD = `
-seafood, marinara mix, seafood mix, frutti di mare, fish pie mix | productos del mar, frutos del mar | produits de la mer, cocktail de fruits de mer | مأكولات بحرية, ثمار البحر, سي فود | has:shellfish any:fish,shellfish
+seafood, marinara mix, seafood mix, frutti di mare, fish pie mix, seafood medley, seafood cocktail | productos del mar, frutos del mar | produits de la mer, cocktail de fruits de mer | مأكولات بحرية, ثمار البحر, سي فود | has:shellfish any:fish,shellfish
 fish, machli, machhi | pescado | poisson | سمك, أسماك, حوت | is:seafood has:fish not:shellfish
 white fish, whitefish, escolar, opah, cusk, dory, rockling, mulloway, kahawai, tarakihi, tautog, pouting, dab fillet | pescado blanco | poisson blanc | سمك أبيض | is:fish
 cod, codfish, scrod, ling, lingcod, skrei, Pacific cod | bacalao | cabillaud, lingue, morue fraîche | قد, سمك القد | is:white-fish

@@ -10,8 +10,8 @@ MSG, monosodium glutamate, Ajinomoto, Accent seasoning, Aromat | glutamato, glut
 liquid smoke | humo líquido | fumée liquide | دخان سائل
 spice | especia | épice | بهارات, توابل, بهار, بزار
 seasoning, seasoning blend, seasoning rub, spice mix, spice blend, spice rub, rub, seasoned salt, seasoning salt, season salt | sazonador, condimento, sazón, mezcla de especias | assaisonnement, mélange d'épices | خلطة بهارات, خلطة توابل | any:celery,mustard-seed,onion,garlic
-seasoning mix, seasoning packet, seasoning sachet, flavor packet, flavour sachet | sobre de sazonador | sachet d'assaisonnement | كيس توابل | is:seasoning any:seasoning,wheat,milk,soybean,chicken
-ranch seasoning, ranch mix, ranch dressing mix, ranch seasoning mix, ranch powder | sazonador ranch | assaisonnement ranch | بهارات رانش | is:seasoning of:buttermilk,garlic,onion may:soybean
+seasoning mix, seasoning packet, seasoning sachet, flavor packet, flavour sachet, sauce mix, spaghetti sauce mix, sloppy joe mix, gumbo mix | sobre de sazonador | sachet d'assaisonnement | كيس توابل | is:seasoning any:seasoning,wheat,milk,soybean,chicken
+ranch seasoning, ranch mix, ranch dressing mix, ranch seasoning mix, ranch powder, ranch dip mix, ranch salad dressing mix | sazonador ranch | assaisonnement ranch | بهارات رانش | is:seasoning of:buttermilk,garlic,onion may:soybean
 barbecue rub, BBQ rub, BBQ seasoning, barbecue seasoning, dry rub, steak rub, pork rub, chicken rub, rib rub, Montreal seasoning | sazonador para barbacoa | épices à barbecue, épices à steak | بهارات الشواء | is:seasoning may:paprika,garlic,onion,mustard-seed,celery
 adobo seasoning, Sazón, sazon Goya, all-purpose seasoning, Mrs Dash, Lawry's, Herbamare, Greek seasoning, Cavender's | adobo en polvo, sazón completa | assaisonnement tout usage | بهارات متعددة الاستخدام | is:seasoning may:garlic,onion,celery
 black pepper, pepper, peppercorn, black peppercorn, Tellicherry, kali mirch, blackpepper | pimienta, pimienta negra | poivre, poivre noir, poivre du moulin, mignonnette | فلفل أسود, فلفل, إبزار | is:spice staple
@@ -41,7 +41,7 @@ mustard seed, rai, sarson | semilla de mostaza, grano de mostaza | graine de mou
 mustard powder, dry mustard, ground mustard, dried mustard, powdered mustard | mostaza en polvo | moutarde en poudre | مسحوق الخردل | is:spice of:mustard-seed
 celery seed | semilla de apio | graine de céleri | بذور الكرفس | is:spice of:celery
 nigella, kalonji, black onion seed, black cumin, onion seed | neguilla, comino negro | nigelle | حبة البركة, حبة سوداء, قزحة, سانوج | is:spice
-fenugreek, methi, kasuri methi, kasoori methi, kasturi methi | fenogreco, alholva | fenugrec | حلبة | is:spice
+fenugreek, methi, kasuri methi, kasoori methi, kasturi methi, methi dana | fenogreco, alholva | fenugrec | حلبة | is:spice
 ajwain, carom, carom seed, omam | ajowan | ajowan | نانخة | is:spice
 anise, aniseed, anise seed | anís, matalahúva | anis | يانسون, ينسون | is:spice
 star anise, chakra phool | anís estrellado | badiane, anis étoilé | يانسون نجمي, نجمة يانسون | is:spice
@@ -67,10 +67,10 @@ mastic | almáciga | mastic | مستكة, مستكى, مسكة | is:spice
 grains of paradise | granos del paraíso | maniguette | حب الجنة | is:spice
 tonka bean, tonka | haba tonka | fève tonka, fève de tonka | تونكا | is:spice
 liquorice root, licorice root | raíz de regaliz | bâton de réglisse | عرق سوس, عرقسوس | is:spice
-curry powder, Madras curry powder | curry en polvo, curry | curry en poudre, curry, cari | كاري | is:spice of:turmeric,cumin,coriander-seed may:mustard-seed,chilli,celery
+curry powder, Madras curry powder, curry blend, curry spice | curry en polvo, curry | curry en poudre, curry, cari | كاري | is:spice of:turmeric,cumin,coriander-seed may:mustard-seed,chilli,celery
 vadouvan, Colombo powder | vadouvan | vadouvan, colombo | فادوفان | is:curry-powder
 garam masala | garam masala | garam masala | غارام ماسالا, جرام ماسالا, جارام ماسالا | is:spice of:cumin,cardamom,cinnamon,clove
-masala, chaat masala, tandoori masala, chana masala, tikka masala, sambar powder, pav bhaji masala, kitchen king masala, chole masala, meat masala, chicken masala, chat masala, curry masala, tandoori spice, tandoori powder, tandoori seasoning | masala | masala, tandoori | ماسالا | is:spice may:mustard-seed,chilli
+masala, chaat masala, tandoori masala, chana masala, tikka masala, sambar powder, pav bhaji masala, kitchen king masala, chat masala, tandoori spice, tandoori powder, tandoori seasoning, masala blend, masala powder | masala | masala, tandoori | ماسالا | is:spice may:mustard-seed,chilli
 sambar masala, rasam powder, podi, gunpowder masala, goda masala | masala para sambar | masala pour sambar | سامبار ماسالا | is:masala may:asafoetida,sesame,peanut,lentil
 five-spice powder, five spice, Chinese five spice | cinco especias | cinq-épices | بهارات صينية | is:spice of:star-anise,clove,cinnamon,fennel-seed
 mixed spice, pumpkin spice, pumpkin pie spice, apple pie spice, gingerbread spice, speculaas spice, cake spice, pie spice, quatre épices, gingerbread spice mix | cuatro especias | quatre-épices, épices à pain d'épices | بهارات الحلويات | is:spice of:cinnamon,nutmeg,clove,ginger
@@ -82,10 +82,10 @@ za'atar, zaatar, zatar | zaatar | zaatar | زعتر | is:spice of:thyme,sumac,se
 dukkah, dukka | dukkah | dukkah | دقة | is:spice of:sesame may:nut,wheat
 berbere | berbere | berbéré | بربري | is:spice of:chilli,fenugreek
 Cajun seasoning, Cajun spice, Creole seasoning, jerk seasoning, blackening seasoning, blackened seasoning, Tony Chachere's, Slap Ya Mama, jerk spice | especias cajún | épices cajun | بهارات كاجون | is:spice of:paprika,chilli,garlic may:celery,mustard-seed
-taco seasoning, fajita seasoning | sazonador para tacos | épices mexicaines | بهارات تاكو, بهارات فاهيتا | is:spice of:chilli,cumin may:wheat,garlic,onion
+taco seasoning, fajita seasoning, taco mix, fajita mix, taco seasoning mix, fajita seasoning mix | sazonador para tacos | épices mexicaines | بهارات تاكو, بهارات فاهيتا | is:spice of:chilli,cumin may:wheat,garlic,onion
 chilli seasoning, chilli seasoning mix, Mexican seasoning, Tex-Mex seasoning, Southwest seasoning, burrito seasoning | sazonador para chili | épices à chili, épices tex-mex | بهارات مكسيكية | is:taco-seasoning
-Old Bay, Old Bay seasoning | Old Bay | Old Bay | أولد باي | is:spice of:celery,paprika may:mustard-seed
-pickling spice | especias para encurtir | épices à marinade | بهارات المخلل | is:spice of:mustard-seed,coriander-seed
+Old Bay, Old Bay seasoning, crab seasoning | Old Bay | Old Bay | أولد باي | is:spice of:celery,paprika may:mustard-seed
+pickling spice, pickling mix, corned beef spice | especias para encurtir | épices à marinade | بهارات المخلل | is:spice of:mustard-seed,coriander-seed
 shichimi togarashi, togarashi, shichimi | shichimi | shichimi | توغاراشي | is:spice of:chilli,sesame,nori
 furikake | furikake | furikake | فوريكاكي | is:spice of:sesame,nori may:fish,egg,soy-sauce,milk,shrimp
 Tajín | Tajín | Tajín | تاخين | is:spice of:chilli,lime
@@ -94,7 +94,7 @@ long pepper, cubeb, pippali, timut pepper, grains of Selim, pepperberry, kabab c
 dill seed | semilla de eneldo | graine d'aneth | بذور الشبت | is:spice
 anardana | anardana | anardana | أناردانا | is:spice of:pomegranate
 kokum, kudampuli, gamboge | kokum | kokum | كوكوم | is:spice
-stone flower, dagad phool, kalpasi | flor de piedra | fleur de pierre | شيبة | is:spice
+stone flower, dagad phool, kalpasi, marathi moggu, kapok bud, nagkesar, ratan jot | flor de piedra | fleur de pierre | شيبة | is:spice
 filé powder, gumbo filé, sassafras | sasafrás | sassafras | ساسافراس | is:spice
 wattleseed, lemon myrtle | semilla de acacia | graine d'acacia | بذور الأكاسيا | is:spice
 panch phoron, panch phoran | panch phoron | panch phoron | بانش فورون | is:spice of:mustard-seed,cumin,fenugreek,fennel-seed,nigella
@@ -105,6 +105,7 @@ mitmita | mitmita | mitmita | ميتميتا | is:spice of:chilli
 khmeli suneli | khmeli suneli | khmeli suneli | خميلي سونيلي | is:spice of:fenugreek,coriander-seed may:celery
 everything bagel seasoning, everything seasoning, everything but the bagel seasoning, bagel seasoning, everything bagel spice | sazonador para bagel | assaisonnement pour bagel | بهارات البيغل | is:spice of:sesame,poppy-seed,garlic,onion
 tadka, tarka, chhonk | tadka | tadka | تادكا | is:spice may:ghee,mustard-seed,cumin,asafoetida
+edible camphor | alcanfor comestible | camphre alimentaire | كافور | is:spice
 onion salt | sal de cebolla | sel à l'oignon | ملح البصل | of:salt,onion
 chicken salt | sal de pollo | sel de poulet | ملح الدجاج | of:salt may:chicken,wheat,onion,garlic
 meat tenderizer, meat tenderiser, papain | ablandador de carne | attendrisseur | مطري اللحم

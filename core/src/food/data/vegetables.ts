@@ -1,5 +1,5 @@
 export const VEGETABLES = `
-vegetable, veg, veggie, crudités, mixed veg, sabzi, stir-fry mix, vegetable blend, vegetable medley, vegetable mix, veggie mix, veggie blend | verdura, hortaliza, vegetales, menestra | légume, crudités, macédoine | خضار, خضروات, خضراوات | any:celery
+vegetable, veg, veggie, crudités, mixed veg, sabzi, stir-fry mix, vegetable blend, vegetable medley, vegetable mix, veggie mix, veggie blend, California blend, Normandy blend, stir-fry blend, soup greens | verdura, hortaliza, vegetales, menestra | légume, crudités, macédoine | خضار, خضروات, خضراوات | any:celery
 onion, yellow onion, white onion, brown onion, Spanish onion, sweet onion, Vidalia onion, pyaz, pyaaz, Vidalia, Walla Walla, kanda | cebolla | oignon, ognon | بصل | is:vegetable
 red onion, purple onion | cebolla morada, cebolla roja | oignon rouge | بصل أحمر, بصلة حمراء | is:onion
 pearl onion, baby onion, button onion, pickling onion, cocktail onion, cipollini | cebollita, cebolla perla | oignon grelot | بصل قاورما | is:onion
@@ -26,7 +26,7 @@ cassava, yuca, manioc | yuca, mandioca | manioc | كسافا | is:vegetable
 taro, eddoe, arbi, dasheen, cocoyam, malanga, yautia | taro, malanga, yautía | taro | قلقاس | is:vegetable
 carrot, gajar | zanahoria | carotte | جزر, خيزو | is:vegetable
 parsnip | chirivía | panais | جزر أبيض | is:vegetable
-turnip | nabo | navet | لفت, شلغم | is:vegetable
+turnip, shalgam | nabo | navet | لفت, شلغم | is:vegetable
 swede, rutabaga, neep | colinabo | rutabaga | لفت سويدي | is:vegetable
 beetroot, beet, Chioggia | remolacha, betabel, betarraga | betterave | شمندر, بنجر, شوندر | is:vegetable
 radish, watermelon radish | rábano, rabanito | radis | فجل | is:vegetable
@@ -88,7 +88,7 @@ cabbage, hispi, sweetheart cabbage, patta gobi | col, repollo | chou | ملفو�
 red cabbage, purple cabbage | lombarda, col lombarda, col morada | chou rouge | ملفوف أحمر, كرنب أحمر | is:cabbage
 Savoy cabbage | col de Milán | chou de Milan, chou frisé | ملفوف سافوي | is:cabbage
 napa cabbage, Chinese cabbage, Chinese leaf, wombok, napa, Chinese leaves | col china | chou chinois | ملفوف صيني | is:cabbage
-coleslaw mix, slaw mix, broccoli slaw, cole slaw mix | mezcla de col | mélange à salade de chou | خليط الملفوف | is:cabbage may:carrot
+coleslaw mix, slaw mix, broccoli slaw, cole slaw mix, coleslaw blend | mezcla de col | mélange à salade de chou | خليط الملفوف | is:cabbage may:carrot
 bok choy, pak choi, bok choi, pak choy, choy sum, bokchoy, tatsoi, yu choy, buk choy | pak choi | pak-choï | بوك تشوي | is:vegetable
 Brussels sprout, Brussel sprout | col de Bruselas | chou de Bruxelles | كرنب بروكسل, ملفوف بروكسل | is:vegetable
 kale, cavolo nero, lacinato, dinosaur kale, kalette | kale, col rizada | chou kale, kale | كيل, كرنب أجعد | is:vegetable
@@ -112,7 +112,7 @@ escarole, frisée | escarola | scarole, frisée | هندباء مجعدة | is:s
 radicchio, Treviso, tardivo, puntarelle | radicchio, achicoria | trévise | راديكيو | is:salad-leaves
 dandelion, dandelion greens | diente de león | pissenlit | هندباء | is:vegetable
 purslane | verdolaga | pourpier | بقلة, رجلة | is:vegetable
-sorrel | acedera | oseille | حميض | is:vegetable
+sorrel, gongura | acedera | oseille | حميض | is:vegetable
 nettle | ortiga | ortie | قراص | is:vegetable
 molokhia, mulukhiyah, jute leaf | molokhia | corète | ملوخية | is:vegetable
 mallow | malva | mauve | خبيزة | is:vegetable
@@ -120,7 +120,7 @@ vine leaf, grape leaf | hoja de parra | feuille de vigne | ورق عنب, ورق
 nopal, nopales, cactus | nopal, nopalito | nopal | ألواح الصبار | is:vegetable
 samphire, sea bean | salicornia | salicorne | ساليكورنيا | is:vegetable
 rhubarb | ruibarbo | rhubarbe | راوند | is:vegetable
-mirepoix, soffritto | mirepoix | mirepoix | ميربوا | is:vegetable of:onion,carrot,celery
+mirepoix, soffritto, mirepoix mix | mirepoix | mirepoix | ميربوا | is:vegetable of:onion,carrot,celery
 mushroom, shroom, duxelles | champiñón, seta, hongo | champignon | فطر, مشروم, عيش الغراب | is:vegetable
 button mushroom, white mushroom, chestnut mushroom, cremini, crimini, baby bella, Swiss brown mushroom, closed cup mushroom | champiñón blanco, champiñón de París | champignon de Paris | فطر أبيض | is:mushroom
 portobello, portabella, portobella | portobello | portobello | بورتوبيلو | is:mushroom
@@ -134,18 +134,18 @@ maitake, hen of the woods | maitake | maïtaké | مايتاكي | is:mushroom
 shimeji, beech mushroom | shimeji | shimeji | شيميجي | is:mushroom
 truffle | trufa | truffe | كمأة, فقع, ترفاس | is:mushroom
 wood ear, wood ear mushroom, cloud ear, black fungus, kikurage | oreja de Judas | champignon noir | فطر أذن الخشب | is:mushroom
-lion's mane, lion's mane mushroom | melena de león | hydne hérisson | فطر عرف الأسد | is:mushroom
+lion's mane, lion's mane mushroom, reishi, chaga | melena de león | hydne hérisson | فطر عرف الأسد | is:mushroom
 matsutake, nameko, straw mushroom, hedgehog mushroom, black trumpet, lobster mushroom, chicken of the woods | níscalo, trompeta de la muerte | trompette de la mort, pied-de-mouton, mousseron | ماتسوتاكي | is:mushroom
 huitlacoche, cuitlacoche | huitlacoche | huitlacoche | ويتلاكوتشي | is:mushroom of:corn
 seaweed, dulse, hijiki, arame, laver, aonori, sea lettuce | alga, cochayuyo | algue | أعشاب بحرية, طحالب
 nori | nori | nori | نوري | is:seaweed
 kombu, kelp | kombu | kombu | كومبو | is:seaweed
 wakame | wakame | wakamé | واكامي | is:seaweed
-salad | ensalada | salade composée | سلطة | any:vegetable
+salad, kachumber | ensalada | salade composée | سلطة | any:vegetable
 coleslaw, slaw, cole slaw | ensalada de col | coleslaw, salade de chou | كول سلو | of:cabbage may:mayonnaise,milk
 mashed potato, potato mash, leftover mash | puré de patata, puré de papa | purée de pomme de terre | بطاطس بوريه | of:potato may:butter
-French fries, fries, oven chips, hash brown, tater tot, hashbrown, potato gem, waffle fries, rösti, steak fries, tots, sweet potato fries | patata frita, papa frita | frites | بطاطس مقلية, بطاطا مقلية | of:potato may:wheat
-fried onion, crispy onion, French fried onion, fried shallot, crispy shallot | cebolla frita, cebolla crujiente | oignon frit | بصل مقلي, بصل مقرمش | of:onion may:wheat
+French fries, fries, oven chips, hash brown, tater tot, hashbrown, potato gem, waffle fries, rösti, steak fries, tots, sweet potato fries, potato puff | patata frita, papa frita | frites | بطاطس مقلية, بطاطا مقلية | of:potato may:wheat
+fried onion, crispy onion, French fried onion, fried shallot, crispy shallot, birista | cebolla frita, cebolla crujiente | oignon frit | بصل مقلي, بصل مقرمش | of:onion may:wheat
 banana leaf | hoja de plátano | feuille de bananier | ورق الموز
 onion ring | aro de cebolla | beignet d'oignon | حلقات البصل | is:onion may:batter
 fiddlehead, fiddlehead fern | brote de helecho | crosse de fougère | براعم السرخس | is:vegetable
@@ -155,16 +155,16 @@ olluco, yacon, arracacha | olluco, arracacha, yacón | oca du Pérou, crosne | �
 zucchini flower, courgette flower, squash blossom, zucchini blossom | flor de calabaza, flor de calabacín | fleur de courgette | زهر الكوسا | is:vegetable
 bottle gourd, lauki, doodhi, dudhi, calabash, opo squash | calabaza de peregrino | calebasse | قرع القنينة | is:vegetable
 ridge gourd, luffa, loofah, turai, snake gourd | lufa | luffa | لوف | is:vegetable
-ivy gourd, tindora, tinda, parwal, pointed gourd | tindora | tindora | تندورا | is:vegetable
+ivy gourd, tindora, tinda, parwal, pointed gourd, kundru | tindora | tindora | تندورا | is:vegetable
 winter melon, ash gourd, wax gourd | calabaza china | courge cireuse | قرع شمعي | is:vegetable
 moringa, moringa leaf, drumstick leaf, drumstick pod, malunggay | moringa | moringa | مورينغا | is:vegetable
 water spinach, kangkong, morning glory, ong choy | espinaca de agua | liseron d'eau | سبانخ الماء | is:vegetable
-callaloo, amaranth leaf, lambsquarters, quelites | quelite, bledo | brèdes | أوراق القطيفة | is:vegetable
+callaloo, amaranth leaf, lambsquarters, quelites, bathua | quelite, bledo | brèdes | أوراق القطيفة | is:vegetable
 bitter leaf, ugu, waterleaf, cassava leaf, ndolé | hoja de yuca | ndolé, feuille de manioc | أوراق الكسافا | is:vegetable
 chrysanthemum greens, shungiku, tong ho | hoja de crisantemo | chrysanthème comestible | أوراق الأقحوان | is:vegetable
 beet greens, beetroot leaf, beet top | hoja de remolacha | fane de betterave | أوراق الشمندر | is:vegetable of:beetroot
 banana blossom, banana flower | flor de plátano | fleur de bananier | زهرة الموز | is:vegetable
-vegetable noodle, veggie noodle, squash noodle, carrot noodle, cucumber noodle, veggie spiral | espirales de verdura | nouille de légume | نودلز الخضار | is:vegetable
+vegetable noodle, veggie noodle, squash noodle, carrot noodle, cucumber noodle, veggie spiral | espirales de verdura | nouille de légume | نودلز الخضار | is:vegetable may:carrot,cucumber,squash
 corn husk | hoja de maíz, hoja de tamal | feuille de maïs | قشر الذرة
 aloe vera | aloe vera, sábila | aloe vera | ألوفيرا
 potato salad | ensaladilla, ensaladilla rusa, ensalada de patata | salade de pommes de terre, salade piémontaise | سلطة بطاطس | of:potato may:mayonnaise,milk,celery,bacon,tuna
@@ -174,5 +174,6 @@ Greek salad | ensalada griega | salade grecque | سلطة يونانية | of:fe
 fattoush | fattoush | fattoush | فتوش | of:pita,tomato,cucumber
 dolma, dolmades, stuffed vine leaf, stuffed grape leaf | dolma | dolma, feuille de vigne farcie | دولمة, يبرق | of:vine-leaf,rice may:meat,pine-nut
 instant mashed potato, potato flake, instant potato | copos de patata | flocons de pomme de terre, purée Mousline | رقائق البطاطس المجففة | of:potato may:milk,sulphite
-vegetable crisp, vegetable chip, veggie chip, kale chip, sweet potato chip, beet chip | chip de verdura | chips de légume | رقائق الخضار | of:vegetable
+vegetable crisp, vegetable chip, veggie chip, kale chip, sweet potato chip, beet chip, veggie straw | chip de verdura | chips de légume | رقائق الخضار | of:vegetable
+salad kit, Caesar kit, salad topper | ensalada preparada | salade en kit | سلطة جاهزة | may:salad-leaves,dressing,crouton,nut,bacon
 `;
