@@ -64,6 +64,7 @@ export const readCopyMeThatText: Reader = ({ text }) => {
   const isExport =
     /^.+\n\n/.test(text) &&
     text.match(/^INGREDIENTS[ \t]*\n\n/gm)?.length === 1 &&
-    /^STEPS[ \t]*\n\n(?:.+\n\n)?1\) |^Adapted from http[^]*^STEPS/m.test(text);
+    /^STEPS[ \t]*$/m.test(text) &&
+    /^STEPS[ \t]*\n\n(?:.+\n\n)?1\) |^Adapted from http/m.test(text);
   return isExport ? [{ read: () => fieldsOfText(text) }] : null;
 };

@@ -6,7 +6,7 @@ const START = /^[ \t]*[*{] *Exported +from +MasterCook.*$/gim;
 const COLUMNS_RULE = /^[ \t]*-{6,} +-{8,} +-{10,}.*\n?/m;
 const END_RULE = /^[ \t]*(?:- ){8,}.*/m;
 const IN_COLUMNS = /^[ \d/.-]{8} {2}.{12} {2}\S/;
-const QUOTED_FIELD = /^([A-Z][\w ]{0,30}(?:\([^()\n]*\))?): *\n +"([^]*?)"[ \t]*$/gm;
+const QUOTED_FIELD = /^([A-Z][\w ]{0,30}(?:\([^()\n]*\))?): *\n +"([^]{0,5000}?)"[ \t]*$/gm;
 const NUTRITION = /^Per serving.*(?:\n.+)*/im;
 
 function ingredientOf(line: string): string {
@@ -48,7 +48,7 @@ function fieldsOf(text: string): Fields | 'damaged' {
   const rating = /^[^\n]*?(\d+)\s*$/.exec(ratings)?.[1];
   const tail = afterRule.join('').replace(/^Nutr\. Assoc\. :.*(?:\n[ \d]+$)*|^_{5,}[^]*/gm, '');
   return {
-    title: stated(/\n\s*(?!Recipe By)(\S.*)/),
+    title: stated(/\n[ \t]*(?!Recipe By)(\S.*)/),
     author: stated(/^Recipe By *:(.*)/m),
     servings: stated(/^Serving Size *: *(\d+)/m),
     prepTime: stated(/Preparation Time *: *([\d:]+)/),

@@ -11,7 +11,10 @@ const LONGEST_AT_ONCE = 100_000;
 /** Every value stays text, so that "1:30" and "no" are not taken for a number or for false. */
 export function parseYaml(text: string): unknown {
   try {
-    return parse(text, { schema: 'failsafe', uniqueKeys: false, logLevel: 'error' });
+    const data: unknown = parse(text, { schema: 'failsafe', uniqueKeys: false, logLevel: 'error' });
+    // Throws where an alias makes a list contain itself.
+    JSON.stringify(data);
+    return data;
   } catch {
     return undefined;
   }
