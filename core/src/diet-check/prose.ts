@@ -1,89 +1,158 @@
 import {
   foodById,
-  foodLineage,
   foodSources,
+  ingredientsOf,
+  isDish,
   isKindOf,
+  isStage,
   readProseFoods,
   traitSet,
-  type FoodGroup,
   type FoodId,
   type LineFood,
   type ProseFood,
 } from '../food';
 import type { Language } from '../language';
+import { wordSet } from '../words';
 import type { Mention, Place } from './mention';
 
 /** What the ingredient lines hold. `words` are those of the foods' names. */
 export type Listed = { foods: LineFood[]; words: Set<string> };
 
-const words = (list: string): ReadonlySet<string> => new Set(list.split(/\s+/));
-
-/** What a recipe makes on its way, whatever that is usually made of. */
-const PARTS = words(`dough pizza-dough pastry shortcrust-pastry batter cake brownie biscuit pancake
-  waffle dumpling streusel buttercream ganache custard meringue bechamel roux sauce dressing icing
-  caramel stuffing gravy marinade glaze`);
-
-/** What a cook calls the dish as it takes shape: "slice the loaf", "flip the patties". */
-const SHAPES = words(`loaf roll bun patty burger pudding toast wrap crust meat mince steak cream
-  curd broth stock soup bar ball masa pate pan creme crema`);
+/** Foods' names that running text mostly uses for an action or a shape: "dip", "flip the patties". */
+const EVERYDAY = wordSet(`loaf roll patty burger toast wrap crust meat mince curd broth stock bar
+  ball dip mash sprinkle speck starter chip fry crumble starch marble oxo spread
+  masa pate pan creme crema`);
 
 /** In "steak sauce" and "burger buns", the first word is what the dish goes with. */
-const MADE_FOR = words(`sauce rub marinade seasoning spice dressing dip glaze brine gravy topping
-  bun syrup stuffing`);
+const MADE_FOR = wordSet(`sauce rub marinade seasoning spice dressing dip glaze brine gravy topping
+  bun buns syrup stuffing`);
+const MAIN_GROUPS = wordSet('meat seafood bakery grains');
 
-const DISH_GROUPS: FoodGroup[] = ['bakery', 'sweets', 'condiments'];
 const BOUGHT_READY: FoodId[] = ['bread', 'tortilla', 'pasta', 'noodle', 'couscous'];
-const FLOURS = words('flour meal starch semolina masa harina farine دقيق طحين');
+const FLOURS = wordSet('flour meal starch semolina masa harina farine دقيق طحين');
 const IMITATED = traitSet(['meat', 'fish', 'shellfish', 'egg', 'dairy', 'gluten']);
+const NAMES_A_PART = /^\P{L}*(?:(?:for|pour|para) |لل|لتحضير|لعمل)/iu;
 
 /** What an import writes below a description. It says nothing of what goes in. */
 const DETAILS =
   /^(?:Tags|Etiquetas|Étiquettes|الوسوم|Equipment|Utensilios|Matériel|الأدوات|Nutrition|Nutrición|القيمة الغذائية) ?:.*$/gm;
 
-const isInDishGroup = (id: FoodId): boolean =>
-  DISH_GROUPS.some((group) => group === foodById(id)?.group);
-
-/** The foods that this one is made from, as its own row and those of its kinds say. */
-function ingredientsOf(id: FoodId): FoodId[] {
-  return foodLineage(id).flatMap((kind) => foodById(kind)?.madeFrom ?? []);
-}
-
-function isDish(id: FoodId): boolean {
-  const { madeFrom = [], mayContain = [], ifUnspecified = [] } = foodById(id) ?? {};
-  const isMixed = madeFrom.length + mayContain.length + ifUnspecified.length > 1;
-  return PARTS.has(id) || (isInDishGroup(id) && (isMixed || ingredientsOf(id).length > 0));
-}
+const groupOf = (id: FoodId): string => foodById(id)?.group ?? '';
+const isEveryday = ({ words }: ProseFood): boolean => words.every((word) => EVERYDAY.has(word));
 
 /** Reads a recipe's running text for the foods that its ingredient lines leave out. */
 export class ProseReader {
-  /** What the recipe makes, by its title and headings. Naming these later adds nothing. */
-  private readonly made = new Set<FoodId>();
+  /** What the title and the headings have named. Naming it again adds nothing. */
+  private readonly named = new Set<FoodId>();
+  private readonly hasList: boolean;
 
   constructor(
     private readonly listed: Listed,
     private readonly language: Language | null,
-  ) {}
+  ) {
+    this.hasList = listed.foods.length > 0;
+  }
 
-  /** "The milk" is the list's almond milk, and "the nuts" are its pecans. */
-  private isListed({ id, words: own, certain }: ProseFood): boolean {
-    const { foods, words: listedWords } = this.listed;
-    if (own.length === 1 && own.every((word) => listedWords.has(word))) return true;
-    return foods.some(
-      (food) =>
-        isKindOf(food.id, id) ||
-        (food.freeOf === 0 && foodSources(food.id).includes(id)) ||
-        (isKindOf(id, food.id) && (certain & ~food.certain & ~food.freeOf) === 0 && certain !== 0),
-    );
+  /** The title comes first, since it says what the rest will call the dish. */
+  title(title: string, claimsDiet: boolean): Mention[] {
+    return this.unlisted(title).flatMap((food) => {
+      const { id, after, inFirstPhrase } = food;
+      if (MADE_FOR.has(after) && MAIN_GROUPS.has(groupOf(id))) return [];
+      const isHead = inFirstPhrase && !(this.isEnglish() ? after : food.before);
+      const isMixture = isDish(id) || ingredientsOf(id).length > 0;
+      const isOwnDish = this.hasList && isHead && isMixture && groupOf(id) !== 'nuts';
+      const isInDoubt = isOwnDish || this.mayBeMadeHere(food) || this.isImitation(food);
+      if (isMixture || isInDoubt || claimsDiet) this.named.add(id);
+      if ((isOwnDish || this.isBakedHere(food)) && !this.mayBeBought(id)) return [];
+      const sure = food.sense === 'used' && !isInDoubt && (this.hasList || !isDish(id));
+      return mention('title', 0, food, sure, sure && !claimsDiet ? 'doubt' : 'gives-way');
+    });
+  }
+
+  /**
+   * Headings are guessed from capitals, bold type and colons, so "BUTTER" or "Serve with cream:" may
+   * be an ingredient after all.
+   */
+  heading(text: string, index: number, headsLines: boolean): Mention[] {
+    return this.unlisted(text).flatMap((food) => {
+      if (!headsLines || !(NAMES_A_PART.test(text) || isDish(food.id)))
+        return mention('ingredient', index, food, false, 'gives-way');
+      this.named.add(food.id);
+      return [];
+    });
+  }
+
+  stepHeading(text: string): void {
+    for (const { id } of this.unlisted(text)) if (isDish(id)) this.named.add(id);
+  }
+
+  step(text: string, index: number): Mention[] {
+    return this.unlisted(text).flatMap((food) => {
+      const { id, definite, introduced } = food;
+      const isReady = introduced && !definite;
+      // "The meatballs" are what the earlier steps made, unless they are a thing that is bought.
+      const isMadeHere = isDish(id) && !isReady && !this.mayBeBought(id);
+      if (isStage(id) || (isMadeHere && (groupOf(id) === 'bakery' || this.couldMake(id))))
+        return [];
+      if (id === 'cream' && !isReady && !definite) return [];
+      const sure = food.sense === 'used' && !isMadeHere && !this.isImitation(food);
+      const found = mention('step', index, food, sure, sure ? 'breaks' : 'gives-way');
+      // Only a step asks for a product whose label could be read.
+      if (sure && isReady) found.food.possible = food.possible;
+      return found;
+    });
+  }
+
+  /** A description, a caption or hashtags. These name other dishes freely. */
+  description(text: string, place: Place): Mention[] {
+    return this.unlisted(text.replace(DETAILS, '')).flatMap((food) => {
+      const isOtherDish = isStage(food.id) || groupOf(food.id) === 'bakery';
+      if (this.hasList && isOtherDish) return [];
+      const isInDoubt = isOtherDish || this.mayBeMadeHere(food) || this.isImitation(food);
+      return mention(place, 0, food, food.sense === 'used' && !isInDoubt, 'gives-way');
+    });
   }
 
   private unlisted(text: string): ProseFood[] {
     return readProseFoods(text, this.language).filter(
-      (food) => food.sense !== 'absent' && food.sense !== 'beside' && !this.isListed(food),
+      (food) =>
+        (food.sense === 'used' || food.sense === 'suggested') &&
+        !(this.hasList && isEveryday(food)) &&
+        !this.isListed(food) &&
+        ![...this.named].some((named) => isKindOf(named, food.id)),
     );
   }
 
-  private isMade({ id }: ProseFood): boolean {
-    return [...this.made].some((made) => isKindOf(made, id) || isKindOf(id, made));
+  /** "The milk" is the list's almond milk, and "the nuts" are its pecans. */
+  private isListed({ id, words, certain }: ProseFood): boolean {
+    if (words.length === 1 && words.every((word) => this.listed.words.has(word))) return true;
+    return this.listed.foods.some(
+      (food) =>
+        isKindOf(food.id, id) ||
+        (food.freeOf === 0 && foodSources(food.id).includes(id)) ||
+        // "Gluten-free pasta" in the list, and "spaghetti" in a step.
+        (isKindOf(id, food.id) &&
+          food.freeOf !== 0 &&
+          (certain & ~food.certain & ~food.freeOf) === 0),
+    );
+  }
+
+  private isEnglish(): boolean {
+    return this.language === 'en' || this.language === null;
+  }
+
+  /** Cashew cheese, cauliflower steak. */
+  private isImitation({ before, after, certain }: ProseFood): boolean {
+    const maker = this.isEnglish() ? before : after;
+    return (certain & IMITATED) !== 0 && this.listed.words.has(maker.replace(/s$/, ''));
+  }
+
+  private isBakedHere({ id }: ProseFood): boolean {
+    return this.hasList && (isStage(id) || groupOf(id) === 'bakery');
+  }
+
+  private mayBeMadeHere(food: ProseFood): boolean {
+    return this.isBakedHere(food) || (isDish(food.id) && this.couldMake(food.id));
   }
 
   /** Bread and pasta are often left off a list, unless the recipe makes them from some flour. */
@@ -91,7 +160,7 @@ export class ProseReader {
     return (
       BOUGHT_READY.some((kind) => isKindOf(id, kind)) &&
       ![...FLOURS].some((word) => this.listed.words.has(word)) &&
-      !this.listed.foods.some((food) => foodById(food.id)?.group === 'grains')
+      !this.listed.foods.some((food) => groupOf(food.id) === 'grains')
     );
   }
 
@@ -103,95 +172,15 @@ export class ProseReader {
         this.listed.foods.some((food) => foodSources(food.id).includes(part)),
     );
   }
+}
 
-  /** The title comes first, since it says what the rest will call the dish. */
-  title(title: string, claimsDiet: boolean): Mention[] {
-    const hasList = this.listed.foods.length > 0;
-    return this.unlisted(title).flatMap((food) => {
-      const { id, before, after, inFirstPhrase, certain } = food;
-      const isEnglish = this.language === 'en' || this.language === null;
-      const isHead = inFirstPhrase && !(isEnglish ? after : before);
-      const group = foodById(id)?.group;
-      if (MADE_FOR.has(after) && (group === 'meat' || group === 'bakery' || group === 'grains'))
-        return [];
-      const followsListed = this.listed.words.has(isEnglish ? before : after);
-      // Cashew cheese, cauliflower steak.
-      const isImitation = hasList && followsListed && (certain & IMITATED) !== 0;
-      const isMixture = isDish(id) || ingredientsOf(id).length > 0 || this.mayBeBought(id);
-      const isOwnDish = hasList && isHead && isMixture && group !== 'nuts';
-      const mayBeOwn =
-        isImitation ||
-        (hasList && isDish(id) && (this.couldMake(id) || PARTS.has(id) || group === 'bakery'));
-      if (isOwnDish || mayBeOwn || (claimsDiet && certain & IMITATED)) this.made.add(id);
-      if (isOwnDish && !this.mayBeBought(id)) return [];
-      if (hasList && !isImitation && food.words.every((word) => SHAPES.has(word))) return [];
-      if (
-        mayBeOwn &&
-        !isImitation &&
-        (PARTS.has(id) || (group === 'bakery' && !this.mayBeBought(id)))
-      )
-        return [];
-      const sure = food.sense === 'used' && !isOwnDish && !mayBeOwn && (hasList || !isDish(id));
-      return this.mention('title', 0, food, sure, sure && !claimsDiet ? 'doubt' : 'gives-way');
-    });
-  }
-
-  /**
-   * Headings are guessed from capitals, bold type and colons, so "BUTTER" or "Serve with cream:" may
-   * be an ingredient after all.
-   */
-  heading(text: string, index: number, headsLines: boolean): Mention[] {
-    const namesPart = headsLines && /^\P{L}*(?:(?:for|pour|para) |لل|لتحضير|لعمل)/iu.test(text);
-    return this.unlisted(text).flatMap((food) => {
-      if (!namesPart && !(headsLines && isDish(food.id)))
-        return this.mention('ingredient', index, food, false, 'gives-way');
-      this.made.add(food.id);
-      return [];
-    });
-  }
-
-  stepHeading(text: string): void {
-    for (const { id } of this.unlisted(text)) if (isDish(id)) this.made.add(id);
-  }
-
-  step(text: string, index: number): Mention[] {
-    return this.unlisted(text).flatMap((food) => {
-      const { id, definite } = food;
-      const isShape = food.words.every((word) => SHAPES.has(word));
-      if (this.isMade(food) || PARTS.has(id) || (isShape && (definite || id !== 'cream')))
-        return [];
-      const mayBeOwn = isDish(id) && !this.mayBeBought(id) && (definite || this.couldMake(id));
-      if (mayBeOwn && foodById(id)?.group === 'bakery' && definite) return [];
-      const sure = food.sense === 'used' && !mayBeOwn;
-      return this.mention('step', index, food, sure, sure ? 'breaks' : 'gives-way');
-    });
-  }
-
-  /** A description, a caption or hashtags. These name other dishes freely, so a dish is a doubt at most. */
-  description(text: string, place: Place): Mention[] {
-    const hasList = this.listed.foods.length > 0;
-    return this.unlisted(text.replace(DETAILS, '')).flatMap((food) => {
-      const { id } = food;
-      const isOtherDish =
-        PARTS.has(id) ||
-        foodById(id)?.group === 'bakery' ||
-        food.words.every((word) => SHAPES.has(word));
-      if (hasList && (this.isMade(food) || isOtherDish)) return [];
-      const sure = food.sense === 'used' && !(isDish(id) && (isOtherDish || this.couldMake(id)));
-      return this.mention(place, 0, food, sure, 'gives-way');
-    });
-  }
-
-  private mention(
-    place: Place,
-    index: number,
-    { id, certain, possible, freeOf, perhapsFreeOf, sentence }: ProseFood,
-    sure: boolean,
-    againstClaim: Mention['againstClaim'],
-  ): Mention {
-    // Only a step asks for a product whose label could be read.
-    const doubts = sure && place === 'step' ? possible : certain;
-    const food = { id, certain, possible: doubts, freeOf, perhapsFreeOf };
-    return { place, index, text: sentence, food, sure, againstClaim };
-  }
+function mention(
+  place: Place,
+  index: number,
+  { id, certain, freeOf, perhapsFreeOf, sentence }: ProseFood,
+  sure: boolean,
+  againstClaim: Mention['againstClaim'],
+): Mention {
+  const food = { id, certain, possible: certain, freeOf, perhapsFreeOf };
+  return { place, index, text: sentence, food, sure, againstClaim };
 }

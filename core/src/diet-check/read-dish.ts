@@ -48,6 +48,7 @@ export type DishReading = {
 };
 
 const NUTS = traitSet(['tree-nuts', 'peanuts']);
+const RENNET = traitSet(['rennet']);
 const traitsOf = (diet: DietId): TraitSet => excludedTraits({ kind: 'diet', value: diet }) ?? 0;
 
 /** A stand-in for "any other kind", which has nothing against any diet. */
@@ -69,7 +70,9 @@ function lineMentions({ foods, choices }: LineFoods, source: Source, optional: b
 
 function yieldsTo(traits: TraitSet, mention: Mention): Mention['againstClaim'] {
   const hasWayOut = mention.alternatives?.some(({ certain }) => (certain & traits) === 0);
-  const answer = hasWayOut ? 'gives-way' : mention.againstClaim;
+  // Hard cheeses are also made with vegetarian rennet.
+  const answer =
+    hasWayOut || (mention.food.certain & traits) === RENNET ? 'gives-way' : mention.againstClaim;
   // Nobody imitates nuts, and nobody with that allergy would take a tag's word against the recipe's.
   if (mention.food.certain & traits & NUTS && answer !== 'breaks')
     return mention.sure && !mention.alternatives ? 'breaks' : 'doubt';

@@ -1,3 +1,4 @@
+export * from './dishes';
 export { findFoods, foodNamed, type FoodMatch } from './find-foods';
 export * from './groups';
 export {

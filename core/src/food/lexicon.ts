@@ -11,7 +11,7 @@ import {
   HIDING,
   IDIOMS,
   PARTS,
-  PLANT_FORMS,
+  PLAIN_MIXTURES,
   QUALIFIERS,
 } from './words';
 
@@ -91,7 +91,7 @@ const lexicon = lazy(() => {
   };
   // Listed in no language, so that their plurals are found and they cast no vote.
   for (const { words } of PARTS) for (const key of phraseKeys(words)) note(lists.known, key, 0);
-  for (const key of [...HIDING, ...PLANT_FORMS]) note(lists.known, key, 0);
+  for (const key of [...HIDING, ...PLAIN_MIXTURES]) note(lists.known, key, 0);
   return LANGUAGES.filter((code) => code !== 'ar').reduce(withLanguage, lists);
 });
 /** Arabic shares no word with the others and is the slowest to fold, so it waits for its first word. */

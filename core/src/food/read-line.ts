@@ -1,5 +1,6 @@
 import type { Language } from '../language';
 import { choicesAmong, type Choice } from './choices';
+import { isDish } from './dishes';
 import { withInvertedName } from './inverted-name';
 import { TOOL } from './lexicon';
 import { findMentions } from './mentions';
@@ -8,12 +9,12 @@ import { claimsByFood, findQualifiers, type Claims } from './qualifiers';
 import { foodTraits, isKindOf, type FoodTraits } from './relations';
 import { withLongWordsMended, withWordsMended } from './respell';
 import { foodsDenied } from './sense';
-import { singulars, tokenise, type Span, type Token } from './tokens';
-import { NOT_VEGAN, NOT_VEGETARIAN, traitSet, type TraitSet } from './traits';
+import { keyAt, singulars, tokenise, type Span, type Token } from './tokens';
+import { traitSet, type TraitSet } from './traits';
 import { unknownFoods } from './unknown-foods';
 import { imitatedFoods, offersUsualForm } from './usual-form';
-import type { FoodId } from './vocabulary';
-import { AND, LINKS, OR } from './words';
+import { foodById, type FoodId } from './vocabulary';
+import { AND, LINKS, OR, PURPOSE } from './words';
 
 /** A food as a line asks for it: "vegan butter" is butter that is `freeOf` dairy. */
 export type LineFood = FoodTraits & Claims & { id: FoodId };
@@ -30,11 +31,16 @@ export type LineFoods = {
 };
 
 /** What a product is likely to be made with in place of what was taken out. */
-function substitutes(removed: TraitSet): TraitSet {
+function substitutes(id: FoodId, removed: TraitSet): TraitSet {
+  const group = foodById(id)?.group;
+  const isBaked = group === 'bakery' || group === 'sweets' || isKindOf(id, 'flour');
   let added = 0;
-  if (removed & traitSet(['gluten'])) added |= traitSet(['tree-nuts', 'soy', 'lupin']);
-  if (removed & traitSet(NOT_VEGAN)) added |= traitSet(['tree-nuts', 'soy', 'lupin', 'gluten']);
-  if (removed & traitSet(NOT_VEGETARIAN)) added |= traitSet(['egg', 'milk', 'dairy']);
+  if (removed & traitSet(['gluten']) && isBaked) added |= traitSet(['tree-nuts', 'soy', 'lupin']);
+  if (removed & traitSet(['dairy'])) added |= traitSet(['tree-nuts', 'soy']);
+  if (removed & traitSet(['dairy']) && isKindOf(id, 'milk')) added |= traitSet(['gluten']);
+  if (removed & traitSet(['egg', 'fish', 'shellfish'])) added |= traitSet(['soy']);
+  if (removed & traitSet(['meat']) && group === 'meat')
+    added |= traitSet(['soy', 'gluten', 'egg', 'milk', 'dairy']);
   return added;
 }
 
@@ -55,7 +61,7 @@ export function qualified(id: FoodId, claimed?: Claims): LineFood {
   return {
     id,
     certain: certain & ~removed,
-    possible: (possible | substitutes(removed)) & ~claims.freeOf,
+    possible: (possible | substitutes(id, removed)) & ~claims.freeOf,
     ...claims,
   };
 }
@@ -79,6 +85,20 @@ function asksForTool(tokens: readonly Token[], tool: Span | undefined, food?: Sp
   return between.some((key) => LINKS.has(key) && !AND.has(key) && !OR.has(key));
 }
 
+/** The dishes that a line's food is for: "sugar (for the glaze)", "1 yolk, to brush the biscuits". */
+function purposes(tokens: readonly Token[], mentions: readonly Mention[]): Mention[] {
+  return mentions.slice(1).filter(({ id, first }) => {
+    let start = first;
+    while (
+      tokens[start]?.joined &&
+      !LINKS.has(keyAt(tokens, start)) &&
+      !PURPOSE.has(keyAt(tokens, start))
+    )
+      start--;
+    return PURPOSE.has(keyAt(tokens, start)) && isDish(id);
+  });
+}
+
 type Reading = LineFoods & { unknown: number[] };
 
 function readTokens(line: string, tokens: readonly Token[], language?: Language | null): Reading {
@@ -88,7 +108,7 @@ function readTokens(line: string, tokens: readonly Token[], language?: Language 
 
   const covered = tokens.map(() => false);
   cover(covered, qualifiers);
-  const denied = foodsDenied(line, tokens, mentions);
+  const denied = [...foodsDenied(line, tokens, mentions), ...purposes(tokens, mentions)];
   const used = mentions.filter(
     (food) => !(covered[food.first] && covered[food.last]) && !denied.includes(food),
   );

@@ -5,7 +5,7 @@ import { qualified, type LineFood } from './read-line';
 import { withLongWordsMended } from './respell';
 import { sensesOf, type Sense } from './sense';
 import { keyAt, singulars, tokenise } from './tokens';
-import { DEFINITE, LINKS } from './words';
+import { ADDING, DEFINITE, LINKS, WITH } from './words';
 
 /** A food that running text names, with what the text says of it. */
 export type ProseFood = LineFood & {
@@ -16,6 +16,8 @@ export type ProseFood = LineFood & {
   sentence: string;
   /** "The cake", which points back at something, and not "some cake". */
   definite: boolean;
+  /** "Add granola" or "top with granola", which asks for a thing, and not "the granola". */
+  introduced: boolean;
   /** No "with" or "and" comes before it in its sentence. */
   inFirstPhrase: boolean;
   /** The words on either side, folded. Empty where punctuation or a link stands. */
@@ -23,10 +25,12 @@ export type ProseFood = LineFood & {
   after: string;
 };
 
+/** How many words may lie between "add" and its food. */
+const REACH = 4;
 const SENTENCE = /[^.!?;؟؛\n]+(?:[.](?=\S)[^.!?;؟؛\n]*)*[.!?؟]*/g;
 
 function readSentence(sentence: string, language?: Language | null): ProseFood[] {
-  const tokens = withLongWordsMended(tokenise(sentence), { onlySurely: true });
+  const tokens = withLongWordsMended(tokenise(sentence));
   const { foods } = findMentions(sentence, tokens, language);
   if (foods.length === 0) return [];
   const qualifiers = findQualifiers(tokens);
@@ -46,6 +50,9 @@ function readSentence(sentence: string, language?: Language | null): ProseFood[]
       definite:
         [1, 2].some((back) => DEFINITE.has(keyAt(tokens, first - back))) ||
         sentence.startsWith('ال', tokens[first]?.start),
+      introduced: tokens
+        .slice(Math.max(0, first - REACH), first)
+        .some(({ word }) => WITH.has(word.key) || ADDING.has(word.key)),
       inFirstPhrase: firstLink <= 0 || first < firstLink,
       before: neighbour(first - 1, first),
       after: neighbour(last + 1, last + 1),

@@ -1,25 +1,37 @@
-// Words that tell where in a text a food stands. They are written as `fold` leaves them.
-const words = (list: string): ReadonlySet<string> => new Set(list.split(/\s+/));
+// Words that tell where in a text a food stands.
+import { wordSet } from '../../words';
 
-export const DEFINITE = words(`the this these that those each your my our its
+export const DEFINITE = wordSet(`the this these that those each your my our its
   el la los las este esta estos estas cada le les l ce cet cette ces chaque votre`);
 
-export const DETERMINERS = words(`a an the any added more real actual even all of
+export const DETERMINERS = wordSet(`a an the any added more real actual even all of
   el la los las un una de del ningun ninguna le les l du des une اي`);
 
 /** Verbs after which "with" or "over" brings another dish. */
-export const SERVING_WORDS = words(`serve served enjoy pair paired
+export const SERVING_WORDS = wordSet(`serve served enjoy pair paired
   servir sirve sirva servido servida servez servi servie deguster degustez يقدم تقدم`);
 
 /** Links that bring a further food into a line. */
-export const WITH = words('with plus in con en avec au aux مع');
+export const WITH = wordSet('with plus in con en avec au aux مع');
+
+export const ADDING = wordSet(`add use some sprinkle scatter drizzle spread
+  anadir anade agregar agrega ajouter ajoutez اضف اضيفي يضاف نضيف`);
+
+/** Links after which a line says what its food is for: "sugar for the glaze". */
+export const PURPOSE = wordSet('for to para pour');
+
+/** Words of a sentence, which a food's name never has. */
+export const CHATTER = wordSet(`a an i we you it is are until when if so per of but that which
+  hasta si que quand`);
 
 /** Words that bring another choice of food: "tamari (use soy sauce if you have it)". */
-export const SWAPS = words(`sub substitute swap use used using replace alternatively otherwise
+export const SWAPS = wordSet(`sub substitute swap use used using replace alternatively otherwise
   usar usa sustituir remplacer بدل`);
 
 /** After a food, these leave its kind to the cook: "milk of choice". */
-export const CHOICE = words('choice choose prefer preferred any favourite favorite eleccion choix');
+export const CHOICE = wordSet(
+  'choice choose prefer preferred any favourite favorite eleccion choix',
+);
 
 /** Names whose first word says what they are made of, so an unknown one matters: "baobab flour". */
 export const CARRIERS =
@@ -37,5 +49,12 @@ export const HIDING =
   farci farcie farcis farcies pane panee panes panees marine marinee fourre fourres
   محشي محشو محشيه متبل بانيه`);
 
-/** What a plant may be turned into with nothing added: "ginger paste", "herb blend". */
-export const PLANT_FORMS = words('paste blend mix medley mixture');
+/** What a plant or a cheese becomes with nothing added: "ginger paste", "herb blend". */
+export const PLAIN_MIXTURES = wordSet('paste blend mix medley mixture');
+
+/** The forms in which any food comes: "feta crumbles", "oil spray". */
+export const FORMS = wordSet(`crown crumble concentrate nectar spray ball crumb bark wheel bar shell
+  crust`);
+
+/** The forms in which a dish is sold. */
+export const READY_FORMS = wordSet('mix topping filling base spread kit');

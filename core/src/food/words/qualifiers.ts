@@ -23,7 +23,7 @@ export const QUALIFIERS: { removes: readonly Trait[]; phrases: Translated }[] = 
     removes: ['gluten'],
     phrases: freeOf(
       { en: 'gluten', es: 'gluten, TACC', fr: 'gluten', ar: 'غلوتين, جلوتين' },
-      { en: 'GF' },
+      { en: 'GF, glutenfree' },
     ),
   },
   {
@@ -35,12 +35,12 @@ export const QUALIFIERS: { removes: readonly Trait[]; phrases: Translated }[] = 
         fr: 'lait, produits laitiers',
         ar: 'حليب, الألبان, منتجات الألبان',
       },
-      { en: 'non dairy, nondairy' },
+      { en: 'non dairy, nondairy, dairyfree, DF' },
     ),
   },
   {
     removes: ['egg'],
-    phrases: freeOf({ en: 'egg', es: 'huevo', fr: 'œuf', ar: 'بيض' }, { en: 'eggless' }),
+    phrases: freeOf({ en: 'egg', es: 'huevo', fr: 'œuf', ar: 'بيض' }, { en: 'eggless, eggfree' }),
   },
   {
     removes: ['tree-nuts', 'peanuts'],
