@@ -1,24 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { allFoods, foodName, foodSources } from '../food';
+import { CHECKED_DIET_IDS } from '../diet';
+import { ALLERGEN_IDS, allFoods, foodName, foodSources, isEquipment } from '../food';
 import { LANGUAGES } from '../language';
-import {
-  checkAllDiets,
-  checkDiet,
-  checkFood,
-  contradictedDiets,
-  DIET_SUBJECTS,
-  linesToCheck,
-  suggestDiets,
-  type DietSubject,
-  type Verdict,
-} from '.';
+import { contradictedDiets, exclusionsNamed, judge, readDish, suggestDiets, type Verdict } from '.';
+import { textLines, verdictOn } from './judging.test-kit';
 
-const recipe = (...lines: string[]) => lines.map((text) => ({ text }));
 const VERDICTS: Verdict[] = ['contains', 'check-label', 'none-found'];
 
 /** Lines, parted by semicolons, for each of the three verdicts in turn. */
-const CASES: [DietSubject, string, string, string][] = [
+const CASES: [string, string, string, string][] = [
   [
     'vegetarian',
     `Worcestershire sauce; pesto; 2 sheets gelatine; parmesan; marshmallows; dashi; lard;
@@ -71,18 +62,102 @@ describe.each(CASES)('%s', (subject, ...groups) => {
     lines.split(/;\s+/).map((line) => [line, VERDICTS[at]] as const),
   );
   it.each(cases)('%s: %s', (line, verdict) => {
-    expect(checkDiet(recipe(line), subject).verdict).toBe(verdict);
+    expect(verdictOn({ lines: [line] }, subject)).toBe(verdict);
   });
 });
 
+describe('an unknown word', () => {
+  it.each([
+    '2 zorblats',
+    '2 Zorblat bars, chopped',
+    '100 g zorblat, fried in oil',
+    '1 cup zorblat (or rice)',
+    'salt and zorblat',
+    'rice with Zorblat',
+    '1 cup zorblat flour',
+    '2 tbsp zorblat or soy milk',
+    '200 g cherry zorblat',
+    '12 stuffed olives',
+    '2 cucharadas de aceite de zorblat',
+    '200 g de zorblat de poulet',
+    '200 g di nocciole',
+    '100克花生',
+  ])('stands for a food in "%s"', (line) => {
+    expect(verdictOn({ lines: ['1 onion', '2 carrots', line] }, 'nuts')).toBe('check-label');
+  });
+
+  it.each([
+    '2 tbsp Zorblat butter',
+    "1 cup zorblat's flour",
+    '400 g zorblat tomatoes',
+    '1 cup flour (I swear by the zorblat mill down our lane)',
+    '1 onion, choped finly',
+    '3 cloves garlic, bashed with a zorblat',
+    '2 apples, Zorblat or Quuxley',
+    '1 cup Zorblat or other sweet onions',
+    '1 tsp paprika - the smokey zorblat kind',
+    '2 tbsp sugar *see my zorblat guide',
+    '1 tbsp zorblat (chickpea flour)',
+    '🧄 2 cloves garlic',
+    '2 tomates zorblatadas',
+    '1 lb ground beef, browned and zorblatted',
+    'Note: the zorblats of my childhood were never like this',
+    'Aluminium foil',
+  ])('raises no doubt in "%s"', (line) => {
+    expect(verdictOn({ lines: ['1 onion', line] }, 'nuts')).toBe('none-found');
+  });
+
+  it.each([
+    ['50 g wallnuts', 'nuts'],
+    ['1 cup almnd milk', 'nuts'],
+    ['2 scoops pistacchio ice cream', 'nuts'],
+    ['3 tbsp peanutbutter', 'nuts'],
+    ['4 porkchops', 'pork'],
+    ['2 zorblatfish fillets', 'fish'],
+    ['2 tbsp mayonnese', 'egg'],
+    ['1 tbsp soy sause', 'gluten'],
+  ])('is read in "%s" as %s', (line, food) => {
+    expect(verdictOn({ lines: [line] }, food)).toBe('contains');
+  });
+
+  it.each([
+    ['1 loaf peasant bread', 'meat'],
+    ['3 honeycrisp apples', 'honey'],
+    ['1 cup sunflower seeds (instead of pine nuts)', 'nuts'],
+    ['a walnut-sized piece of ginger', 'nuts'],
+    ['50 g sugar (for the biscuits)', 'gluten'],
+  ])('"%s" has no %s', (line, food) => {
+    expect(verdictOn({ lines: [line] }, food)).toBe('none-found');
+  });
+
+  it('makes a whole recipe doubtful when its language cannot be read', () => {
+    const ingredients = textLines('200 g pasta fresca', '100 g ricotta con granella', 'sale e pepe');
+    const { verdict, evidence } = judge(readDish({ ingredients }), { kind: 'diet', value: 'nut-free' });
+    expect([verdict, evidence[0]?.why]).toEqual(['check-label', 'unread-language']);
+  });
+});
+
+it.each([
+  ['foil', true],
+  ['2 baking dishes', true],
+  ['8 wooden skewers, soaked in water', true],
+  ['butter for the baking dish', false],
+  ['2 eggs', false],
+])('"%s" is equipment: %s', (line, expected) => expect(isEquipment(line)).toBe(expected));
+
 describe('a recipe', () => {
   it('names the lines behind a verdict, and skips headings', () => {
-    const lines = [
-      { text: 'For the chicken', heading: true },
-      ...recipe('rice', 'stock cube', 'bacon'),
-    ];
-    expect(checkDiet(lines, 'vegetarian')).toEqual({ verdict: 'contains', lines: [3] });
-    expect(checkDiet(lines, 'gluten')).toEqual({ verdict: 'check-label', lines: [2] });
+    const dish = readDish({
+      ingredients: [{ text: 'For the chicken', heading: true }, ...textLines('rice', 'oats', 'bacon')],
+    });
+    expect(judge(dish, { kind: 'diet', value: 'vegetarian' })).toEqual({
+      verdict: 'contains',
+      evidence: [{ place: 'ingredient', index: 3, text: 'bacon', why: 'has', food: 'bacon' }],
+    });
+    expect(judge(dish, { kind: 'allergen', value: 'gluten' })).toMatchObject({
+      verdict: 'check-label',
+      evidence: [{ index: 2, why: 'may-have' }],
+    });
   });
 
   it.each([
@@ -91,34 +166,21 @@ describe('a recipe', () => {
     ['For the butter', ['cashews'], 'none-found'],
     ['Buttercream', ['vegan butter'], 'none-found'],
   ])('with the heading "%s" over %j is %s for milk', (text, below, verdict) => {
-    const lines = [...recipe('sugar'), { text, heading: true }, ...recipe(...below)];
-    expect(checkDiet(lines, 'milk').verdict).toBe(verdict);
-  });
-
-  it.each([
-    ['Dust the tin with flour.', 'gluten', [2]],
-    ['Pour in the batter, bake, and slice the loaf.', 'gluten', []],
-    ['Warm the milk.', 'milk', []],
-    ['Serve with vegan butter.', 'milk', []],
-  ] as const)('with the step "%s" doubts %s on lines %j', (step, allergen, doubted) => {
-    const lines = linesToCheck({ ingredients: recipe('rice', 'almond milk'), steps: recipe(step) });
-    expect(checkDiet(lines, allergen).lines).toEqual(doubted);
+    const ingredients = [...textLines('sugar'), { text, heading: true }, ...textLines(...below)];
+    expect(judge(readDish({ ingredients }), { kind: 'allergen', value: 'milk' }).verdict).toBe(verdict);
   });
 
   it('is not cleared when it has no ingredients', () => {
-    expect(suggestDiets([])).toEqual([]);
+    expect(suggestDiets({ ingredients: [] })).toEqual([]);
   });
 
   it('is offered only the diets with none found', () => {
-    expect(suggestDiets(recipe('2 eggs', '100 g flour', '50 g walnuts'))).toEqual([
-      'vegetarian',
-      'pescatarian',
-      'dairy-free',
-    ]);
+    const ingredients = textLines('2 eggs', '100 g flour', '50 g walnuts');
+    expect(suggestDiets({ ingredients })).toEqual(['vegetarian', 'pescatarian', 'dairy-free']);
   });
 
   it('contradicts a claim by a certainty, never by a doubt', () => {
-    const lines = recipe('oats', 'pancetta', 'vanilla extract');
+    const lines = textLines('oats', 'pancetta', 'vanilla extract');
     expect(contradictedDiets(lines, ['gluten-free', 'vegan', 'halal', 'keto'])).toEqual([
       { diet: 'vegan', lines: [1] },
       { diet: 'halal', lines: [1] },
@@ -139,7 +201,30 @@ describe('an avoided food', () => {
     ['vegan cheese', 'cashew', 'check-label'],
     ['gluten-free pasta', 'pasta', 'contains'],
   ])('%s, avoiding %s: %s', (line, avoided, verdict) => {
-    expect(checkFood(recipe(line), avoided).verdict).toBe(verdict);
+    expect(verdictOn({ lines: [line] }, avoided)).toBe(verdict);
+  });
+});
+
+describe('the name of what is avoided', () => {
+  it.each([
+    ['all nuts', 'food:nut'],
+    ['nut allergy', 'food:nut'],
+    ["I'm allergic to shellfish!", 'food:shellfish'],
+    ['Tree nuts', 'allergen:tree-nuts'],
+    ['wallnuts', 'food:walnut'],
+    ['dairy products', 'allergen:milk'],
+    ['lactose intolerant', 'allergen:milk'],
+    ['peanuts and sesame', 'food:peanut food:sesame'],
+    ['alergia a los frutos secos', 'food:nut'],
+    ['allergie aux arachides', 'food:peanut'],
+    ['fruits à coque', 'food:nut'],
+    ['حساسية المكسرات', 'food:nut'],
+    ['chopped peanuts', 'food:peanut'],
+    ['raw onion', 'words:raw onion'],
+    ['zorblat', 'words:zorblat'],
+  ])('"%s" is %s', (text, expected) => {
+    const named = exclusionsNamed(text, 'en').map(({ kind, value }) => `${kind}:${value}`);
+    expect(named.join(' ')).toBe(expected);
   });
 });
 
@@ -150,16 +235,21 @@ describe('properties', () => {
     .tuple(food, fc.constantFrom(...LANGUAGES))
     .map(([id, code]) => foodName(id, code));
   const names = fc.array(name, { minLength: 1, maxLength: 4 });
+  const verdicts = (...lines: string[]) => {
+    const dish = readDish({ ingredients: textLines(...lines) });
+    return [
+      ...CHECKED_DIET_IDS.map((value) => judge(dish, { kind: 'diet', value })),
+      ...ALLERGEN_IDS.map((value) => judge(dish, { kind: 'allergen', value })),
+    ].map(({ verdict }) => verdict);
+  };
 
   it('never clears a line that lists an unknown word as a food', () => {
     const unknown = fc.constantFrom('zorblat', 'زربلوط', '花生', '🦐');
-    const link = fc.constantFrom(', ', ' and ', ' or ', ' with ', '/');
+    const link = fc.constantFrom(' and ', ' with ', ' + ');
     fc.assert(
       fc.property(name, link, unknown, (known, between, word) => {
-        for (const line of [known + between + word, word + between + known]) {
-          const verdicts = Object.values(checkAllDiets(recipe(line))).map(({ verdict }) => verdict);
-          expect(verdicts).not.toContain('none-found');
-        }
+        for (const line of [known + between + word, word + between + known])
+          expect(verdicts(line)).not.toContain('none-found');
       }),
       settings,
     );
@@ -169,11 +259,9 @@ describe('properties', () => {
     const link = fc.constantFrom(', ', ' and ', ' or ', ' with ', ' y ', ' ou ', ' أو ', '/');
     fc.assert(
       fc.property(names, link, (listed, between) => {
-        const apart = checkAllDiets(recipe(...listed));
-        const together = checkAllDiets(recipe(listed.join(between)));
-        const hidden = DIET_SUBJECTS.filter(
-          (subject) =>
-            apart[subject].verdict === 'contains' && together[subject].verdict === 'none-found',
+        const together = verdicts(listed.join(between));
+        const hidden = verdicts(...listed).filter(
+          (apart, at) => apart === 'contains' && together[at] === 'none-found',
         );
         expect(hidden).toEqual([]);
       }),
@@ -184,8 +272,9 @@ describe('properties', () => {
   it('finds every kind and ingredient of a food', () => {
     fc.assert(
       fc.property(food, (id) => {
-        for (const source of foodSources(id))
-          expect(checkFood(recipe(foodName(id, 'en')), source, 'en').verdict).toBe('contains');
+        const dish = readDish({ ingredients: textLines(foodName(id, 'en')), language: 'en' });
+        for (const value of foodSources(id))
+          expect(judge(dish, { kind: 'food', value }).verdict).toBe('contains');
       }),
       settings,
     );

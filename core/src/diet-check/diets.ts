@@ -8,6 +8,8 @@ import {
   type DietFinding,
   type RecipeFoods,
 } from './finding';
+import { judge } from './judge';
+import { readDish, type Dish } from './read-dish';
 import { DIET_SUBJECTS, traitsRuledOut, type DietSubject } from './subjects';
 
 export type DietContradiction = { diet: DietId; lines: number[] };
@@ -41,23 +43,23 @@ export function checkAllDiets(
 }
 
 /** The diets against which nothing was found. */
-export function suggestDiets(
-  ingredients: readonly CheckedLine[],
-  language?: Language | null,
-): CheckedDietId[] {
-  const recipe = readRecipeFoods(ingredients, language);
-  return CHECKED_DIET_IDS.filter((diet) => dietFinding(recipe, diet).verdict === 'none-found');
+export function suggestDiets(dish: Dish): CheckedDietId[] {
+  const reading = readDish(dish);
+  return CHECKED_DIET_IDS.filter(
+    (value) => judge(reading, { kind: 'diet', value }).verdict === 'none-found',
+  );
 }
 
-/** The claimed diets that a line plainly contradicts. A doubt contradicts nothing. */
+/** The claimed diets that an ingredient line plainly contradicts. A doubt contradicts nothing. */
 export function contradictedDiets(
   ingredients: readonly CheckedLine[],
   diets: readonly DietId[],
   language?: Language | null,
 ): DietContradiction[] {
-  const recipe = readRecipeFoods(ingredients, language);
+  if (diets.length === 0) return [];
+  const reading = readDish({ ingredients, diets, language });
   return diets.flatMap((diet) => {
-    const { verdict, lines } = dietFinding(recipe, diet);
-    return verdict === 'contains' ? [{ diet, lines }] : [];
+    const { verdict, evidence } = judge(reading, { kind: 'diet', value: diet });
+    return verdict === 'contains' ? [{ diet, lines: evidence.map(({ index }) => index) }] : [];
   });
 }

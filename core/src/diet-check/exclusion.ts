@@ -97,7 +97,7 @@ const allergenNamed = nameLookup(
 /** What people write around the name of what they avoid, folded. */
 const FILLERS = new Set(
   `all any every anything everything no not without avoid free kind kinds type types of to with product
-  products food foods allergy allergies allergic allergen intolerance intolerant sensitivity severe i am
+  products food foods allergy allergies allergic allergen intolerance intolerant sensitivity severe i m am have an
   sin todo todos todas tipo tipos los las el la al a de productos derivados alergia alergico alergica
   intolerancia sans tout tous toutes les le l d aux au produits allergie allergique
   بدون كل جميع انواع من منتجات حساسيه`.split(/\s+/),
@@ -113,7 +113,7 @@ function wholeNamed(name: string, language: Language): Exclusion | null {
 }
 
 function partNamed(part: string, language: Language): Exclusion[] {
-  const words = part.split(/[\s'-]+/).filter(Boolean);
+  const words = part.split(/[^\p{L}\p{N}]+/u).filter(Boolean);
   while (FILLERS.has(words[0] ?? '')) words.shift();
   while (FILLERS.has(words.at(-1) ?? '')) words.pop();
   const name = words.join(' ');

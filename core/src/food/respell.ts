@@ -16,15 +16,15 @@ const DERIVED = /(?:y|ed|ing|ish|less|ful)$/;
 const undoubled = (key: string): string => key.replace(/(.)\1/g, '$1');
 
 /** What is left of a word when the letters that people get wrong are taken alike. */
-function soundOf(key: string): string {
-  const plain = undoubled(key.replace(/c(?=[ei])|z/g, 's'));
-  return key.length < LONG_WORD ? plain : plain.replace(/(?!^)[aeiouy]+(?!$)/g, '*');
+function soundsOf(key: string): [spelt: string, withAnyVowels: string] {
+  const spelt = undoubled(key.replace(/c(?=[ei])|z/g, 's'));
+  return [spelt, spelt.replace(/(?!^)[aeiouy]+(?!$)/g, '*')];
 }
 
 const spellings = lazy(() => new Spellings(latinWords()));
 const namesBySound = lazy(() => {
   const names = latinWords().filter((key) => foodNameTree().next?.get(key)?.entries);
-  return new Map(names.reverse().map((key) => [soundOf(key), key]));
+  return new Map(names.reverse().flatMap((key) => soundsOf(key).map((sound) => [sound, key])));
 });
 
 function hasTraits({ forms }: Word): boolean {
@@ -57,7 +57,8 @@ function isSwap(first: string, second: string): boolean {
 function respelled({ key }: Word, bySoundOnly: boolean): Word | undefined {
   const forms = [...new Set([key, key.replace(/s$/, ''), key.replace(/es$/, '')])];
   const alike = forms.flatMap((form) => {
-    const name = namesBySound().get(soundOf(form));
+    const [spelt, withAnyVowels] = soundsOf(form);
+const name = namesBySound().get(spelt) ?? (form.length >= LONG_WORD && namesBySound().get(withAnyVowels));
     const isClose = name && spellings().near(form, 2).concat(undoubled(form)).includes(name);
     return isClose ? name : [];
   });

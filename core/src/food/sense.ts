@@ -6,7 +6,7 @@ import { addPhrase, longestPhrase, type PhraseTree } from './phrase-tree';
 import { isFreeSuffix } from './qualifiers';
 import { gapBefore, keyAt, type Span, type Token } from './tokens';
 import { phraseKeys } from './word-forms';
-import { AND, CUES, DETERMINERS, LINKS, OR, SERVING_WORDS, type Cue } from './words';
+import { AND, CUES, DETERMINERS, FOOD_CLASSES, LINKS, OR, SERVING_WORDS, type Cue } from './words';
 
 /** A food that is `suggested` goes in only if the cook chooses. One that is `beside` is another dish. */
 export type Sense = 'used' | 'suggested' | 'beside' | 'absent';
@@ -135,7 +135,10 @@ export function sensesOf(
   tokens: readonly Token[],
   foods: readonly Mention[],
 ): Sense[] {
-  const sentence = { text, tokens, foods };
+  // "No gluten, dairy or nuts" is one list, although only the last is a food.
+  const groups = tokens.flatMap(({ word }, at) =>
+    FOOD_CLASSES.has(word.key) && !foods.some(({ first, last }) => first <= at && at <= last) ? { id: word.key, first: at, last: at } : []);
+  const sentence = { text, tokens, foods: [...foods, ...groups].sort((a, b) => a.first - b.first) };
   const cues = findCues(tokens);
   const denied = denials(sentence, cues, true);
   const accompaniments = startOfAccompaniments(sentence, cues);

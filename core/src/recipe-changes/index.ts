@@ -1,5 +1,5 @@
 import { lineKey, versionOf, type Version, type VersionLine } from '../cookbook';
-import { dietFinding, readRecipeFoods, type Verdict } from '../diet-check';
+import { judge, readDish, type Verdict } from '../diet-check';
 import { ALLERGEN_IDS, type AllergenId } from '../food';
 import type { Language } from '../language';
 import type { Recipe } from '../recipe';
@@ -42,11 +42,8 @@ function lineDifference(before: VersionLine[], after: VersionLine[]): Difference
 
 function verdictsOf({ ingredients }: Version, language: Language | null): Verdict[] {
   // A line that was not understood casts doubt on all fourteen, which would bury a real warning.
-  const foods = readRecipeFoods(ingredients, language).map((line) => ({
-    ...line,
-    understood: true,
-  }));
-  return ALLERGEN_IDS.map((allergen) => dietFinding(foods, allergen).verdict);
+  const dish = { ...readDish({ ingredients, language }), gaps: [] };
+  return ALLERGEN_IDS.map((value) => judge(dish, { kind: 'allergen', value }).verdict);
 }
 
 export function changesSince(before: Version, recipe: Recipe): RecipeChanges {

@@ -1,5 +1,5 @@
 import { DIET_IDS, dietName, type DietId } from '@cooking/core/diet';
-import { contradictedDiets, linesToCheck, suggestDiets } from '@cooking/core/diet-check';
+import { contradictedDiets, suggestDiets } from '@cooking/core/diet-check';
 import type { RecipeContent } from '@cooking/core/recipe';
 import { languageOfLines, typedIngredients } from '@cooking/core/recipe-edit';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
@@ -21,7 +21,7 @@ export function DietsField({ form: { control }, before }: DietsFieldProps): Reac
     const language = languageOfLines(lists.flat(), before);
     return {
       suggested: new Set<DietId>(
-        suggestDiets(linesToCheck({ ingredients: lines, steps: lists[1] }), language),
+        suggestDiets({ ingredients: lines, steps: lists[1], language }),
       ),
       objections: contradictedDiets(lines, chosen, language).flatMap(({ diet, lines: indexes }) =>
         indexes.map((index) => ({ diet, index, line: lines[index]?.text ?? '' })),

@@ -35,7 +35,7 @@ export const CHOICE = wordSet(
 
 /** Names whose first word says what they are made of, so an unknown one matters: "baobab flour". */
 export const CARRIERS =
-  words(`flour meal oil fat milk butter cream yogurt paste sauce powder extract
+  wordSet(`flour meal oil fat milk butter cream yogurt paste sauce powder extract
   stock broth syrup liqueur spread nut seed sausage steak mince roe egg
   harina aceite leche mantequilla crema pasta salsa polvo extracto caldo licor
   farine huile lait beurre creme pate puree poudre extrait bouillon fond
@@ -43,7 +43,7 @@ export const CARRIERS =
 
 /** Words that bring foods of their own, even beside a known one: "stuffed olives". */
 export const HIDING =
-  words(`stuffed marinated breaded battered crumbed coated covered filled frosted
+  wordSet(`stuffed marinated breaded battered crumbed coated covered filled frosted
   glazed creamed creamy cheesy nutty stuffing filling frosting topping coating
   relleno rellena rellenos rellenas empanado empanada rebozado rebozada marinado adobado
   farci farcie farcis farcies pane panee panes panees marine marinee fourre fourres
@@ -58,3 +58,6 @@ export const FORMS = wordSet(`crown crumble concentrate nectar spray ball crumb 
 
 /** The forms in which a dish is sold. */
 export const READY_FORMS = wordSet('mix topping filling base spread kit');
+
+/** What recipes boast of leaving out, that is no one food. */
+export const FOOD_CLASSES = wordSet('gluten dairy lactose grain grains lacteos lactosa غلوتين جلوتين');
