@@ -131,8 +131,15 @@ describe('an unknown word', () => {
   });
 
   it('makes a whole recipe doubtful when its language cannot be read', () => {
-    const ingredients = textLines('200 g pasta fresca', '100 g ricotta con granella', 'sale e pepe');
-    const { verdict, evidence } = judge(readDish({ ingredients }), { kind: 'diet', value: 'nut-free' });
+    const ingredients = textLines(
+      '200 g di riso',
+      '100 g ricotta con granella',
+      'un pizzico di zucchero',
+    );
+    const { verdict, evidence } = judge(readDish({ ingredients }), {
+      kind: 'diet',
+      value: 'nut-free',
+    });
     expect([verdict, evidence[0]?.why]).toEqual(['check-label', 'unread-language']);
   });
 });
@@ -148,7 +155,10 @@ it.each([
 describe('a recipe', () => {
   it('names the lines behind a verdict, and skips headings', () => {
     const dish = readDish({
-      ingredients: [{ text: 'For the chicken', heading: true }, ...textLines('rice', 'oats', 'bacon')],
+      ingredients: [
+        { text: 'For the chicken', heading: true },
+        ...textLines('rice', 'oats', 'bacon'),
+      ],
     });
     expect(judge(dish, { kind: 'diet', value: 'vegetarian' })).toEqual({
       verdict: 'contains',
@@ -167,7 +177,9 @@ describe('a recipe', () => {
     ['Buttercream', ['vegan butter'], 'none-found'],
   ])('with the heading "%s" over %j is %s for milk', (text, below, verdict) => {
     const ingredients = [...textLines('sugar'), { text, heading: true }, ...textLines(...below)];
-    expect(judge(readDish({ ingredients }), { kind: 'allergen', value: 'milk' }).verdict).toBe(verdict);
+    expect(judge(readDish({ ingredients }), { kind: 'allergen', value: 'milk' }).verdict).toBe(
+      verdict,
+    );
   });
 
   it('is not cleared when it has no ingredients', () => {

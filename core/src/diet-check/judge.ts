@@ -108,8 +108,8 @@ export function judge(dish: DishReading, exclusion: Exclusion): Finding {
     // With no ingredients to check, a diet is the author's word.
     const isClaimed = traits !== null && (traits & ~dish.claimed) === 0;
     if (gap.why === 'no-ingredients' && isClaimed) vouched.push(gap);
-else if (gap.why === 'unread-language') mayHave.unshift(gap);
-else mayHave.push(gap);
+    else if (gap.why === 'unread-language') mayHave.unshift(gap);
+    else mayHave.push(gap);
   }
   return mayHave.length > 0
     ? { verdict: 'check-label', evidence: oncePerSource(mayHave) }

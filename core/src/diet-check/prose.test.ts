@@ -127,6 +127,8 @@ describe('a claim', () => {
         value: 'gluten',
       });
     expect(finding('oats')).toMatchObject({ verdict: 'none-found', evidence: [{ text: 'oats' }] });
-    expect(verdictOn({ title: 'Vegan bars', lines: ['bacon', 'dark chocolate'] }, 'milk')).toBe('check-label');
+    expect(verdictOn({ title: 'Vegan bars', lines: ['bacon', 'dark chocolate'] }, 'milk')).toBe(
+      'check-label',
+    );
   });
 });

@@ -3,7 +3,7 @@ import { IN, type LanguageSet } from './language-set';
 import { lazy } from './lazy';
 import { areCompound, type Mention } from './neighbours';
 import { addPhrase, longestPhrase, type PhraseTree } from './phrase-tree';
-import { gapBefore, keyAt, type Span, type Token } from './tokens';
+import { byToken, gapBefore, keyAt, type Span, type Token } from './tokens';
 import { traitSet, type TraitSet } from './traits';
 import { phraseKeys } from './word-forms';
 import { AND, HEDGES, LINKS, NOT, OR, QUALIFIERS, STRESSES } from './words';
@@ -53,12 +53,6 @@ type Line = {
   foodAt: (Mention | null)[];
   qualifierAt: (Qualifier | null)[];
 };
-
-function byToken<T extends Span>(length: number, spans: readonly T[]): (T | null)[] {
-  const owners = new Array<T | null>(length).fill(null);
-  for (const span of spans) owners.fill(span, span.first, span.last + 1);
-  return owners;
-}
 
 /** Whether a word starts another item. The "and" between two qualifiers does not. */
 function separates({ tokens, qualifierAt }: Line, index: number): boolean {

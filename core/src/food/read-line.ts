@@ -9,7 +9,7 @@ import { claimsByFood, findQualifiers, type Claims } from './qualifiers';
 import { foodTraits, isKindOf, type FoodTraits } from './relations';
 import { withLongWordsMended, withWordsMended } from './respell';
 import { foodsDenied } from './sense';
-import { keyAt, singulars, tokenise, type Span, type Token } from './tokens';
+import { singulars, tokenise, type Span, type Token } from './tokens';
 import { traitSet, type TraitSet } from './traits';
 import { unknownFoods } from './unknown-foods';
 import { imitatedFoods, offersUsualForm } from './usual-form';
@@ -85,17 +85,16 @@ function asksForTool(tokens: readonly Token[], tool: Span | undefined, food?: Sp
   return between.some((key) => LINKS.has(key) && !AND.has(key) && !OR.has(key));
 }
 
+const PURPOSE_REACH = 4;
+
 /** The dishes that a line's food is for: "sugar (for the glaze)", "1 yolk, to brush the biscuits". */
 function purposes(tokens: readonly Token[], mentions: readonly Mention[]): Mention[] {
   return mentions.slice(1).filter(({ id, first }) => {
-    let start = first;
-    while (
-      tokens[start]?.joined &&
-      !LINKS.has(keyAt(tokens, start)) &&
-      !PURPOSE.has(keyAt(tokens, start))
-    )
-      start--;
-    return PURPOSE.has(keyAt(tokens, start)) && isDish(id);
+    const before = tokens.slice(Math.max(0, first - PURPOSE_REACH), first + 1).reverse();
+    const start = before.find(
+      ({ word, joined }) => !joined || LINKS.has(word.key) || PURPOSE.has(word.key),
+    );
+    return PURPOSE.has(start?.word.key ?? '') && isDish(id);
   });
 }
 
@@ -108,9 +107,9 @@ function readTokens(line: string, tokens: readonly Token[], language?: Language 
 
   const covered = tokens.map(() => false);
   cover(covered, qualifiers);
-  const denied = [...foodsDenied(line, tokens, mentions), ...purposes(tokens, mentions)];
+  const denied = new Set([...foodsDenied(line, tokens, mentions), ...purposes(tokens, mentions)]);
   const used = mentions.filter(
-    (food) => !(covered[food.first] && covered[food.last]) && !denied.includes(food),
+    (food) => !(covered[food.first] && covered[food.last]) && !denied.has(food),
   );
   cover(covered, mentions);
   cover(covered, idioms);

@@ -1,10 +1,15 @@
 import type { Language } from '../language';
+import { ingredientsOf, isDish } from './dishes';
+import { foodNameTree } from './lexicon';
 import { findMentions } from './mentions';
+import { longestPhrase } from './phrase-tree';
 import { claimsByFood, findQualifiers } from './qualifiers';
 import { qualified, type LineFood } from './read-line';
+import { foodSources } from './relations';
 import { withLongWordsMended } from './respell';
 import { sensesOf, type Sense } from './sense';
-import { keyAt, singulars, tokenise } from './tokens';
+import { keyAt, singulars, tokenise, type Token } from './tokens';
+import type { FoodId } from './vocabulary';
 import { ADDING, DEFINITE, LINKS, WITH } from './words';
 
 /** A food that running text names, with what the text says of it. */
@@ -29,6 +34,16 @@ export type ProseFood = LineFood & {
 const REACH = 4;
 const SENTENCE = /[^.!?;؟؛\n]+(?:[.](?=\S)[^.!?;؟؛\n]*)*[.!?؟]*/g;
 
+/** A recipe may make its pecan pie, but not the pecans. */
+function foodsInName(name: readonly Token[], dish: FoodId): FoodId[] {
+  return name
+    .flatMap((token) => longestPhrase(foodNameTree(), [token], 0)?.entries ?? [])
+    .map(({ id }) => id)
+    .filter(
+      (id) => ingredientsOf(id).length === 0 && id !== dish && foodSources(dish).includes(id),
+    );
+}
+
 function readSentence(sentence: string, language?: Language | null): ProseFood[] {
   const tokens = withLongWordsMended(tokenise(sentence));
   const { foods } = findMentions(sentence, tokens, language);
@@ -39,10 +54,10 @@ function readSentence(sentence: string, language?: Language | null): ProseFood[]
   const firstLink = tokens.findIndex(({ word }) => LINKS.has(word.key) || word.linked);
   const neighbour = (at: number, joinedAt: number): string =>
     tokens[joinedAt]?.joined && !LINKS.has(keyAt(tokens, at)) ? keyAt(tokens, at) : '';
-  return foods.map((food, at) => {
+  return foods.flatMap((food, at) => {
     const { id, first, last } = food;
     const isQualifier = qualifiers.some((span) => span.first <= first && last <= span.last);
-    return {
+    const whole: ProseFood = {
       ...qualified(id, claims?.get(food)),
       sense: isQualifier ? 'absent' : (senses[at] ?? 'used'),
       words: singulars(tokens.slice(first, last + 1)),
@@ -57,6 +72,9 @@ function readSentence(sentence: string, language?: Language | null): ProseFood[]
       before: neighbour(first - 1, first),
       after: neighbour(last + 1, last + 1),
     };
+    const parts =
+      first === last || !isDish(id) ? [] : foodsInName(tokens.slice(first, last + 1), id);
+    return [whole, ...parts.map((part) => ({ ...whole, ...qualified(part, claims?.get(food)) }))];
   });
 }
 

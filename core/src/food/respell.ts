@@ -58,7 +58,8 @@ function respelled({ key }: Word, bySoundOnly: boolean): Word | undefined {
   const forms = [...new Set([key, key.replace(/s$/, ''), key.replace(/es$/, '')])];
   const alike = forms.flatMap((form) => {
     const [spelt, withAnyVowels] = soundsOf(form);
-const name = namesBySound().get(spelt) ?? (form.length >= LONG_WORD && namesBySound().get(withAnyVowels));
+    const name =
+      namesBySound().get(spelt) ?? (form.length >= LONG_WORD && namesBySound().get(withAnyVowels));
     const isClose = name && spellings().near(form, 2).concat(undoubled(form)).includes(name);
     return isClose ? name : [];
   });

@@ -137,7 +137,10 @@ export function sensesOf(
 ): Sense[] {
   // "No gluten, dairy or nuts" is one list, although only the last is a food.
   const groups = tokens.flatMap(({ word }, at) =>
-    FOOD_CLASSES.has(word.key) && !foods.some(({ first, last }) => first <= at && at <= last) ? { id: word.key, first: at, last: at } : []);
+    FOOD_CLASSES.has(word.key) && !foods.some(({ first, last }) => first <= at && at <= last)
+      ? { id: word.key, first: at, last: at }
+      : [],
+  );
   const sentence = { text, tokens, foods: [...foods, ...groups].sort((a, b) => a.first - b.first) };
   const cues = findCues(tokens);
   const denied = denials(sentence, cues, true);

@@ -83,3 +83,10 @@ export function wordsKnown(text: string): { known: number; all: number } {
   const words = tokenise(text).filter(({ word }) => /^\p{L}{2}/u.test(word.key));
   return { known: words.filter(({ word }) => word.isListed).length, all: words.length };
 }
+
+/** For each token, the span that it lies in. */
+export function byToken<T extends Span>(length: number, spans: readonly T[]): (T | null)[] {
+  const owners = new Array<T | null>(length).fill(null);
+  for (const span of spans) owners.fill(span, span.first, span.last + 1);
+  return owners;
+}

@@ -5,7 +5,7 @@ import { IN } from './language-set';
 import type { Mention } from './neighbours';
 import { isPartOf } from './parts';
 import { foodLineage, foodTraits, isKindOf } from './relations';
-import { gapBefore, keyAt, type Span, type Token } from './tokens';
+import { byToken, gapBefore, keyAt, type Span, type Token } from './tokens';
 import type { FoodId } from './vocabulary';
 import {
   AND,
@@ -30,6 +30,7 @@ import {
 const REACH = 5;
 /** A longer stretch without a food is a remark, not a name. */
 const LONGEST_NAME = 4;
+const MOST_WEIGHED = 30;
 const DESCRIBES = /..(?:ed|ly|ing|ish|less|ful|able|est|ad[oa]s?|id[oa]s?|ment|mente)$|[éÉ]e?s?$/;
 const NOTE = /^\W*(?:notes?|tips?|see|you|we|this|these|the following|make sure|be sure|nota)\b/i;
 const NUT_EMOJI = /^(?:🥜|🌰)/u;
@@ -41,10 +42,12 @@ type Line = {
   text: string;
   tokens: readonly Token[];
   foods: readonly Mention[];
+  /** The food whose name each word is part of. */
+  foodAt: readonly (Mention | null)[];
   judge: LanguageJudge;
 };
 
-function itemsOf({ text, tokens, foods }: Line): Item[] {
+function itemsOf({ text, tokens, foods, foodAt }: Line): Item[] {
   const items: Item[] = [];
   let depth = 0;
   let isFootnote = false;
@@ -55,7 +58,7 @@ function itemsOf({ text, tokens, foods }: Line): Item[] {
     // After its food, a line's further sentences and footnotes are asides too.
     isFootnote ||=
       /[*–—]|^-$|^\)?\.$/.test(gap) && !tokens[at]?.joined && at > (foods[0]?.last ?? Infinity);
-    const isInName = foods.some(({ first, last }) => first < at && at <= last);
+    const isInName = (foodAt[at]?.first ?? at) < at;
     const linkWord = LINKS.has(word.key) ? word.key : word.linked ? 'و' : '';
     const mark = /[,،;:()[\]+*–—]|(?<!\d)[/.](?!\d)|^-$/.exec(gap)?.[0] ?? '';
     const isMark = mark !== '' && !(mark === '-' && tokens[at]?.joined);
@@ -69,14 +72,15 @@ function itemsOf({ text, tokens, foods }: Line): Item[] {
         isAside: depth > 0 || isFootnote,
         foods: [],
       });
+    const food = foodAt[at];
+    if (food?.first === at) items.at(-1)?.foods.push(food);
   });
-  for (const food of foods) items.find(({ last }) => last >= food.first)?.foods.push(food);
   return items;
 }
 
-function leadsToFood({ tokens, foods }: Line, index: number): boolean {
+function leadsToFood({ tokens, foodAt }: Line, index: number): boolean {
   for (let next = index + 1; next <= index + REACH && tokens[next]?.joined; next++) {
-    if (foods.some(({ first }) => first === next)) return true;
+    if (foodAt[next]) return true;
     if (LINKS.has(keyAt(tokens, next))) return false;
   }
   return false;
@@ -213,14 +217,23 @@ export function unknownFoods(
   foods: readonly Mention[],
   language?: Language | null,
 ): number[] {
-  const line = { text, tokens, foods, judge: languageJudge(tokens, language) };
+  const line = {
+    text,
+    tokens,
+    foods,
+    foodAt: byToken(tokens.length, foods),
+    judge: languageJudge(tokens, language),
+  };
   if (isNote(line)) return [];
   let kinds: Set<FoodId> | undefined;
   let items: Item[] | undefined;
+  let unknownWords = 0;
   return tokens.flatMap((token, index) => {
     if (covered[index] || isHarmless(line, token, index)) return [];
     kinds ??= new Set(foods.flatMap(({ id }) => foodLineage(id)));
     if (isPartOf(token.word, kinds)) return [];
+    // Each costs a look along the line, and a line of that many is in doubt anyway.
+    if (++unknownWords > MOST_WEIGHED) return index;
     items ??= itemsOf(line);
     const item = items.find(({ last }) => last >= index);
     if (!item || (item.isAside && foods.length > 0)) return [];

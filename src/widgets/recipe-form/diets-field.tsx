@@ -20,9 +20,7 @@ export function DietsField({ form: { control }, before }: DietsFieldProps): Reac
     const lines = typedIngredients(lists[0]);
     const language = languageOfLines(lists.flat(), before);
     return {
-      suggested: new Set<DietId>(
-        suggestDiets({ ingredients: lines, steps: lists[1], language }),
-      ),
+      suggested: new Set<DietId>(suggestDiets({ ingredients: lines, steps: lists[1], language })),
       objections: contradictedDiets(lines, chosen, language).flatMap(({ diet, lines: indexes }) =>
         indexes.map((index) => ({ diet, index, line: lines[index]?.text ?? '' })),
       ),

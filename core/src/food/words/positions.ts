@@ -60,4 +60,6 @@ export const FORMS = wordSet(`crown crumble concentrate nectar spray ball crumb 
 export const READY_FORMS = wordSet('mix topping filling base spread kit');
 
 /** What recipes boast of leaving out, that is no one food. */
-export const FOOD_CLASSES = wordSet('gluten dairy lactose grain grains lacteos lactosa غلوتين جلوتين');
+export const FOOD_CLASSES = wordSet(
+  'gluten dairy lactose grain grains lacteos lactosa غلوتين جلوتين',
+);
