@@ -20,7 +20,7 @@ export type Listed = { foods: LineFood[]; words: Set<string> };
 
 /** Foods' names that running text mostly uses for an action or a shape: "dip", "flip the patties". */
 const EVERYDAY = wordSet(`loaf roll patty burger toast wrap crust meat mince curd broth stock bar
-  ball dip mash sprinkle speck starter chip fry crumble starch marble oxo spread
+  ball dip mash sprinkle chip fry crumble starch  spread
   masa pate pan creme crema`);
 
 /** In "steak sauce" and "burger buns", the first word is what the dish goes with. */

@@ -19,3 +19,7 @@ export function isPartOf(word: Word, kinds: ReadonlySet<FoodId>): boolean {
       ?.some((kind) => kinds.has(kind)),
   );
 }
+
+export function isPart({ forms }: Word): boolean {
+  return forms.some(({ key }) => wholesByPart().has(key));
+}

@@ -139,7 +139,7 @@ function readTokens(line: string, tokens: readonly Token[], language?: Language 
 
 /** Reads what an ingredient line puts in the dish, and whether that is all it could mean. */
 export function readLineFoods(line: string, language?: Language | null): LineFoods {
-  const tokens = withLongWordsMended(tokenise(line));
+  const tokens = withLongWordsMended(tokenise(line), 'line');
   const reading = readTokens(line, tokens, language);
   if (reading.unknown.length === 0) return reading;
   return readTokens(line, withWordsMended(tokens, reading.unknown), language);

@@ -1,7 +1,9 @@
 import type { Language } from '../language';
+import { languageJudge, type LanguageJudge } from './choose-name';
 import { ingredientsOf, isDish } from './dishes';
 import { foodNameTree } from './lexicon';
 import { findMentions } from './mentions';
+import type { Mention } from './neighbours';
 import { longestPhrase } from './phrase-tree';
 import { claimsByFood, findQualifiers } from './qualifiers';
 import { qualified, type LineFood } from './read-line';
@@ -10,7 +12,8 @@ import { withLongWordsMended } from './respell';
 import { sensesOf, type Sense } from './sense';
 import { keyAt, singulars, tokenise, type Token } from './tokens';
 import type { FoodId } from './vocabulary';
-import { ADDING, DEFINITE, LINKS, WITH } from './words';
+import { wordKey } from './word-forms';
+import { ADDING, DEFINITE, LINKS, SELDOM_FOOD, WITH } from './words';
 
 /** A food that running text names, with what the text says of it. */
 export type ProseFood = LineFood & {
@@ -32,6 +35,8 @@ export type ProseFood = LineFood & {
 
 /** How many words may lie between "add" and its food. */
 const REACH = 4;
+/** From this many letters on, a name is the same food in any language's text: Snickers. */
+const SHORTEST_BORROWED = 7;
 const SENTENCE = /[^.!?;؟؛\n]+(?:[.](?=\S)[^.!?;؟؛\n]*)*[.!?؟]*/g;
 
 /** A recipe may make its pecan pie, but not the pecans. */
@@ -44,9 +49,36 @@ function foodsInName(name: readonly Token[], dish: FoodId): FoodId[] {
     );
 }
 
+/** A short word is a food only in its own language, and some hardly ever: "pies" are feet in Spanish. */
+function isMeant(
+  tokens: readonly Token[],
+  { id, first, last }: Mention,
+  judge: LanguageJudge,
+): boolean {
+  const token = tokens[first];
+  if (!token) return false;
+  if (
+    first === last &&
+    [token.word.key, wordKey(token.word.spelling)].some((key) => SELDOM_FOOD.has(key))
+  )
+    return false;
+  const length = (tokens[last]?.end ?? 0) - token.start;
+  const names = longestPhrase(foodNameTree(), tokens, first)?.entries.filter(
+    (name) => name.id === id,
+  );
+  return (
+    length >= SHORTEST_BORROWED ||
+    !names?.length ||
+    names.some(({ language }) => language & judge(token))
+  );
+}
+
 function readSentence(sentence: string, language?: Language | null): ProseFood[] {
-  const tokens = withLongWordsMended(tokenise(sentence));
-  const { foods } = findMentions(sentence, tokens, language);
+  const tokens = withLongWordsMended(tokenise(sentence), 'prose');
+  const judge = languageJudge(tokens, language);
+  const foods = findMentions(sentence, tokens, language).foods.filter((food) =>
+    isMeant(tokens, food, judge),
+  );
   if (foods.length === 0) return [];
   const qualifiers = findQualifiers(tokens);
   const claims = qualifiers.length > 0 ? claimsByFood(sentence, tokens, foods, qualifiers) : null;

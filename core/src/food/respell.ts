@@ -2,14 +2,15 @@ import { Spellings } from '../text/spellings';
 import { IN } from './language-set';
 import { lazy } from './lazy';
 import { foodNameTree, latinWords, lookUpWord, type Word } from './lexicon';
+import { isPart } from './parts';
 import { foodTraits } from './relations';
 import type { Token } from './tokens';
 
 const SHORTEST_PART = 3;
 const SHORTEST_SLIP = 5;
-/** From this length on, a word that sounds like a food is hardly ever another real word. */
+/** From this length on, a word that sounds like a food is seldom another real word. */
 const LONG_WORD = 7;
-/** And from this one, neither is a word that is any one slip from it. */
+/** Running text has many more real words, so there other vowels must wait for this length. */
 const VERY_LONG_WORD = 10;
 const DERIVED = /(?:y|ed|ing|ish|less|ful)$/;
 
@@ -53,19 +54,30 @@ function isSwap(first: string, second: string): boolean {
   return [...first].sort().join() === [...second].sort().join();
 }
 
+/** How readily a word is taken for another: where a food must stand, elsewhere in a line, or in prose. */
+type Setting = 'food' | 'line' | 'prose';
+
+const isEnglishName = ({ forms }: Word): boolean =>
+  forms.some(({ key }) =>
+    foodNameTree()
+      .next?.get(key)
+      ?.entries?.some(({ language }) => language & IN.en),
+  );
+
 /** The known word that is meant. Of several, one that someone may need to avoid. */
-function respelled({ key }: Word, bySoundOnly: boolean): Word | undefined {
+function respelled({ key }: Word, setting: Setting): Word | undefined {
   const forms = [...new Set([key, key.replace(/s$/, ''), key.replace(/es$/, '')])];
   const alike = forms.flatMap((form) => {
     const [spelt, withAnyVowels] = soundsOf(form);
-    const name =
-      namesBySound().get(spelt) ?? (form.length >= LONG_WORD && namesBySound().get(withAnyVowels));
+    const isLong = form.length >= (setting === 'prose' ? VERY_LONG_WORD : LONG_WORD);
+    const name = namesBySound().get(spelt) ?? (isLong && namesBySound().get(withAnyVowels));
     const isClose = name && spellings().near(form, 2).concat(undoubled(form)).includes(name);
-    return isClose ? name : [];
+    return isClose && (setting === 'food' || name.length >= SHORTEST_SLIP) ? name : [];
   });
+  const takesSlips = setting === 'food' || (setting === 'line' && key.length >= VERY_LONG_WORD);
   const near = [
     ...alike.map(lookUpWord),
-    ...(bySoundOnly ? [] : forms.flatMap(slipsOf))
+    ...(takesSlips ? forms.flatMap(slipsOf) : [])
       .map(lookUpWord)
       // Among the short words of four languages, nearly anything has a neighbour.
       .filter(({ knownIn }) => key.length >= LONG_WORD || knownIn & IN.en),
@@ -73,15 +85,15 @@ function respelled({ key }: Word, bySoundOnly: boolean): Word | undefined {
   return near.find(hasTraits) ?? near.find(({ isName }) => isName) ?? near[0];
 }
 
-/** "Porkchops" as two known words. A fish is a fish whatever comes before it. */
-function split({ key }: Word): Word[] | undefined {
+/** "Porkchops" as two words. Where a food must stand, a fish is a fish whatever comes before it. */
+function split({ key }: Word, setting: Setting): Word[] | undefined {
   for (let at = key.length - SHORTEST_PART; at >= SHORTEST_PART; at--) {
     const [first, second] = [lookUpWord(key.slice(0, at)), lookUpWord(key.slice(at))];
-    if (!(first.knownIn & IN.en) || !second.isListed) continue;
-    if (second.isName || (first.isName && second.key.length > SHORTEST_PART))
-      return [first, second];
+    const isFoodOrCut = isEnglishName(second) || isPart(second);
+    const startsWell = isEnglishName(first) || (setting === 'food' && first.harmlessIn & IN.en);
+    if (startsWell && isFoodOrCut && first.forms.length === 1) return [first, second];
   }
-  return /^(?!sel|stando).{3,}fish$/.test(key) ? [lookUpWord('fish')] : undefined;
+  return setting === 'food' && /...fish$/.test(key) ? [lookUpWord('fish')] : undefined;
 }
 
 /** Honeycrisp apples hold no honey. */
@@ -89,11 +101,11 @@ function namesVariety(next?: Token): boolean {
   return !!next?.joined && next.word.isName && !hasTraits(next.word);
 }
 
-function mended(token: Token, next: Token | undefined, bySoundOnly: boolean): Token[] {
+function mended(token: Token, next: Token | undefined, setting: Setting): Token[] {
   const { word } = token;
   if (word.isListed || !/^[a-z]{4,}$/.test(word.key)) return [token];
-  const parts = bySoundOnly && namesVariety(next) ? undefined : split(word);
-  const near = respelled(word, bySoundOnly && word.key.length < VERY_LONG_WORD);
+  const parts = setting !== 'food' && namesVariety(next) ? undefined : split(word, setting);
+  const near = respelled(word, setting);
   // "Wallnuts" are walnuts, and not wall nuts.
   const words = near && (near.isName || !parts) ? [near] : (parts ?? [word]);
   return words.map((each, at) => ({ ...token, word: each, joined: at > 0 || token.joined }));
@@ -101,8 +113,9 @@ function mended(token: Token, next: Token | undefined, bySoundOnly: boolean): To
 
 /** Reads the words at these indexes, which stand for foods, as compounds or misspellings. */
 export function withWordsMended(tokens: readonly Token[], indexes: readonly number[]): Token[] {
+  const chosen = new Set(indexes);
   return tokens.flatMap((token, at) =>
-    indexes.includes(at) ? mended(token, tokens[at + 1], false) : token,
+    chosen.has(at) ? mended(token, tokens[at + 1], 'food') : token,
   );
 }
 
@@ -110,11 +123,11 @@ export function withWordsMended(tokens: readonly Token[], indexes: readonly numb
  * Reads long unknown words so wherever they stand, but more warily: most are ordinary words that
  * no list here holds, and peasant bread has no pheasant.
  */
-export function withLongWordsMended(tokens: Token[]): Token[] {
+export function withLongWordsMended(tokens: Token[], setting: 'line' | 'prose'): Token[] {
   const isLong = ({ word }: Token): boolean =>
-    !word.isListed && word.key.length >= LONG_WORD && !DERIVED.test(word.key.replace(/fish$/, ''));
+    !word.isListed && word.key.length >= LONG_WORD && !DERIVED.test(word.key);
   if (!tokens.some(isLong)) return tokens;
   return tokens.flatMap((token, at) =>
-    isLong(token) ? mended(token, tokens[at + 1], true) : token,
+    isLong(token) ? mended(token, tokens[at + 1], setting) : token,
   );
 }

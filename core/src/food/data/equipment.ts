@@ -90,7 +90,7 @@ export const EQUIPMENT: Translated = {
     pic à brochette, pique à brochette, pic en bois, pique en bois, caissette, tapis de cuisson,
     mijoteuse, autocuiseur, cocotte, cocotte-minute, Cookeo, cuiseur à riz, friteuse, micro-ondes,
     mixeur, mixeur plongeant, batteur, batteur électrique, robot, robot pâtissier, sorbetière,
-    machine à pain, machine à pâtes, gaufrier, moulin à café, moulin à poivre, moulin à légumes,
+    machine à pain, machine à pâtes, gaufrier, moulin à café,  moulin à légumes,
     presse-ail, presse-purée, presse-agrumes, chalumeau, charbon de bois, moule à gâteau, moule à cake,
     moule à tarte, moule à manqué, moule à charnière, moule à muffin, moule à madeleine,
     moule à soufflé, moule à pain, moule en silicone, cercle à pâtisserie, cercle à tarte, ramequin,

@@ -63,3 +63,11 @@ export const READY_FORMS = wordSet('mix topping filling base spread kit');
 export const FOOD_CLASSES = wordSet(
   'gluten dairy lactose grain grains lacteos lactosa غلوتين جلوتين',
 );
+
+/** Foods' names that nearly always mean something else in running text. */
+export const SELDOM_FOOD =
+  wordSet(`spirit spirits heath payday starter speck specks oxo cottage chuck
+  knack fluke smelt char dab marble marbles cricket
+  salvado romano romanos nube nubes marron bonito bonita dorado dorada raya
+  bleu bleus glace mince porter sable pays comte moule moules lieu
+  قد دايم هام هامه حمام مارس ليا دقه غريبه عجله رده روب بيني دقيقه شعري توفي`);
