@@ -1,5 +1,5 @@
 import { cuisineNamed, cuisinesNamed, type CuisineId } from '../cuisine';
-import { dietNamed } from '../diet';
+import { dietsClaimed } from '../diet-check';
 import { foodNamed } from '../food';
 import { type Language, languageSchema } from '../language';
 import {
@@ -80,7 +80,7 @@ function contentOf(draft: Draft, keywords: string[], labels: ImportLabels): Reci
     description: joinPresent([draft.description, details], '\n\n'),
     language: languageOf(draft),
     ...cuisines,
-    diets: [...new Set([...draft.diets, ...keywords].flatMap((name) => dietNamed(name) ?? []))],
+    diets: [...new Set([...draft.diets, ...keywords].flatMap(dietsClaimed))],
     ...readYield(oneLine(draft.yield)),
     totalMinutes: totalMinutesOf(draft.times),
     ingredients: tidy(draft.ingredients).map(({ text, heading }, index, lines) => ({

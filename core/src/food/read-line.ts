@@ -9,7 +9,7 @@ import { claimsByFood, findQualifiers, type Claims } from './qualifiers';
 import { foodTraits, isKindOf, type FoodTraits } from './relations';
 import { withLongWordsMended, withWordsMended } from './respell';
 import { foodsDenied } from './sense';
-import { singulars, tokenise, type Span, type Token } from './tokens';
+import { keyAt, singulars, tokenise, type Span, type Token } from './tokens';
 import { traitSet, type TraitSet } from './traits';
 import { unknownFoods } from './unknown-foods';
 import { imitatedFoods, offersUsualForm } from './usual-form';
@@ -119,7 +119,15 @@ function readTokens(line: string, tokens: readonly Token[], language?: Language 
     ? (food: Mention) => orItsUsualForm(tokens, food, claims?.get(food))
     : (food: Mention) => qualified(food.id, claims?.get(food));
   const foods = used.map(read);
-  for (const id of misread) if (foods[0]) foods[0].possible |= foodTraits(id).certain;
+  // "Chocolate (not nut-free)" warns of nuts.
+  const warnings = qualifiers.filter(
+    ({ first, last }) => keyAt(tokens, first - 1) === 'not' && keyAt(tokens, last) === 'free',
+  );
+  const doubts = [
+    ...misread.map((id) => foodTraits(id).certain),
+    ...warnings.map(({ removes }) => removes),
+  ];
+  for (const traits of doubts) if (foods[0]) foods[0].possible |= traits;
 
   const tool = idioms.find(({ id }) => id === TOOL);
   const equipment = asksForTool(tokens, tool, used[0]);
