@@ -69,6 +69,7 @@ describe.each(CASES)('%s', (subject, ...groups) => {
 describe('an unknown word', () => {
   it.each([
     '2 zorblats',
+    'tenders',
     '2 Zorblat bars, chopped',
     '100 g zorblat, fried in oil',
     '1 cup zorblat (or rice)',
@@ -103,6 +104,7 @@ describe('an unknown word', () => {
     '1 lb ground beef, browned and zorblatted',
     'Note: the zorblats of my childhood were never like this',
     'Aluminium foil',
+    'Wet ingredients',
   ])('raises no doubt in "%s"', (line) => {
     expect(verdictOn({ lines: ['1 onion', line] }, 'nuts')).toBe('none-found');
   });

@@ -19,6 +19,7 @@ import {
 import { LANGUAGES, type Language } from '../language';
 import { fold } from '../text';
 import { nameLookup } from '../text/name-lookup';
+import { AND, anyWordOf, OR } from '../words';
 
 /** Something to leave out, however it was asked for. `words` is a name that is not understood. */
 export type Exclusion =
@@ -102,7 +103,7 @@ const FILLERS = new Set(
   intolerancia sans tout tous toutes les le l d aux au produits allergie allergique
   بدون كل جميع انواع من منتجات حساسيه`.split(/\s+/),
 );
-const SEPARATOR = /[,;،/&+]|\s(?:and|or|nor|y|o|ni|et|ou|او|و)\s/;
+const SEPARATOR = new RegExp(`[,;،/&+]|\\s${anyWordOf(AND, OR)}\\s`);
 
 function wholeNamed(name: string, language: Language): Exclusion | null {
   const allergen = allergenNamed(name);

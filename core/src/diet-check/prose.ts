@@ -1,5 +1,6 @@
 import {
   foodById,
+  foodLineage,
   foodSources,
   ingredientsOf,
   isDish,
@@ -45,12 +46,17 @@ export class ProseReader {
   /** What the title and the headings have named. Naming it again adds nothing. */
   private readonly named = new Set<FoodId>();
   private readonly hasList: boolean;
+  /** The list's foods, their kinds and what they are made from: "the nuts" are its pecans. */
+  private readonly inList: ReadonlySet<FoodId>;
 
   constructor(
     private readonly listed: Listed,
     private readonly language: Language | null,
   ) {
     this.hasList = listed.foods.length > 0;
+    this.inList = new Set(
+      listed.foods.flatMap(({ id, freeOf }) => (freeOf ? foodLineage(id) : foodSources(id))),
+    );
   }
 
   /** The title comes first, since it says what the rest will call the dish. */
@@ -114,7 +120,7 @@ export class ProseReader {
   }
 
   private unlisted(text: string): ProseFood[] {
-    return readProseFoods(text, this.language).filter(
+    return readProseFoods(text, this.language, (id) => this.inList.has(id)).filter(
       (food) =>
         (food.sense === 'used' || food.sense === 'suggested') &&
         !(this.hasList && isEveryday(food)) &&
@@ -123,17 +129,14 @@ export class ProseReader {
     );
   }
 
-  /** "The milk" is the list's almond milk, and "the nuts" are its pecans. */
+  /** "The milk" is the list's almond milk, and "spaghetti" is its gluten-free pasta. */
   private isListed({ id, words, certain }: ProseFood): boolean {
     if (words.length === 1 && words.every((word) => this.listed.words.has(word))) return true;
     return this.listed.foods.some(
       (food) =>
-        isKindOf(food.id, id) ||
-        (food.freeOf === 0 && foodSources(food.id).includes(id)) ||
-        // "Gluten-free pasta" in the list, and "spaghetti" in a step.
-        (isKindOf(id, food.id) &&
-          food.freeOf !== 0 &&
-          (certain & ~food.certain & ~food.freeOf) === 0),
+        isKindOf(id, food.id) &&
+        food.freeOf !== 0 &&
+        (certain & ~food.certain & ~food.freeOf) === 0,
     );
   }
 

@@ -103,13 +103,17 @@ function isUnreadable(lines: readonly CheckedLine[], leastKnown: number): boolea
   return all - known >= 2 && known < all * leastKnown && guessLanguage(text) === null;
 }
 
-function gapsOf({ ingredients, steps = [], title = '' }: Dish, lines: DishReading['lines']) {
+function gapsOf(
+  { ingredients, steps = [], title = '', language }: Dish,
+  lines: DishReading['lines'],
+) {
   const gap = (why: Evidence['why'], source: Source): Evidence => ({ ...source, why, food: null });
   if (!lines.some(({ foods, understood }) => foods.length > 0 || !understood))
     return [gap('no-ingredients', { place: 'title', index: 0, text: title })];
   const unknown = lines
     .filter(({ understood }) => !understood)
     .map(({ line, text }): Source => ({ place: 'ingredient', index: line, text }));
+  if (language && unknown.length === 0) return [];
   if (isUnreadable(ingredients, 2 / 3)) {
     const source = unknown[0] ?? {
       place: 'ingredient',

@@ -11,7 +11,7 @@ import { withLongWordsMended, withWordsMended } from './respell';
 import { foodsDenied } from './sense';
 import { keyAt, singulars, tokenise, type Span, type Token } from './tokens';
 import { traitSet, type TraitSet } from './traits';
-import { unknownFoods } from './unknown-foods';
+import { isRemark, unknownFoods } from './unknown-foods';
 import { imitatedFoods, offersUsualForm } from './usual-form';
 import { foodById, type FoodId } from './vocabulary';
 import { AND, LINKS, OR, PURPOSE } from './words';
@@ -133,14 +133,14 @@ function readTokens(line: string, tokens: readonly Token[], language?: Language 
   const equipment = asksForTool(tokens, tool, used[0]);
   const named = equipment && tool ? [tool, ...used] : used;
   const unknown = unknownFoods(line, tokens, covered, named, language);
-  // Known words with no amount and no food are a remark: "to serve".
-  const isRemark = tokens.length > 0 && !/\p{N}/u.test(line) && mentions.length === 0;
   return {
     foods,
     choices: choicesAmong(line, tokens, used),
     words: used.flatMap(({ first, last }) => singulars(tokens.slice(first, last + 1))),
     equipment,
-    understood: unknown.length === 0 && (named.length > 0 || isRemark),
+    understood:
+      unknown.length === 0 &&
+      (named.length > 0 || (mentions.length === 0 && isRemark(line, tokens))),
     unknown,
   };
 }
@@ -150,7 +150,9 @@ export function readLineFoods(line: string, language?: Language | null): LineFoo
   const tokens = withLongWordsMended(tokenise(line), 'line');
   const reading = readTokens(line, tokens, language);
   if (reading.unknown.length === 0) return reading;
-  return readTokens(line, withWordsMended(tokens, reading.unknown), language);
+  const mended = readTokens(line, withWordsMended(tokens, reading.unknown), language);
+  // A line's only noun is not a slip for a word that adds nothing.
+  return mended.foods.length > 0 || mended.equipment ? mended : reading;
 }
 
 /** Whether a line asks for a tool, such as foil or a slow cooker, and not for food. */

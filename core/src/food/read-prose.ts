@@ -37,6 +37,8 @@ export type ProseFood = LineFood & {
 const REACH = 4;
 /** From this many letters on, a name is the same food in any language's text: Snickers. */
 const SHORTEST_BORROWED = 7;
+type IsKnown = (id: FoodId) => boolean;
+
 const SENTENCE = /[^.!?;؟؛\n]+(?:[.](?=\S)[^.!?;؟؛\n]*)*[.!?؟]*/g;
 
 /** A recipe may make its pecan pie, but not the pecans. */
@@ -73,13 +75,13 @@ function isMeant(
   );
 }
 
-function readSentence(sentence: string, language?: Language | null): ProseFood[] {
+function readSentence(sentence: string, language: Language | null, isKnown: IsKnown): ProseFood[] {
   const tokens = withLongWordsMended(tokenise(sentence), 'prose');
   const judge = languageJudge(tokens, language);
   const foods = findMentions(sentence, tokens, language).foods.filter((food) =>
     isMeant(tokens, food, judge),
   );
-  if (foods.length === 0) return [];
+  if (foods.every(({ id }) => isKnown(id))) return [];
   const qualifiers = findQualifiers(tokens);
   const claims = qualifiers.length > 0 ? claimsByFood(sentence, tokens, foods, qualifiers) : null;
   const senses = sensesOf(sentence, tokens, foods);
@@ -110,9 +112,13 @@ function readSentence(sentence: string, language?: Language | null): ProseFood[]
   });
 }
 
-/** The foods that a step, title, caption or description names. */
-export function readProseFoods(text: string, language?: Language | null): ProseFood[] {
+/** The foods that a step, title, caption or description names, but for those that the caller knows of. */
+export function readProseFoods(
+  text: string,
+  language: Language | null,
+  isKnown: IsKnown,
+): ProseFood[] {
   return (text.match(SENTENCE) ?? []).flatMap((sentence) =>
-    readSentence(sentence.trim(), language),
+    readSentence(sentence.trim(), language, isKnown).filter(({ id }) => !isKnown(id)),
   );
 }

@@ -101,11 +101,21 @@ function namesVariety(next?: Token): boolean {
   return !!next?.joined && next.word.isName && !hasTraits(next.word);
 }
 
+type Readings = { parts?: Word[]; near?: Word };
+const remembered = new WeakMap<Word, Partial<Record<Setting, Readings>>>();
+
+function readingsOf(word: Word, setting: Setting): Readings {
+  const known = remembered.get(word) ?? {};
+  remembered.set(word, known);
+  return (known[setting] ??= { parts: split(word, setting), near: respelled(word, setting) });
+}
+
 function mended(token: Token, next: Token | undefined, setting: Setting): Token[] {
   const { word } = token;
   if (word.isListed || !/^[a-z]{4,}$/.test(word.key)) return [token];
-  const parts = setting !== 'food' && namesVariety(next) ? undefined : split(word, setting);
-  const near = respelled(word, setting);
+  const readings = readingsOf(word, setting);
+  const parts = setting !== 'food' && namesVariety(next) ? undefined : readings.parts;
+  const { near } = readings;
   // "Wallnuts" are walnuts, and not wall nuts.
   const words = near && (near.isName || !parts) ? [near] : (parts ?? [word]);
   return words.map((each, at) => ({ ...token, word: each, joined: at > 0 || token.joined }));

@@ -16,12 +16,14 @@ import {
   FOOD_UNLESS_AFTER,
   FOOD_UNLESS_BEFORE,
   FORMS,
+  HEADING_WORDS,
   HIDING,
   INTO,
   LINKS,
   OF,
   OR,
   PLAIN_MIXTURES,
+  PURPOSE,
   READY_FORMS,
   WITH,
 } from './words';
@@ -202,8 +204,17 @@ function standsForFoodAlone(line: Line, items: Item[], item: Item, index: number
 }
 
 /** "The toppings are up to you": a sentence among the ingredients, with no amount. */
-function isNote({ text, tokens }: Line): boolean {
+function isNote(text: string, tokens: readonly Token[]): boolean {
   return tokens.length > LONGEST_NAME && NOTE.test(text) && !/\p{N}/u.test(text);
+}
+
+/** Whether a line that names no food is meant to name none: "Wet ingredients", "to serve". */
+export function isRemark(text: string, tokens: readonly Token[]): boolean {
+  const isHeading =
+    PURPOSE.has(keyAt(tokens, 0)) ||
+    text.trimEnd().endsWith(':') ||
+    tokens.some(({ word }) => word.forms.some(({ key }) => HEADING_WORDS.has(key)));
+  return isNote(text, tokens) || (isHeading && !/\p{N}/u.test(text));
 }
 
 /**
@@ -224,7 +235,7 @@ export function unknownFoods(
     foodAt: byToken(tokens.length, foods),
     judge: languageJudge(tokens, language),
   };
-  if (isNote(line)) return [];
+  if (isNote(text, tokens)) return [];
   let kinds: Set<FoodId> | undefined;
   let items: Item[] | undefined;
   let unknownWords = 0;

@@ -72,3 +72,7 @@ export const SELDOM_FOOD =
   salvado romano romanos nube nubes marron bonito bonita dorado dorada raya
   bleu bleus glace mince porter sable pays comte moule moules lieu
   قد دايم هام هامه حمام مارس ليا دقه غريبه عجله رده روب بيني دقيقه شعري توفي`);
+
+export const HEADING_WORDS =
+  wordSet(`ingredient garnish assembly serving equipment optional note other extra base
+  decoration ingrediente decoracion finition dressage مكونات مقادير للتزيين`);
