@@ -49,7 +49,7 @@ const CASES: [string, string, string, string][] = [
   ],
   [
     'nut-free',
-    'peanuts; marzipan; pesto; Nutella; mixed nuts; almond or soy milk; peanut-free almonds; فستق',
+    'almonds, sugar-free syrup; peanuts; marzipan; pesto; Nutella; mixed nuts; almond or soy milk; peanut-free almonds; فستق',
     'granola; vegan cheese; gluten-free flour; korma paste; 🥜 and salt',
     'nutmeg; butternut squash; water chestnuts; coconut; nut-free chocolate; جوزة الطيب',
   ],
@@ -182,6 +182,13 @@ describe('a recipe', () => {
     expect(judge(readDish({ ingredients }), { kind: 'allergen', value: 'milk' }).verdict).toBe(
       verdict,
     );
+  });
+
+  it('takes a bare "Filling" over its lines for a heading', () => {
+    expect(
+      verdictOn({ lines: ['Filling', '2 apples', 'For the bars', '1 cup oats'] }, 'nuts'),
+    ).toBe('none-found');
+    expect(verdictOn({ lines: ['2 apples', 'Filling'] }, 'nuts')).toBe('check-label');
   });
 
   it('is not cleared when it has no ingredients', () => {

@@ -22,6 +22,8 @@ describe.each(['steps', 'description'])('a sentence in the %s', (field) => {
     ['Swirl in some Nutella.', 'nuts'],
     ['Dust the tin with flour.', 'gluten'],
     ['Brush with egg.', 'egg'],
+    ['Beat the egg and gluten-free flour.', 'egg'],
+    ['Packed with walnuts, gluten-free and quick.', 'nuts'],
     ['Espolvorea con almendras.', 'nuts'],
     ['Sans gluten, aux noisettes.', 'nuts'],
     ['يزين باللوز المحمص', 'nuts'],

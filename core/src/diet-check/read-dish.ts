@@ -49,6 +49,8 @@ export type DishReading = {
 
 const NUTS = traitSet(['tree-nuts', 'peanuts']);
 const RENNET = traitSet(['rennet']);
+const BARE_HEADING =
+  /^(?:for the [\p{L} ]{1,30}|fillings?|toppings?|crust|base|sauce|marinade|dressing|glaze)$/iu;
 const traitsOf = (diet: DietId): TraitSet => excludedTraits({ kind: 'diet', value: diet }) ?? 0;
 
 /** A stand-in for "any other kind", which has nothing against any diet. */
@@ -150,7 +152,18 @@ function proseMentions(dish: Dish, lines: DishReading['lines'], titleClaims: boo
   ];
 }
 
-export function readDish(dish: Dish): DishReading {
+/** Sites often put their headings among the lines, with no mark. */
+function withHeadingsMarked(lines: readonly CheckedLine[]): CheckedLine[] {
+  return lines.map((line, at) => {
+    const headsAmounts = /\p{N}/u.test(lines[at + 1]?.text ?? '');
+    return !line.heading && headsAmounts && BARE_HEADING.test(line.text.trim())
+      ? { ...line, heading: true }
+      : line;
+  });
+}
+
+export function readDish(given: Dish): DishReading {
+  const dish = { ...given, ingredients: withHeadingsMarked(given.ingredients) };
   const { title = '', description = '', tags = [], diets = [], ingredients, language } = dish;
   const lines: DishReading['lines'] = [];
   const mentions: Mention[] = [];

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '../language';
+import { isDish } from './dishes';
 import { IN, type LanguageSet } from './language-set';
 import { lazy } from './lazy';
 import type { Mention } from './neighbours';
@@ -6,7 +7,20 @@ import { addPhrase, longestPhrase, type PhraseTree } from './phrase-tree';
 import { isFreeSuffix } from './qualifiers';
 import { gapBefore, keyAt, type Span, type Token } from './tokens';
 import { phraseKeys } from './word-forms';
-import { AND, CUES, DETERMINERS, FOOD_CLASSES, LINKS, OR, SERVING_WORDS, type Cue } from './words';
+import {
+  ADDING,
+  AND,
+  CUES,
+  DEFINITE,
+  DETERMINERS,
+  FOOD_CLASSES,
+  LINKS,
+  OR,
+  SERVING_WORDS,
+  SHARES_FREE,
+  WITH,
+  type Cue,
+} from './words';
 
 /** A food that is `suggested` goes in only if the cook chooses. One that is `beside` is another dish. */
 export type Sense = 'used' | 'suggested' | 'beside' | 'absent';
@@ -79,16 +93,27 @@ function restOfDenial(sentence: Sentence, denied: Mention): [Mention, Sense][] {
 }
 
 /** "Nut-free", and the egg of "egg and nut free". */
-function deniedBefore(sentence: Sentence, { first }: FoundCue): Mention[] {
+function deniedBefore(sentence: Sentence, { first }: FoundCue, inLists: boolean): Mention[] {
   const { text, tokens, foods } = sentence;
   const key = keyAt(tokens, first);
   if (!tokens[first]?.joined || (key === 'free' && !isFreeSuffix(tokens, first))) return [];
   // "Nuts like pecans" are nuts, but "meat-like" is not meat.
   if (/^(?:like|less|style)$/.test(key) && gapBefore(text, tokens, first) !== '-') return [];
+  // "The egg and gluten-free flour" are two things to add.
+  const describesFood = foods.some(
+    (food) => food.last >= first && food.first <= first + 2 && !isDish(food.id),
+  );
+  const mayShare = inLists && key === 'free' && !describesFood;
   const denied: Mention[] = [];
   let next: Span = { first: first - 1, last: first - 1 };
   for (const food of foods.filter(({ last }) => last < first).reverse()) {
-    const isListed = key === 'free' && jointOf(sentence, food, next) !== null;
+    const before = keyAt(tokens, food.first - 1);
+    const isBare =
+      SHARES_FREE.has(keyAt(tokens, food.last)) &&
+      !DEFINITE.has(before) &&
+      !WITH.has(before) &&
+      !ADDING.has(before);
+    const isListed = mayShare && isBare && jointOf(sentence, food, next) !== null;
     if (food.last !== first - 1 && !isListed) break;
     denied.push((next = food));
   }
@@ -109,7 +134,7 @@ function denials(sentence: Sentence, cues: readonly FoundCue[], inLists: boolean
   const senses = new Map<Mention, Sense>();
   for (const found of cues) {
     if (found.cue === 'deniesBefore')
-      for (const food of deniedBefore(sentence, found)) senses.set(food, 'absent');
+      for (const food of deniedBefore(sentence, found, inLists)) senses.set(food, 'absent');
     const food = (found.cue === 'denies' || found.cue === 'compares') && governed(sentence, found);
     if (!food || OR.has(keyAt(sentence.tokens, found.first - 1))) continue;
     senses.set(food, 'absent');

@@ -76,3 +76,6 @@ export const SELDOM_FOOD =
 export const HEADING_WORDS =
   wordSet(`ingredient garnish assembly serving equipment optional note other extra base
   decoration ingrediente decoracion finition dressage مكونات مقادير للتزيين`);
+
+/** What may share one "free": "egg, soy and nut free". */
+export const SHARES_FREE = wordSet('egg nut peanut soy sugar oil wheat milk sesame', FOOD_CLASSES);
