@@ -28,14 +28,40 @@ export const searchKeys = {
 /** Someone is waiting, so a search gives up far sooner than other requests. */
 const PATIENCE_MS = 8000;
 
+/** Answers that came after their search had failed, for as long as it takes to ask again. */
+const lateAnswers = new Map<string, unknown>();
+
+/** A server that had to start first still gets its answer shown, in place of the error. */
+async function showLate(key: string, answer: unknown): Promise<void> {
+  lateAnswers.set(key, answer);
+  await queryClient.refetchQueries({
+    queryKey: ANSWERS,
+    type: 'active',
+    predicate: ({ state }) => state.error instanceof TookTooLong && state.error.key === key,
+  });
+  lateAnswers.delete(key);
+}
+
+class TookTooLong extends Error {
+  constructor(readonly key: string) {
+    super('The search took too long.');
+  }
+}
+
 export function ask<Input extends z.ZodType, Output extends z.ZodType<object>>(
   contract: Callable<Input, Output>,
   input: z.input<Input>,
 ): Promise<z.output<Output>> {
+  const key = JSON.stringify([contract.name, input]);
+  if (lateAnswers.has(key)) return Promise.resolve(lateAnswers.get(key) as z.output<Output>);
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The search took too long.')), PATIENCE_MS);
+    let isLate = false;
+    const timer = setTimeout(() => {
+      isLate = true;
+      reject(new TookTooLong(key));
+    }, PATIENCE_MS);
     call(contract, input)
-      .then(resolve, reject)
+      .then((answer) => (isLate ? showLate(key, answer) : resolve(answer)), reject)
       .finally(() => clearTimeout(timer));
   });
 }
