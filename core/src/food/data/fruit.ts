@@ -45,7 +45,7 @@ white currant, whitecurrant | grosella blanca | groseille blanche | كشمش أ�
 grape | uva | raisin | عنب | is:fruit
 cherry, Bing cherry | cereza, picota | cerise | كرز | is:fruit
 sour cherry, morello | guinda | griotte | كرز حامض, وشنة | is:cherry
-glacé cherry, maraschino cherry, candied cherry, cocktail cherry, amarena, Luxardo cherry | cereza confitada | cerise confite, bigarreau confit | كرز مسكر | is:fruit of:cherry may:carmine,sulphite
+glacé cherry, maraschino cherry, candied cherry, cocktail cherry, amarena, Luxardo cherry | cereza confitada | cerise confite, bigarreau confit | كرز مسكر | is:fruit of:cherry may:sulphite
 peach | melocotón, durazno | pêche | خوخ, دراق | is:fruit
 nectarine | nectarina | nectarine, brugnon | نكتارين | is:fruit
 apricot | albaricoque, damasco, chabacano | abricot | مشمش | is:fruit
@@ -84,7 +84,7 @@ prune | ciruela pasa, ciruela seca | pruneau | قراصيا, برقوق مجفف
 dried apricot | orejón | abricot sec | مشمش مجفف, قمر الدين | is:dried-fruit,apricot
 dried fig | higo seco | figue sèche, figue séchée | تين مجفف | is:dried-fruit,fig
 dried cranberry, craisin | arándano seco, arándano deshidratado | canneberge séchée | توت بري مجفف | is:dried-fruit,cranberry
-candied fruit, candied peel, mixed peel, candied orange peel, candied lemon peel, candied citrus peel, tutti frutti, glacé fruit | fruta confitada, fruta escarchada | fruit confit | فواكه مسكرة | is:fruit may:sulphite,carmine,citrus
+candied fruit, candied peel, mixed peel, candied orange peel, candied lemon peel, candied citrus peel, tutti frutti, glacé fruit | fruta confitada, fruta escarchada | fruit confit | فواكه مسكرة | is:fruit may:sulphite,citrus
 applesauce, apple sauce, apple purée, apple butter | compota de manzana, puré de manzana | compote de pomme | هريس التفاح | is:fruit of:apple
 compote, coulis | compota | compote | كومبوت | is:fruit any:fruit
 rosehip, rose hip | escaramujo | cynorhodon | ثمر الورد | is:fruit
