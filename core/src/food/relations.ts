@@ -1,6 +1,6 @@
-import { remembered } from './lazy';
+import { lazy, remembered } from './lazy';
 import { traitSet, type TraitSet } from './traits';
-import { foodById, type Food, type FoodId } from './vocabulary';
+import { allFoods, foodById, type Food, type FoodId } from './vocabulary';
 
 /** `possible` includes `certain`. */
 export type FoodTraits = { certain: TraitSet; possible: TraitSet };
@@ -82,4 +82,18 @@ export function foodMayHold(id: FoodId, other: FoodId): boolean {
     possibleSources.includes(other) ||
     foodLineage(other).some((kind) => kind === id || openSources.includes(kind))
   );
+}
+
+const foodsByPart = lazy(() => {
+  const table = new Map<FoodId, FoodId[]>(allFoods().map(({ id }) => [id, []]));
+  for (const food of allFoods()) {
+    const { possibleSources, openSources } = makeup(food);
+    for (const part of [...possibleSources, ...openSources]) table.get(part)?.push(food.id);
+  }
+  return table;
+});
+
+/** Holds every food for which `foodMayHold` is true, so that a search need not ask of the rest. */
+export function foodsRelatedTo(other: FoodId): ReadonlySet<FoodId> {
+  return new Set(foodLineage(other).flatMap((kind) => foodsByPart().get(kind) ?? []));
 }

@@ -1,5 +1,5 @@
 import { foodById, foodName, foodNamed, type FoodId } from '../food';
-import type { Language } from '../language';
+import type { Language, Translated } from '../language';
 import { AND, anyWordOf, OR } from '../words';
 import { kindTerms } from './food-terms';
 import { namesStarting, namesWithWord, type KnownName } from './lexicon';
@@ -59,6 +59,10 @@ export function ingredientsTyped(text: string, language: Language): string[] {
   return [...new Set(splitIngredients(text).map((name) => foodNamed(name, language) ?? name))];
 }
 
+/** Nobody leaves out "nut". */
+const NUTS: Translated = { en: 'nuts', es: 'frutos secos', fr: 'fruits à coque', ar: 'مكسرات' };
+
 export function ingredientLabel(ingredient: string, language: Language): string {
+  if (ingredient === 'nut') return NUTS[language];
   return foodById(ingredient) ? foodName(ingredient, language) : ingredient;
 }

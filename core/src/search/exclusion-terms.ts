@@ -7,7 +7,15 @@ import {
   type DishReading,
   type Exclusion,
 } from '../diet-check';
-import { foodTraits, TRAITS, traitSet, type FoodId, type LineFood, type TraitSet } from '../food';
+import {
+  foodsRelatedTo,
+  foodTraits,
+  TRAITS,
+  traitSet,
+  type FoodId,
+  type LineFood,
+  type TraitSet,
+} from '../food';
 import { remembered } from '../food/lazy';
 import { byTerms } from './by-terms';
 import { NO_INGREDIENTS } from './columns';
@@ -36,12 +44,17 @@ function foodTerm({ food, sure }: DishFood): string {
   return READ_FOOD + [food.id, ...suffix].join('.');
 }
 
-function foodOfTerm(term: string): { term: string; food: LineFood; sure: boolean } {
+function foodOfTerm(term: string): {
+  term: string;
+  food: LineFood;
+  sure: boolean;
+  addsDoubts: boolean;
+} {
   const [id = '', ...suffix] = term.slice(READ_FOOD.length).split('.');
   const [unsure = 0, freeOf = 0, perhapsFreeOf = 0, added = 0] = suffix.map((n) => parseInt(n, 36));
   const { certain, possible } = foodTraits(id);
   const food = { id, certain, possible: possible | added, freeOf, perhapsFreeOf };
-  return { term, food, sure: !unsure };
+  return { term, food, sure: !unsure, addsDoubts: added !== 0 };
 }
 
 /** What a search document keeps of a dish's reading. */
@@ -71,7 +84,9 @@ const conditionsForFood = byTerms((index) => {
   const read = index.termsStarting(READ_FOOD).map(foodOfTerm);
   return remembered((avoided: FoodId): ExclusionConditions => {
     const terms = { contains: [] as string[], 'check-label': [UNREAD, UNLISTED] };
-    for (const { term, food, sure } of read) {
+    const related = foodsRelatedTo(avoided);
+    for (const { term, food, sure, addsDoubts } of read) {
+      if (!addsDoubts && !related.has(food.id)) continue;
       const verdict = verdictOnFood(food, sure, avoided);
       if (verdict !== 'none-found') terms[verdict].push(term);
     }

@@ -82,6 +82,8 @@ const WAYS = {
     ...typed('fr', 'sans porc'),
   ],
   mushroom: [...named('mushroom', 'mushrooms'), ...typed('fr', 'sauf champignons')],
+  almond: named('almond'),
+  wheat: named('wheat'),
   walnut: named('walnut', 'wallnuts'),
 };
 
