@@ -56,6 +56,21 @@ describe('the vocabulary', () => {
     expect(misread).toEqual([]);
   });
 
+  it('finds every one-word Arabic nut, meat and dairy food behind "with" and "and"', () => {
+    const groups = new Set<string | undefined>(['nuts', 'meat', 'dairy']);
+    const missed = names
+      .filter(
+        ({ id, language, name }) =>
+          language === 'ar' && !name.includes(' ') && groups.has(foodById(id)?.group),
+      )
+      .flatMap(({ id, name }) =>
+        ['ب', 'و', 'بال', 'وال']
+          .map((prefix) => `${prefix}${name.replace(/^ال/, '')}`)
+          .filter((line) => !readLineFoods(line, 'ar').foods.some((food) => food.id === id)),
+      );
+    expect(missed).toEqual([]);
+  });
+
   it('lists no allergen or animal food as a harmless word of the same language', () => {
     const harmless = new Set(
       LANGUAGES.flatMap((code) => phraseKeys(HARMLESS_WORDS[code]).map((key) => `${code} ${key}`)),

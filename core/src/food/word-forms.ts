@@ -70,6 +70,9 @@ function arabicForms(key: string, isKnown: (key: string) => boolean): WordForm[]
   const base = arabicBase(key, isKnown);
   const masculine = base.replace(/(...)ه$/, '$1');
   const keys = masculine !== base && isKnown(masculine) ? [base, masculine] : [base];
+  // بالحليب is known whole from the name أرز بالحليب, and must still be milk anywhere else.
+  const stem = base.replace(/^[بو]ال(?=...)/, '');
+  if (stem !== base && isKnown(stem)) keys.push(stem);
   return keys.map((form) => ({ key: form, languages: IN.ar }));
 }
 

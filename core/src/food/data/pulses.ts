@@ -31,17 +31,17 @@ silken tofu | tofu sedoso | tofu soyeux | توفو حريري | is:tofu
 smoked tofu, marinated tofu, baked tofu | tofu ahumado | tofu fumé | توفو مدخن | is:tofu may:soy-sauce,sesame
 fried tofu, tofu puff, aburaage, inari | tofu frito | tofu frit | توفو مقلي | is:tofu may:soy-sauce
 tempeh | tempeh | tempeh | تمبيه | of:soybean may:barley
-soy protein, TVP, textured vegetable protein, textured soy protein, soy mince, soy curl, soy chunk, soya mince, soya curl, soya chunk, soya granules, meal maker, soyrizo, soy chorizo, soy crumbles, soya nugget, soy nugget | soja texturizada, carne de soja | protéine de soja | بروتين الصويا | of:soybean may:wheat
-meat substitute, Quorn, Quorn mince, veggie burger, veggie sausage, veggie mince, vegetable burger, vegetable sausage, vegetable mince | carne vegetal | steak végétal, haché végétal | بديل اللحم | may:soybean,wheat any:egg,milk,nut
-plant mince, Beyond Meat, Beyond Beef, Beyond Burger, Beyond Sausage, Impossible Burger, Impossible Beef, Impossible meat, Gardein, Tofurky, Field Roast, mock meat, mock duck, mock chicken, chick'n, veggie crumbles, meatless crumbles, veggie dog, facon | carne vegana, Heura | simili-carne, viande végétale | لحم نباتي خالص | is:meat-substitute
+soy protein, TVP, textured vegetable protein, textured soy protein, soy mince, soy curl, soy chunk, soya mince, soya curl, soya chunk, soya granules, meal maker, soyrizo, soy chorizo, soy crumbles, soya nugget, soy nugget | soja texturizada, carne de soja, carne de soya | protéine de soja | بروتين الصويا | of:soybean may:wheat
+meat substitute, Quorn, Quorn mince, veggie burger, veggie sausage, veggie mince, vegetable burger, vegetable sausage, vegetable mince, MorningStar, Boca burger, Boca crumbles, Linda McCartney sausage, veggie ham, veggie meatball, veggie ground, veggie ground round, veggie chicken, veggie chorizo, veggie pepperoni, veggie nugget, faux meat, fake meat, faux chicken, fake chicken, chicken substitute, chicken alternative, meat alternative, beef substitute, ground beef substitute, ground meat substitute | carne vegetal | steak végétal, haché végétal | بديل اللحم | may:soybean,wheat any:egg,milk,nut
+plant mince, Beyond Meat, Beyond Beef, Beyond Burger, Beyond Sausage, Impossible Burger, Impossible Beef, Impossible meat, Gardein, Tofurky, Field Roast, mock meat, mock duck, mock chicken, chick'n, veggie crumbles, meatless crumbles, veggie dog, facon, Lightlife, Oumph, Vivera, Daring chicken, seitan chicken, soy chicken, plant chicken, tempeh sausage, soy sausage, tofu sausage, seitan sausage, lentil meat, mock tuna | carne vegana, Heura | simili-carne, viande végétale | لحم نباتي خالص | is:meat-substitute
 mycoprotein | micoproteína | mycoprotéine | بروتين فطري | is:meat-substitute may:egg,milk
 bean burger, black bean burger, lentil burger | hamburguesa de legumbres | galette végétale | برغر البقول | is:meat-substitute of:legume may:egg,nut
-plant bacon, tempeh bacon, coconut bacon, mushroom bacon, tofu bacon, eggplant bacon, veggie bacon | beicon vegetal | lardon végétal, lardons végétaux | بيكون نباتي خالص | is:meat-substitute may:mushroom,coconut,eggplant,tofu
+plant bacon, tempeh bacon, coconut bacon, mushroom bacon, tofu bacon, eggplant bacon, veggie bacon, shiitake bacon, rice paper bacon, seitan bacon, carrot bacon, Bac-Os, imitation bacon, imitation bacon bits, fake bacon, faux bacon | beicon vegetal | lardon végétal, lardons végétaux | بيكون نباتي خالص | is:meat-substitute may:mushroom,coconut,eggplant,tofu
 aquafaba, chickpea water, chickpea liquid, chickpea brine | aquafaba | aquafaba | ماء الحمص | of:chickpea
-hummus, houmous, hommus, humus, hoummos | hummus, humus | houmous, hoummous, hummus | حمص بطحينة, حمص بالطحينة | of:chickpea,tahini may:garlic
+hummus, houmous, hommus, humus, hoummos | hummus, humus | houmous, hoummous, hummus | حمص بالطحينة | of:chickpea,tahini may:garlic
 falafel, falafel mix | falafel | falafel | فلافل, طعمية | may:chickpea,fava-bean,wheat,sesame
 red bean paste, anko | anko | pâte de haricot rouge | معجون الفاصوليا الحمراء | of:adzuki-bean may:lard
-pork and beans | alubias con cerdo, fabada | fèves au lard, cassoulet | فاصوليا بلحم الخنزير | of:bean,pork may:wheat
+pork and beans | alubias con cerdo, fabada | fèves au lard, cassoulet | فاصوليا مع لحم الخنزير | of:bean,pork may:wheat
 natto | natto | natto | ناتو | of:soybean may:soy-sauce,fish,mustard
 fermented tofu, fermented bean curd | tofu fermentado | tofu fermenté | توفو مخمر | of:tofu may:wheat,alcohol,sesame
 okara | okara | okara | أوكارا | of:soybean
