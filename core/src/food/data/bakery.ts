@@ -35,7 +35,9 @@ simit, kaak | simit | simit | سميط | is:bread of:sesame
 tortilla, wrap | tortilla | tortilla, wrap | تورتيلا, تورتيا, خبز تورتيلا | any:flour,corn
 flour tortilla, wheat tortilla, tortilla wrap, burrito wrap | tortilla de harina, tortilla de trigo | tortilla de blé | تورتيلا القمح | is:tortilla of:flour
 corn tortilla, taco shell, tostada, hard taco shell, tostada shell | tortilla de maíz | tortilla de maïs | تورتيلا الذرة | is:tortilla of:corn
-grain-free tortilla, almond flour tortilla, cassava tortilla, cassava flour tortilla, coconut wrap | tortilla de yuca | tortilla de manioc | تورتيلا الكسافا | is:tortilla may:almond,coconut,cassava
+grain-free tortilla, almond flour tortilla, cassava tortilla, cassava flour tortilla, coconut wrap, Siete tortilla, paleo tortilla | tortilla de yuca | tortilla de manioc | تورتيلا الكسافا | is:tortilla may:almond,coconut,cassava
+cloud bread, oopsie bread, chaffle | pan nube | pain nuage | خبز السحاب | of:egg,cheese may:almond
+keto bread, paleo bread, grain-free bread, low-carb bread, keto bun, keto tortilla, keto wrap, fathead dough | pan keto | pain keto | خبز كيتو | may:nut,egg,cheese,wheat,soybean
 injera | injera | injera | إنجيرا | of:teff may:wheat
 cornbread, corn bread | pan de maíz | pain de maïs | خبز الذرة | of:cornmeal may:flour,egg,milk,honey
 breadcrumbs, breadcrumb, bread crumb, breaded, crumbed, breading, cracker meal, coating mix, fish fry mix, pangrattato | pan rallado, pan molido, pan rayado, empanizador, empanado | chapelure, panure | بقسماط, فتات الخبز, قرشلة | of:bread
@@ -58,7 +60,7 @@ brik pastry, spring roll wrapper, spring roll pastry, egg roll wrapper | pasta b
 kataifi, kadaif | kataifi | kadaïf | كنافة | is:pastry
 choux pastry, profiterole, éclair, cream puff | pasta choux, profiterol | pâte à choux, chouquette, profiterole, éclair | عجينة الشو | is:pastry of:egg,butter
 dumpling wrapper, wonton wrapper, wonton skin, won ton wrapper, won ton skin, gyoza wrapper, gyoza skin, dumpling skin, empanada dough, empanada disc, empanada wrapper, potsticker wrapper | oblea, masa de empanadilla, tapa de empanada | pâte à raviolis, feuille à raviolis | عجينة ونتون | is:dough may:egg
-crescent roll, crescent dough, crescent roll dough | masa de cruasán | pâte à croissant | عجينة كرواسون | is:dough may:milk,soybean
+crescent roll, crescent dough, crescent roll dough, Pillsbury Grands | masa de cruasán | pâte à croissant | عجينة كرواسون | is:dough may:milk,soybean
 cookie dough | masa de galleta | pâte à biscuit, pâte à cookie | عجينة بسكويت | is:dough may:butter,egg,soybean,nut
 bread dough | masa de pan | pâte à pain | عجينة خبز | is:dough
 dumpling, wonton, gyoza, pierogi, potsticker, pot sticker, dim sum, momo, mandu, pelmeni, perogy, perogies, empanada, won ton | empanadilla, empanada | gyoza | دمبلنغ, شيش برك | of:flour may:meat,shrimp,egg,milk,soybean,sesame
@@ -84,6 +86,7 @@ Yorkshire pudding, popover | pudin de Yorkshire | Yorkshire pudding | بودين
 crumb crust, graham cracker crust, graham crust, cookie crust, Oreo crust, biscuit base | base de galleta | fond biscuité | قاعدة بسكويت | of:flour may:butter,soybean,honey
 vol-au-vent | volován | vol-au-vent | فولوفان | of:puff-pastry
 Danish pastry, pain au chocolat, cinnamon roll, cinnamon bun | napolitana, rollo de canela | pain au chocolat, viennoiserie, chocolatine | سينابون | of:flour may:butter,egg,nut,soybean,chocolate,cinnamon
+bear claw, almond croissant | cruasán de almendra | croissant aux amandes | كرواسون باللوز | of:flour,almond,butter may:egg
 churro | churro | chichi | تشورو | of:flour may:egg,butter
 Bakewell, Bakewell tart, Battenberg, financier, friand, dacquoise | tarta de Santiago | galette des rois, dacquoise, amandine | تارت بيكويل | of:almond,egg may:flour,butter
 cheesecake | tarta de queso | gâteau au fromage | تشيز كيك | of:cream-cheese may:egg,flour,gelatine,nut
@@ -96,7 +99,8 @@ tamale | tamal | tamal | تامالي | of:cornmeal may:lard,meat,cheese
 pakora, bhaji, onion bhaji, bhajia | pakora | pakora | باكورا | of:chickpea-flour may:wheat,onion
 croquette, arancini | croqueta | croquette | كروكيت | of:breadcrumbs may:milk,egg,meat,fish
 cauliflower crust, cauliflower pizza crust, cauliflower pizza base | masa de coliflor | pâte de chou-fleur | عجينة القرنبيط | of:cauliflower may:cheese,egg,almond
-almond cracker, almond flour cracker | galleta salada de almendra | cracker aux amandes | مقرمشات اللوز | of:almond
+almond cracker, almond flour cracker, Simple Mills cracker | galleta salada de almendra | cracker aux amandes | مقرمشات اللوز | of:almond
+almond flour crust, almond flour pie crust, almond flour pizza crust | base de almendra | pâte aux amandes | عجينة دقيق اللوز | of:almond may:butter,egg
 buckwheat galette, galette de sarrasin | crepe de sarraceno | galette de sarrasin, galette de blé noir | كريب الحنطة السوداء | of:buckwheat may:wheat,egg,milk
 strudel, apple turnover | strudel | chausson aux pommes, strudel | شترودل | of:flour may:butter,nut,egg
 cannoli, cannoli shell | cannoli | cannoli | كانولي | of:flour may:ricotta,egg,lard,pistachio

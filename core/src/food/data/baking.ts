@@ -12,11 +12,11 @@ barley flour | harina de cebada | farine d'orge | دقيق شعير, طحين ش
 oat flour | harina de avena | farine d'avoine | دقيق شوفان, طحين شوفان | of:oats
 rice flour, glutinous rice flour, sweet rice flour, sticky rice flour, mochiko | harina de arroz | farine de riz, crème de riz | دقيق أرز, دقيق رز, طحين أرز, طحين رز | of:rice
 chickpea flour, gram flour, garbanzo flour, besan, garbanzo bean flour, chana flour, chick pea flour, sattu | harina de garbanzo | farine de pois chiche | دقيق حمص, طحين حمص | of:chickpea
-buckwheat flour | harina de trigo sarraceno | farine de sarrasin, farine de blé noir | دقيق الحنطة السوداء | of:buckwheat
+buckwheat flour, kuttu atta | harina de trigo sarraceno | farine de sarrasin, farine de blé noir | دقيق الحنطة السوداء | of:buckwheat
 coconut flour | harina de coco | farine de coco | دقيق جوز الهند, طحين جوز الهند | of:coconut
 chestnut flour | harina de castaña | farine de châtaigne | دقيق الكستناء | of:chestnut
 soy flour, soya flour | harina de soja | farine de soja | دقيق الصويا | of:soybean
-millet flour, ragi flour, bajra flour | harina de mijo | farine de millet | دقيق الدخن | of:millet
+millet flour, ragi flour, bajra flour, bajra atta, ragi atta | harina de mijo | farine de millet | دقيق الدخن | of:millet
 starch | almidón, fécula | fécule, amidon | نشا, نشاء | any:wheat
 cornstarch, cornflour, corn starch, corn flour, maize starch, Clear Jel, ClearJel, cornstarch slurry | maicena, maizena, almidón de maíz, fécula de maíz | fécule de maïs, amidon de maïs, Maïzena | نشا ذرة, نشاء ذرة | is:starch of:corn
 potato starch, potato flour | fécula de patata, fécula de papa, almidón de patata, almidón de papa | fécule de pomme de terre | نشا البطاطس, نشا البطاطا | is:starch of:potato
@@ -37,7 +37,7 @@ jam sugar, preserving sugar, gelling sugar | azúcar gelificante | sucre gélifi
 cinnamon sugar | azúcar con canela | sucre à la cannelle | سكر القرفة | is:sugar of:cinnamon
 maple sugar | azúcar de arce | sucre d'érable | سكر القيقب | is:sugar
 date sugar | azúcar de dátil | sucre de datte | سكر التمر | is:sugar of:date
-sweetener, stevia, erythritol, xylitol, sucralose, Splenda, monk fruit, allulose, monkfruit, Swerve, Truvia, Lakanto, Sukrin, Canderel, saccharin, aspartame, maltitol, sorbitol, isomalt, sugar substitute, sugar replacement, sugar alternative | edulcorante, estevia, eritritol, endulzante, sacarina, xilitol, sucralosa, stevia, alulosa | édulcorant, stévia, érythritol, xylitol, aspartame | محلي صناعي, ستيفيا
+sweetener, stevia, erythritol, xylitol, sucralose, Splenda, monk fruit, allulose, monkfruit, Swerve, Truvia, Lakanto, Sukrin, Canderel, saccharin, aspartame, maltitol, sorbitol, isomalt, sugar substitute, sugar replacement, sugar alternative, Besti, BochaSweet, Pyure, Xyla, Natvia, Swerve confectioners, Swerve confectioner's sugar, confectioners sweetener, confectioners erythritol, confectioners Swerve, tagatose | edulcorante, estevia, eritritol, endulzante, sacarina, xilitol, sucralosa, stevia, alulosa | édulcorant, stévia, érythritol, xylitol, aspartame | محلي صناعي, ستيفيا
 syrup, simple syrup, sugar syrup, pancake syrup, cane syrup, sorghum syrup, yacon syrup, gomme syrup, Rooh Afza, rose syrup | almíbar, jarabe, sirope | sirop | قطر, شيرة, شربات, شراب
 maple syrup, maple | sirope de arce, jarabe de arce, miel de maple | sirop d'érable | شراب القيقب | is:syrup
 golden syrup | sirope dorado | sirop doré | شراب ذهبي | is:syrup
@@ -63,7 +63,7 @@ sulphite, sulfite, sodium metabisulphite, potassium metabisulphite, Campden tabl
 gelatine, gelatin, Knox | gelatina, grenetina, cola de pescado | gélatine | جيلاتين | has:gelatine may:pork,beef,fish
 agar, agar-agar, China grass, kanten | agar, agar-agar | agar-agar | أغار, أجار
 pectin, Sure-Jell, Certo | pectina | pectine | بكتين
-xanthan gum, xanthan, xantham gum | goma xantana, xantana | gomme xanthane, gomme de xanthane | صمغ الزانثان
+xanthan gum, xanthan, xantham gum, konjac flour | goma xantana, xantana | gomme xanthane, gomme de xanthane | صمغ الزانثان
 guar gum | goma guar | gomme de guar | صمغ الغوار
 gum arabic, gond, acacia gum | goma arábiga | gomme arabique | صمغ عربي
 lecithin | lecitina | lécithine | ليسيثين | may:soybean,egg
@@ -80,8 +80,8 @@ rose water, rosewater | agua de rosa | eau de rose | ماء ورد, ماورد
 orange blossom water, orange flower water, orange blossom | agua de azahar, azahar | eau de fleur d'oranger, fleur d'oranger | ماء زهر, مازهر
 cocoa, cocoa powder, cacao, cacao powder | cacao | cacao | كاكاو
 cocoa nib, cacao nib | nib de cacao | grué de cacao | حبيبات الكاكاو | of:cocoa
-cocoa butter, cacao butter | manteca de cacao | beurre de cacao | زبدة الكاكاو | of:cocoa
-carob, carob chip | algarroba | caroube | خروب
+cocoa butter, cacao butter, shea butter | manteca de cacao | beurre de cacao | زبدة الكاكاو | of:cocoa
+carob, carob chip, carob flour, mesquite flour | algarroba | caroube | خروب
 chocolate, couverture, choc, cooking chocolate, chocolat, choco | chocolate | chocolat | شوكولاتة, شوكولا, شيكولاتة, شوكولاته, شكولاتة | of:cocoa may:milk,soybean
 dark chocolate, bittersweet chocolate, semisweet chocolate, semi-sweet chocolate, plain chocolate, bitter chocolate, dark choc | chocolate negro, chocolate amargo, chocolate fondant, chocolate de cobertura, chocolate semiamargo | chocolat noir, chocolat pâtissier, chocolat à cuire, chocolat dessert, chocolat mi-sucré | شوكولاتة داكنة, شوكولاتة سوداء, شوكولاتة خام | is:chocolate
 unsweetened chocolate, baking chocolate, cacao paste, cocoa mass, cacao mass | pasta de cacao | pâte de cacao, masse de cacao | كتلة الكاكاو | is:dark-chocolate
@@ -90,7 +90,7 @@ white chocolate, white chocolate chip, white choc, white choc chip, white baking
 chocolate chip, choc chip, chocolate morsel, chocolate chunk, choco chip, chocochip, Toll House morsel, semisweet morsel, semi-sweet morsel, chocolate pastille, chocolate callet | pepita de chocolate, chispa de chocolate, gota de chocolate | pépite de chocolat, brisure de chocolat | رقائق شوكولاتة, حبيبات شوكولاتة | is:chocolate
 ruby chocolate, blond chocolate, Dulcey, caramelised white chocolate | chocolate rubí | chocolat blond, chocolat rubis | شوكولاتة روبي | is:chocolate of:milk
 ganache | ganache | ganache | غاناش, جناش | of:chocolate,cream
-marzipan, almond paste, almond filling | mazapán, pasta de almendra | pâte d'amande, massepain | مرزبان, عجينة اللوز | of:almond,sugar may:egg
+marzipan, almond paste, almond filling | mazapán, pasta de almendra, panellet | pâte d'amande, massepain | مرزبان, عجينة اللوز | of:almond,sugar may:egg
 frangipane | franchipán | frangipane, crème d'amande | فرانجيبان | of:almond,butter,egg may:flour
 icing, frosting, glaze, frosting mix, icing pen, writing icing | glaseado | glaçage, nappage | كريمة تزيين | of:sugar any:butter,egg,soybean
 buttercream | crema de mantequilla | crème au beurre | كريمة الزبدة | is:icing of:butter
@@ -114,7 +114,10 @@ pumpkin pie filling, pumpkin pie mix | relleno de calabaza | garniture à la cit
 tigernut flour, tiger nut flour | harina de chufa | farine de souchet | دقيق حب العزيز | of:tiger-nut
 banana flour, plantain flour | harina de plátano | farine de banane | دقيق الموز | of:banana
 sunflower seed flour, sunflower flour | harina de girasol | farine de tournesol | دقيق دوار الشمس | of:sunflower-seed
+sesame flour, sesame seed flour, sesame meal | harina de sésamo | farine de sésame | دقيق السمسم | of:sesame
+seed flour, pumpkin seed flour, pumpkin seed meal, hemp flour, hemp seed flour, chia flour | harina de semillas | farine de graines | دقيق البذور | may:pumpkin-seed,hemp-seed,chia-seed
 pea flour | harina de guisante | farine de pois | دقيق البازلاء | of:pea
+bean flour, fava bean flour, garfava flour, white bean flour, black bean flour, mung bean flour, moong flour, urad flour | harina de habas | farine de fèves | دقيق الفول | of:bean
 peanut flour, peanut powder, peanut butter powder, powdered peanut butter, PBfit | cacahuete en polvo | poudre de cacahuète | مسحوق الفول السوداني | of:peanut
 kinako | kinako | kinako | كيناكو | of:soybean
 baker's ammonia, ammonium carbonate, hartshorn | carbonato de amonio | carbonate d'ammonium | نشادر
@@ -122,7 +125,7 @@ lye, lye water, kansui, sodium hydroxide, pickling lime, calcium hydroxide | sos
 calcium chloride, calcium lactate, nigari, gypsum, alum | cloruro de calcio | chlorure de calcium | كلوريد الكالسيوم
 sodium citrate | citrato de sodio | citrate de sodium | سترات الصوديوم
 ascorbic acid, vitamin C, malic acid, tartaric acid, lactic acid | ácido ascórbico | acide ascorbique | حمض الأسكوربيك
-carrageenan, gellan, sodium alginate, Irish moss, sea moss | carragenina, alginato | carraghénane, alginate | كاراجينان
+carrageenan, gellan, sodium alginate, Irish moss, sea moss, sea moss gel, Irish moss gel | carragenina, alginato | carraghénane, alginate | كاراجينان
 locust bean gum, tara gum, tragacanth, tylose, CMC, methylcellulose, glucomannan | goma garrofín | gomme de caroube | صمغ الخروب
 inulin, oat fiber, oat fibre, bamboo fiber, acacia fiber | inulina | inuline | إينولين
 bread improver, dough enhancer, dough conditioner | mejorante panario | améliorant | محسن خبز | may:wheat,soybean

@@ -3,14 +3,14 @@ stock, broth, bouillon, consommé, bullion, court bouillon, stock concentrate | 
 chicken stock, chicken broth, chicken bone broth, chicken consommé | caldo de pollo, caldo de ave, caldo de gallina, consomé de pollo, consomé de ave, consomé de gallina, fondo de pollo | bouillon de poulet, bouillon de volaille, bouillon de poule, fond de poulet, fond de volaille, fond de poule, fond blanc | مرق دجاج, مرق فراخ, شوربة دجاج, شوربة فراخ | is:stock of:chicken
 chicken stock cube, chicken bouillon, chicken base, chicken bouillon cube, chicken cube, chicken powder, chicken stock powder, chicken granules, chicken stock pot | pastilla de caldo de pollo, pastilla de pollo, cubito de pollo, cubito de caldo de pollo | cube de bouillon de volaille, cube de volaille | مكعب مرق دجاج | is:chicken-stock,stock-cube may:milk,egg
 beef stock, beef broth, beef consommé, beef bone broth, au jus | caldo de res, caldo de ternera | bouillon de bœuf, fond de bœuf | مرق بقري, مرق لحم بقري | is:stock of:beef
-beef stock cube, beef bouillon, beef base, beef bouillon cube, beef stock powder, beef stock pot, Oxo, Bovril | pastilla de caldo de carne, cubito de carne | cube de bouillon de bœuf | مكعب مرق لحم | is:beef-stock,stock-cube may:milk
+beef stock cube, beef bouillon, beef base, beef bouillon cube, beef stock powder, beef stock pot, Oxo, Bovril | pastilla de caldo de carne, cubito de carne | cube de bouillon de bœuf, Viandox | مكعب مرق لحم | is:beef-stock,stock-cube may:milk
 meat stock, meat broth, bone broth, brown stock | caldo de carne, caldo de huesos, caldo de cocido | bouillon de viande, fond brun | مرق لحم, مرق عظام | is:stock of:meat
 veal stock, veal broth, demi-glace, glace de viande | fondo de ternera | fond de veau, bouillon de veau, glace de viande, demi-glace | مرق عجل | is:stock of:veal
 lamb stock, lamb broth | caldo de cordero | bouillon d'agneau, fond d'agneau | مرق ضأن | is:stock of:lamb
 turkey stock, turkey broth | caldo de pavo | bouillon de dinde | مرق ديك رومي | is:stock of:turkey
 fish stock, fish broth, seafood stock, seafood broth | caldo de pescado, fumet de pescado, fumet, pastilla de caldo de pescado | fumet de poisson, bouillon de poisson, fumet | مرق سمك | is:stock of:fish may:shellfish
 vegetable stock, vegetable broth, veggie broth, veggie stock, veg broth, veg stock, no-chicken broth, no-chicken base, no-chicken bouillon, chicken style stock, chicken style broth, no-beef broth | caldo de verdura, caldo vegetal | bouillon de légume | مرق خضار, مرق خضروات | is:stock
-vegetable stock cube, vegetable bouillon, vegetable bouillon cube, vegetable base, vegetable stock powder, vegetable stock pot, veggie bouillon, veggie stock cube, veggie bouillon cube, veg bouillon, veg stock cube, veg bouillon cube, vegetable cube, vegetable granules, Vegeta | pastilla de caldo de verdura, pastilla de verdura, cubito de verdura, cubito de caldo de verdura | cube de bouillon de légume, cube de légume | مكعب مرق خضار, مكعب خضار | is:vegetable-stock,stock-cube
+vegetable stock cube, vegetable bouillon, vegetable bouillon cube, vegetable base, vegetable stock powder, vegetable stock pot, veggie bouillon, veggie stock cube, veggie bouillon cube, veg bouillon, veg stock cube, veg bouillon cube, vegetable cube, vegetable granules, Vegeta, Marigold bouillon, Marigold bouillon powder, Better Than Bouillon no-chicken base, Better Than Bouillon vegetable base, Better Than Bouillon no-beef base | pastilla de caldo de verdura, pastilla de verdura, cubito de verdura, cubito de caldo de verdura | cube de bouillon de légume, cube de légume | مكعب مرق خضار, مكعب خضار | is:vegetable-stock,stock-cube
 mushroom stock, mushroom broth, mushroom bouillon | caldo de setas | bouillon de champignon | مرق الفطر | is:vegetable-stock of:mushroom
 dashi, Hondashi, dashi powder | dashi | dashi | داشي | is:stock of:kombu,bonito-flakes
 stock cube, bouillon cube, Maggi cube, stock powder, stock pot cube, bouillon powder, bouillon granules, bouillon paste, Better Than Bouillon, Knorr cube | pastilla de caldo, cubito de caldo, cubo de caldo, Avecrem, caldo en polvo, cubito Maggi | cube de bouillon, bouillon cube, Kub Or, cube Maggi, tablette de bouillon | مكعب مرق, مكعب ماجي, ماجي | is:stock may:wheat,soybean any:meat,milk
@@ -50,7 +50,7 @@ kecap manis, sweet soy sauce, ketjap manis, ketjap, kecap | kecap manis | sauce 
 mushroom soy sauce, vegetarian stir-fry sauce, Golden Mountain sauce | salsa de soja con setas | sauce soja aux champignons | صلصة صويا بالفطر | is:soy-sauce
 tamari, tamari soy sauce, liquid aminos, Bragg's aminos, aminos | tamari | tamari | تماري | is:sauce of:soybean
 coconut aminos, coco aminos | aminos de coco | aminos de coco | أمينو جوز الهند | is:sauce of:coconut
-Maggi seasoning, Maggi, seasoning sauce | jugo Maggi | arôme Maggi, Viandox | صلصة ماجي | is:sauce may:wheat,soybean
+Maggi seasoning, Maggi, seasoning sauce | jugo Maggi | arôme Maggi | صلصة ماجي | is:sauce may:wheat,soybean
 teriyaki | teriyaki | teriyaki | ترياكي | is:sauce of:soy-sauce may:mirin,sesame
 ponzu, mentsuyu, tsuyu, tentsuyu | ponzu | ponzu | بونزو | is:sauce of:soy-sauce may:fish,mirin
 hoisin | hoisin | hoisin | هويسن | is:sauce of:soybean may:wheat,sesame,peanut,garlic
@@ -139,7 +139,7 @@ curry paste | pasta de curry | pâte de curry | معجون كاري | of:chilli 
 Thai curry paste, red curry paste, green curry paste, yellow curry paste, Thai red curry paste, Thai green curry paste, Thai yellow curry paste, red Thai curry paste, green Thai curry paste | pasta de curry tailandés, pasta de curry rojo, pasta de curry verde | pâte de curry thaï, pâte de curry rouge, pâte de curry vert | معجون كاري تايلندي, معجون كاري أحمر, معجون كاري أخضر | is:curry-paste may:shrimp,fish
 massaman paste, massaman curry paste, massaman, panang curry paste, panang paste, panang | pasta massaman | pâte massaman | معجون ماسامان | is:curry-paste may:shrimp,fish,peanut
 laksa paste, laksa, rendang paste, rendang | pasta laksa | pâte laksa | معجون لاكسا | is:curry-paste may:shrimp,fish,nut,soybean
-korma paste, korma, korma curry paste, korma sauce, butter chicken sauce, tikka masala sauce, tikka sauce | pasta korma | pâte korma | معجون كورما | is:curry-paste may:nut,milk,coconut,mustard-seed
+korma paste, korma, korma curry paste, korma sauce, butter chicken sauce, tikka masala sauce, tikka sauce, pasanda, pasanda paste | pasta korma | pâte korma | معجون كورما | is:curry-paste may:nut,milk,coconut,mustard-seed
 tikka paste, tandoori paste, tikka masala paste, tikka curry paste, Madras paste, Madras curry paste, balti paste, vindaloo paste, rogan josh paste, jalfrezi paste | pasta tandoori | pâte tandoori | معجون تندوري | is:curry-paste may:mustard-seed,milk
 curry | guiso al curry | plat au curry | طبق كاري | may:curry-powder any:meat,shrimp,milk,nut
 shrimp paste, belacan, terasi, bagoong, kapi, saeujeot, salted shrimp, balichão | pasta de gambas, pasta de camarón | pâte de crevette | معجون الروبيان | of:shrimp
@@ -189,11 +189,12 @@ tomato with chillies, Rotel, Ro-Tel | tomate con chile | tomate au piment | طم
 recaito, green seasoning | recaíto | épis haïtien | ريكايتو | of:cilantro,onion,garlic may:celery
 ssamjang, chunjang, tianmianjiang, sweet bean sauce, yellow bean sauce, taucu | ssamjang | ssamjang | سامجانغ | of:soybean may:wheat,sesame
 curry roux, Japanese curry roux, Golden Curry | roux de curry | roux de curry | مكعبات الكاري | of:curry-powder,flour may:milk,soybean,meat,peanut,honey
-Vegenaise, veganaise, aquafaba mayo, aquafaba mayonnaise | veganesa | véganaise | فيجانيز | may:soybean,mustard-seed
+Vegenaise, veganaise, aquafaba mayo, aquafaba mayonnaise, tofu mayo, tofu mayonnaise, soy mayo | veganesa, mayonesa vegetal | véganaise, mayonnaise végétale | فيجانيز | may:soybean,mustard-seed
 muhammara | muhammara | mouhammara | محمرة حلبية, محمرة الجوز | of:walnut,red-pepper may:breadcrumbs
+makdous | makdous | makdous | مكدوس | of:eggplant,walnut,red-pepper
 skordalia | skordalia | skordalia | سكورداليا | of:garlic may:almond,walnut,bread,potato
 taramasalata, tarama | taramasalata | tarama | تاراما | of:roe may:bread,egg,milk
-ajo blanco, picada sauce, nogada | ajoblanco, ajo blanco, nogada | ajoblanco | أخو بلانكو | of:nut may:bread,garlic,milk
+ajo blanco, picada sauce, nogada | ajoblanco, ajo blanco, nogada, pepitoria | ajoblanco | أخو بلانكو | of:nut may:bread,garlic,milk
 bagna cauda, anchoïade | bagna cauda | anchoïade | بانيا كاودا | of:anchovy,garlic may:butter
 gremolata, persillade | gremolata | persillade, gremolata | غريمولاتا | of:parsley,garlic
 amba, mango pickle, lime pickle, achar, achaar | encurtido de mango | achard | أجار المانجو | may:mango,lime,mustard-seed,chilli,sesame,asafoetida
@@ -209,5 +210,5 @@ mostarda | mostarda | mostarda | موستاردا | of:fruit,mustard-seed
 aspic | áspic | aspic | أسبيك | of:gelatine may:meat
 chickpea miso | miso de garbanzo | miso de pois chiche | ميسو الحمص | of:chickpea,rice
 creamy dip, French onion dip, onion dip, spinach dip, artichoke dip | dip cremoso | trempette crémeuse | تغميسة كريمية | of:milk may:mayonnaise,wheat,onion,spinach,artichoke
-ceviche | ceviche, cebiche | ceviche | سيفيتشي | may:seafood,lime
+ceviche | ceviche, cebiche, leche de tigre | ceviche | سيفيتشي | may:seafood,lime
 `;

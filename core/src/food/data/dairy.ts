@@ -8,6 +8,7 @@ liquid egg, Egg Beaters, egg powder, powdered egg | huevo líquido, huevina | œ
 century egg, salted egg, salted duck egg | huevo centenario | œuf de cent ans | بيض مملح | is:egg
 ramen egg, soy egg, ajitama | huevo marinado | œuf mariné | بيض الرامن | is:egg of:soy-sauce
 egg replacer, egg substitute | sustituto de huevo | substitut d'œuf | بديل البيض | may:egg,soybean,wheat,lupin
+plant egg replacer, Ener-G, Ener-G egg replacer, powdered egg replacer, egg replacer powder, flegg | sustituto vegetal de huevo | substitut végétal d'œuf | بديل البيض النباتي | may:soybean,wheat,lupin
 milk, cow's milk, cow milk, dairy milk, doodh, Lactaid, Fairlife | leche, leche de vaca | lait, lait de vache | حليب, لبن حليب, حليب بقري, حليب بقر | has:milk,dairy
 whole milk, full cream milk | leche entera | lait entier | حليب كامل الدسم, لبن كامل الدسم | is:milk
 skimmed milk, skim milk, semi-skimmed milk | leche desnatada, leche descremada, leche semidesnatada | lait écrémé, lait demi-écrémé | حليب خالي الدسم, حليب قليل الدسم | is:milk
@@ -24,7 +25,7 @@ butter, sweet cream butter, buttered, makhan, Lurpak, beurre noisette, beurre, b
 unsalted butter, sweet butter | mantequilla sin sal | beurre doux | زبدة غير مملحة | is:butter
 salted butter | mantequilla salada, mantequilla con sal | beurre demi-sel, beurre salé | زبدة مملحة | is:butter
 ghee, clarified butter, desi ghee, niter kibbeh, samneh, smen | ghee, mantequilla clarificada | ghee, beurre clarifié, smen | سمن, سمن بلدي, سمن بقري, سمن حيواني | of:butter
-margarine, oleo, buttery spread, sunflower spread, olive oil spread, baking spread, marg, Stork, Flora spread, Nuttelex, Country Crock, butter substitute, butter spread, low-fat spread, vegetable spread, soft spread, buttery stick, baking block, vegetable oil spread, plant spread | margarina | margarine, beurre végétal | مارغرين, مارجرين, زبدة نباتية | may:milk,soybean
+margarine, oleo, buttery spread, sunflower spread, olive oil spread, baking spread, marg, Stork, Flora spread, Nuttelex, Country Crock, butter substitute, butter spread, low-fat spread, vegetable spread, soft spread, buttery stick, baking block, vegetable oil spread, plant spread, Smart Balance, Becel, Blue Bonnet | margarina | margarine, beurre végétal | مارغرين, مارجرين, زبدة نباتية | may:milk,soybean
 cream | nata, crema, crema de leche | crème | كريمة, قشدة | of:milk
 heavy cream, double cream, whipping cream, heavy whipping cream, thickened cream, pure cream, whipping creme, heavy creme | nata para montar, crema para batir, crema espesa, nata de montar, crema doble | crème entière, crème fleurette, crème liquide, crème à fouetter, crème à battre | كريمة خفق | is:cream
 single cream, light cream, cooking cream, half-and-half, pouring cream, table cream, half n half, media crema, Elmlea | nata para cocinar, nata de cocina, media crema, nata líquida | crème légère, crème à cuisson, crème de table | كريمة طبخ, كريمة طهي | is:cream
@@ -85,22 +86,22 @@ kashkaval, kasseri, kefalotyri | kashkaval | kachkaval | قشقوان, جبن ر
 processed cheese, American cheese, Velveeta, Kraft singles, Cheez Whiz, Laughing Cow, Dairylea, Amul cheese | quesito, queso fundido, tranchete, queso amarillo | fromage fondu, Vache qui rit, cancoillotte | جبن مطبوخ, جبن مثلثات | is:cheese
 plant milk, plant-based milk, non-dairy milk, nondairy milk, vegan milk, dairy-free milk, milk alternative, milk substitute, mylk | leche vegetal, bebida vegetal | lait végétal, boisson végétale, lait végétal nature | حليب نباتي | any:soybean,nut,oats
 soy milk, soya milk, soymilk | leche de soja, leche de soya, bebida de soja, bebida de soya | lait de soja | حليب صويا | is:plant-milk of:soybean
-almond milk, almondmilk, Almond Breeze, almond creamer, almond cream, almond milk creamer | leche de almendra, bebida de almendra | lait d'amande | حليب لوز | is:plant-milk of:almond
+almond milk, almondmilk, Almond Breeze, almond creamer, almond cream, almond milk creamer, Almond Breeze milk, almond barista milk | leche de almendra, bebida de almendra | lait d'amande | حليب لوز | is:plant-milk of:almond
 cashew milk, cashew cream, cashewmilk | leche de anacardo | lait de cajou | حليب كاجو | is:plant-milk of:cashew
-nut milk, hazelnut milk, macadamia milk, walnut milk | leche de avellana | lait de noisette | حليب مكسرات, حليب بندق | is:plant-milk of:nut
-oat milk, oat cream, oatmilk, Oatly, oat creamer, oat milk creamer | leche de avena, bebida de avena | lait d'avoine, crème d'avoine | حليب شوفان | is:plant-milk of:oats
+nut milk, hazelnut milk, macadamia milk, walnut milk, Malk, Elmhurst, pistachio milk, pecan milk, macadamia nut milk | leche de avellana | lait de noisette | حليب مكسرات, حليب بندق | is:plant-milk of:nut
+oat milk, oat cream, oatmilk, Oatly, oat creamer, oat milk creamer, Oatly cream, Oatly creamy oat, Oatly milk, oat crème fraîche, oat fraîche, oat barista milk | leche de avena, bebida de avena, nata de avena | lait d'avoine, crème d'avoine | حليب شوفان | is:plant-milk of:oats
 rice milk | leche de arroz, bebida de arroz | lait de riz | حليب أرز | is:plant-milk of:rice
-coconut milk | leche de coco | lait de coco, lait de noix de coco | حليب جوز الهند, لبن جوز الهند | is:plant-milk of:coconut
-coconut cream, cream of coconut, creamed coconut, coconut whipped cream, whipped coconut cream, coconut whip, Coco Lopez, coconut whipping cream, coconut creamer, coconut milk creamer | crema de coco, nata de coco | crème de coco | كريمة جوز الهند | of:coconut
+coconut milk, coconut evaporated milk, evaporated coconut milk | leche de coco | lait de coco, lait de noix de coco | حليب جوز الهند, لبن جوز الهند | is:plant-milk of:coconut
+coconut cream, cream of coconut, creamed coconut, coconut whipped cream, whipped coconut cream, coconut whip, Coco Lopez, coconut whipping cream, coconut creamer, coconut milk creamer, Cocowhip | crema de coco, nata de coco | crème de coco, chantilly coco, chantilly de coco | كريمة جوز الهند | of:coconut
 soy cream, soya cream, Tofutti, soy creamer, soy milk creamer | nata de soja | crème de soja, crème soja | كريمة الصويا | of:soybean
-plant cream | nata vegetal | crème végétale | كريمة نباتية | may:plant-milk,milk
+plant cream, Elmlea plant, Elmlea plant cream, Elmlea plant double cream, plant double cream, plant whipping cream | nata vegetal | crème végétale, chantilly végétale | كريمة نباتية | may:plant-milk,milk
 soy yogurt, soya yogurt, soya yoghurt | yogur de soja | yaourt de soja, yaourt au soja | زبادي الصويا | of:soybean
-coconut yogurt, coconut yoghurt, coconut milk yogurt, coconut milk yoghurt | yogur de coco | yaourt de coco | زبادي جوز الهند | of:coconut
+coconut yogurt, coconut yoghurt, coconut milk yogurt, coconut milk yoghurt, coconut kefir, coconut milk kefir | yogur de coco | yaourt de coco, yaourt au lait de coco | زبادي جوز الهند | of:coconut
 coconut milk powder | leche de coco en polvo | lait de coco en poudre | مسحوق حليب جوز الهند | of:coconut may:milk
 hemp milk | leche de cáñamo | lait de chanvre | حليب القنب | is:plant-milk of:hemp-seed
-pea milk, flax milk, quinoa milk | leche de guisante | lait de pois | حليب البازلاء | is:plant-milk
+pea milk, flax milk, quinoa milk, Ripple milk, NotMilk | leche de guisante | lait de pois | حليب البازلاء | is:plant-milk
 seed milk, sunflower milk, sesame milk, tiger nut milk, banana milk | leche de semillas | lait de graines | حليب البذور | is:plant-milk may:sesame
-nut cheese, cashew cheese, almond cheese, cashew parmesan, almond ricotta, cashew ricotta, cashew cream cheese, cashew sour cream, cashew queso | queso de anacardo | fromage de cajou | جبن الكاجو | of:nut may:soybean
+nut cheese, cashew cheese, almond cheese, cashew parmesan, almond ricotta, cashew ricotta, cashew cream cheese, cashew sour cream, cashew queso, Treeline, Kite Hill ricotta, Kite Hill cream cheese, Miyoko's mozzarella, Miyoko's cheese, Miyoko's cream cheese, cashew mozzarella, almond feta, macadamia cheese, macadamia ricotta, cashew mayo, cashew mayonnaise | queso de anacardo | fromage de cajou | جبن الكاجو | of:nut may:soybean
 sheep's cheese, sheep cheese, sheep's milk cheese, sheep milk cheese | queso de oveja | fromage de brebis | جبن غنم | is:cheese
 Vacherin, Mont d'Or | vacherin | mont-d'or | فاشران | is:cheese of:rennet
 Wensleydale, Lancashire cheese, Caerphilly | wensleydale | wensleydale | وينسليديل | is:cheese
@@ -118,19 +119,20 @@ mizithra, myzithra, manouri, anthotyro, graviera, kefalograviera | mizithra | mi
 bryndza, sirene, twarog, tvorog, telemea | bryndza | bryndza | بريندزا | is:cheese
 shanklish | shanklish | shanklish | شنكليش | is:cheese
 brunost, gjetost | brunost | brunost | برونوست | is:cheese
-omelette, omelet, Spanish tortilla, frittata | tortilla francesa, tortilla de patata, tortilla española | omelette | أومليت, عجة | of:egg may:milk
+omelette, omelet, Spanish tortilla, frittata, egg wrap, Egglife | tortilla francesa, tortilla de patata, tortilla española | omelette | أومليت, عجة | of:egg may:milk
 mung bean egg, Just Egg | huevo vegetal | œuf végétal | بيض الماش | of:mung-bean may:soybean
 eggnog, egg nog, advocaat | rompope, ponche de huevo | lait de poule | شراب البيض | of:egg may:milk,alcohol
-plant butter, Earth Balance, Miyoko's, Naturli, Vitalite, vegan spread, dairy-free spread, plant-based spread, vegan block | mantequilla vegetal | beurre végane | زبدة نباتية خالصة | may:soybean,nut
-coffee creamer, creamer, Coffee-mate, coffee whitener | crema para café | colorant à café | مبيض قهوة | may:milk,soybean,almond
+plant butter, Earth Balance, Miyoko's, Naturli, Vitalite, vegan spread, dairy-free spread, plant-based spread, vegan block, Earth Balance butter, Earth Balance buttery stick, Earth Balance buttery spread, Earth Balance margarine, Miyoko's butter, Country Crock plant butter, Flora plant butter, vegan buttery stick, vegan buttery spread | mantequilla vegetal | beurre végane, margarine végétale | زبدة نباتية خالصة | may:soybean,nut
+coffee creamer, creamer, Coffee-mate, coffee whitener, non-dairy creamer, non-dairy coffee creamer | crema para café | colorant à café | مبيض قهوة | may:milk,soybean,almond
 khoya, khoa, mawa | khoya | khoya | خويا | of:milk
 lassi | lassi | lassi | لاسي | of:yogurt
 milkshake, milk shake | malteada | lait frappé | ميلك شيك | of:milk
 pimento cheese, beer cheese, cheese spread, queso dip, cheese dip, nacho cheese | dip de queso | tartinade au fromage | تغميسة الجبن | of:cheese may:mayonnaise,wheat
-plant cheese, Daiya, Violife, Chao, Sheese, cheeze, veggie cheese | queso vegetal | fromage végétal, fauxmage | جبن نباتي خالص | may:nut,soybean
+plant cheese, Daiya, Violife, Chao, Sheese, cheeze, veggie cheese, Cheezly, Parmela, Daiya mozzarella, Daiya cheddar, Daiya cheese, Daiya shreds, Daiya cream cheese, Violife cheddar, Violife mozzarella, Violife parmesan, Violife feta, Violife cheese, Violife cream cheese, Violife shreds, Chao cheese, Chao shreds, Follow Your Heart parmesan, Follow Your Heart cheese, cheese alternative | queso vegetal, queso rallado vegetal, parmesano vegetal | fromage végétal, fauxmage, fromage râpé végétal, râpé végétal, parmesan végétal, mozzarella végétale | جبن نباتي خالص | may:nut,soybean
 almond yogurt, almond yoghurt, almond milk yogurt, cashew yogurt, cashew yoghurt, Kite Hill | yogur de almendra | yaourt d'amande | زبادي اللوز | of:nut
 oat yogurt, oat yoghurt, oatgurt | yogur de avena | yaourt d'avoine | زبادي الشوفان | of:oats
+plant yogurt, Alpro yogurt, Silk yogurt, So Delicious yogurt, Forager yogurt, Kite Hill yogurt | yogur vegetal | yaourt végétal, yogourt végétal | زبادي نباتي, لبن نباتي | may:soybean,nut,coconut,oats
 coconut condensed milk, condensed coconut milk | leche condensada de coco | lait de coco concentré | حليب جوز الهند المكثف | of:coconut,sugar
 cheese fondue | fondue de queso | fondue au fromage | فوندو الجبن | of:cheese may:wine,wheat,rennet
-tofu cheese, tofu ricotta, tofu feta, soy cheese, tofu cream cheese, tofu sour cream | queso de tofu | fromage de soja | جبن الصويا | of:tofu may:nut
+tofu cheese, tofu ricotta, tofu feta, soy cheese, tofu cream cheese, tofu sour cream, Tofutti sour cream, Tofutti cream cheese | queso de tofu | fromage de soja | جبن الصويا | of:tofu may:nut
 `;

@@ -4,7 +4,7 @@ ice, ice cube | hielo | glaçon, glace pilée | ثلج | staple
 sparkling water, soda water, carbonated water, seltzer water, club soda, seltzer, sparkling mineral water, Perrier, Pellegrino, San Pellegrino, Topo Chico, LaCroix, fizzy water | agua con gas, soda, sifón | eau gazeuse, eau pétillante | مياه غازية, ماء غازية, ماء فوار, صودا
 tonic water, tonic | tónica | tonic | ماء التونيك
 coconut water | agua de coco | eau de coco | ماء جوز الهند | of:coconut
-soft drink, soda, Sprite, lemon-lime soda, Fanta, Mountain Dew, cream soda, orange soda, soda pop, Irn-Bru | refresco, gaseosa, Fanta | soda, Orangina, boisson gazeuse | مشروب غازي, سفن أب
+soft drink, soda, Sprite, lemon-lime soda, Fanta, Mountain Dew, cream soda, orange soda, soda pop, Irn-Bru, Zevia, Seven Up | refresco, gaseosa, Fanta | soda, Orangina, boisson gazeuse | مشروب غازي, سفن أب
 cola, Coca-Cola, Coke, Pepsi, Dr Pepper, root beer | Coca-Cola, refresco de cola | cola, Coca-Cola | كولا, بيبسي | is:soft-drink
 ginger ale, ginger beer | ginger ale, cerveza de jengibre | ginger ale, bière de gingembre | جنجر إيل | is:soft-drink of:ginger
 energy drink, Red Bull, sports drink, Gatorade | bebida energética | boisson énergisante | مشروب طاقة | is:soft-drink
@@ -29,7 +29,7 @@ chai, masala chai, chai tea, chai concentrate | té chai | thé chaï | شاي �
 oolong, pu-erh, white tea | té oolong, té blanco | thé oolong, thé blanc | شاي أولونغ | is:tea
 herbal tea, tisane | infusión, tisana | tisane | شاي أعشاب | is:tea
 yerba mate | yerba mate | maté | متة
-kombucha | kombucha | kombucha | كومبوتشا | of:tea may:alcohol
+kombucha, water kefir | kombucha | kombucha | كومبوتشا | of:tea may:alcohol
 alcohol, liquor, spirit, booze, Everclear, moonshine, grain alcohol | alcohol, aguardiente | alcool, eau-de-vie | كحول | has:alcohol
 wine | vino | vin | نبيذ, خمر | is:alcohol of:grape has:sulphites
 red wine, Merlot, Cabernet, Cabernet Sauvignon, Pinot Noir, Chianti, Burgundy, Rioja, Zinfandel, Shiraz, Syrah, Malbec, Beaujolais, Bordeaux, Barolo, Tempranillo, Sangiovese, Primitivo, Côtes du Rhône, claret, Lambrusco | vino tinto | vin rouge, bourgogne rouge | نبيذ أحمر | is:wine

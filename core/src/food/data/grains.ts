@@ -21,15 +21,17 @@ cornflakes, corn flakes, cornflake, Frosties, Frosted Flakes, Corn Chex | copos 
 puffed rice, Rice Krispies, rice cereal, Rice Bubbles, Rice Krispie, Rice Chex, crispy rice cereal, Coco Pops, Cocoa Krispies, murmura, Rice Crispies | arroz inflado | riz soufflé | أرز منفوش | is:cereal of:rice
 wheat cereal, Weetabix, Weet-Bix, Shredded Wheat, Shreddies, bran flakes, All-Bran, Raisin Bran, Grape-Nuts, Wheat Chex, Golden Grahams, Cinnamon Toast Crunch, Wheaties, puffed wheat | cereal de trigo | céréales de blé | حبوب القمح المنفوش | is:cereal of:wheat may:milk,honey,soybean
 oat cereal, Cheerios | Cheerios | Cheerios | تشيريوس | is:cereal of:oats may:honey
-nut cereal, Crunchy Nut, Honey Nut Cheerios, Reese's Puffs, Honey Bunches of Oats | cereales con frutos secos | céréales aux noix | حبوب بالمكسرات | is:cereal may:nut,honey,milk
+nut cereal, Honey Nut Cheerios, Banana Nut Crunch | cereales con frutos secos | céréales aux noix | حبوب بالمكسرات | is:cereal of:nut may:honey,milk
+cluster cereal, Honey Bunches of Oats | cereales crujientes | céréales en pépites | حبوب مقرمشة | is:cereal may:nut,honey,milk
+peanut cereal, Crunchy Nut, Reese's Puffs, peanut butter cereal | cereales con cacahuete | céréales à la cacahuète | حبوب بالفول السوداني | is:cereal of:peanut may:honey,milk
 Lucky Charms, Rice Krispie treat | Lucky Charms | Lucky Charms | لاكي تشارمز | is:cereal of:marshmallow may:butter
 buckwheat, kasha, buckwheat groats, kuttu | trigo sarraceno, alforfón | sarrasin, blé noir | حنطة سوداء
 quinoa, quinoa flour | quinoa, quinua, harina de quinoa | quinoa, farine de quinoa | كينوا
 millet, ragi, bajra, foxtail millet, fonio, samak, varagu, thinai | mijo | millet | دخن
 amaranth, amaranth flour, rajgira | amaranto | amarante | قطيفة
-sorghum, sorghum flour, jowar | sorgo | sorgho | ذرة رفيعة
+sorghum, sorghum flour, jowar, jowar atta | sorgo | sorgho | ذرة رفيعة
 teff, teff flour | teff | teff | تيف
-cornmeal, corn meal, maize flour, maize meal, mealie meal, makki atta, masa de arepa, ugali | harina de maíz, harina PAN, Maseca | farine de maïs, semoule de maïs | دقيق ذرة, طحين ذرة | of:corn
+cornmeal, corn meal, maize flour, maize meal, mealie meal, makki atta, masa de arepa, ugali, corn semolina, maize semolina | harina de maíz, harina PAN, Maseca | farine de maïs, semoule de maïs | دقيق ذرة, طحين ذرة | of:corn
 polenta, grits | polenta, sémola de maíz | polenta | بولينتا | is:cornmeal
 masa harina, masa, masarepa, Maseca | masa de maíz, masa harina | masa harina | ماسا هارينا | is:cornmeal
 hominy, posole | maíz pozolero, mote | hominy | هوميني | of:corn
@@ -68,20 +70,20 @@ cannelloni, manicotti | canelón | cannelloni | كانيلوني | is:pasta may:
 egg pasta | pasta al huevo | pâtes aux œufs | معكرونة البيض | is:pasta of:egg
 ravioli, tortellini, tortelloni, agnolotti, cappelletti, mezzelune | ravioli, tortellini | ravioli, raviole, tortellini | رافيولي | is:pasta may:egg,cheese,meat any:nut,seafood
 gnocchi | ñoqui | gnocchi | نيوكي | is:pasta of:potato may:milk,egg
-legume pasta, lentil pasta, chickpea pasta, chickpea rotini, chickpea penne, chickpea spaghetti, lentil penne, lentil rotini, lentil spaghetti, edamame pasta | pasta de lentejas | pâtes de lentilles | معكرونة العدس | is:pasta not:gluten may:lentil,chickpea,soybean
+legume pasta, lentil pasta, chickpea pasta, chickpea rotini, chickpea penne, chickpea spaghetti, lentil penne, lentil rotini, lentil spaghetti, edamame pasta, edamame spaghetti, edamame fettuccine, black bean spaghetti, black bean pasta, Banza pasta, Banza rotini, Banza penne, Banza spaghetti, Banza shells | pasta de lentejas | pâtes de lentilles | معكرونة العدس | is:pasta not:gluten may:lentil,chickpea,soybean
 fresh pasta, fresh lasagne, fresh lasagna, fresh spaghetti, fresh linguine | pasta fresca | pâtes fraîches | معكرونة طازجة | is:pasta may:egg
 campanelle, casarecce, trofie, strozzapreti, radiatori, garganelli, gigli, malloreddus, pipe rigate, lumache, rotelle, wagon wheel pasta, cellentani, tortiglioni, mezze maniche | pasta corta, tiburones, lacitos | pâtes courtes, papillons | معكرونة قصيرة | is:pasta
 mafaldine, mafalde, pici, bigoli, perciatelli, tonnarelli, trenette | pasta larga | pâtes longues | معكرونة طويلة | is:pasta
 tagliolini, taglierini, tajarin | tagliolini | tagliolini | تاليوليني | is:pasta may:egg
 soup pasta, stelline, acini di pepe, anelli, tubetti, tubettini, ditali, alphabet pasta, fideo, fideos | pasta para sopa, estrellitas, fideuá | pâtes à potage, crozet | معكرونة الشوربة | is:pasta
 spaetzle, spätzle, nokedli, galuska | spaetzle | spaetzle | شبيتزل | is:pasta of:egg may:milk
-rice pasta, brown rice pasta, corn pasta, quinoa pasta, rice spaghetti, brown rice spaghetti, brown rice penne, corn spaghetti, cassava pasta | pasta de arroz, pasta de maíz | pâtes de riz, pâtes de maïs | معكرونة الأرز | is:pasta may:rice,corn not:gluten
+rice pasta, brown rice pasta, corn pasta, quinoa pasta, rice spaghetti, brown rice spaghetti, brown rice penne, corn spaghetti, cassava pasta, Jovial pasta, Tinkyada, Tinkyada pasta, rice lasagna, brown rice lasagna, brown rice lasagna noodle, rice macaroni, brown rice macaroni, quinoa macaroni, quinoa spaghetti, rice penne, brown rice fusilli, brown rice rotini, brown rice fettuccine | pasta de arroz, pasta de maíz | pâtes de riz, pâtes de maïs | معكرونة الأرز | is:pasta may:rice,corn not:gluten
 noodle | fideo | nouille | نودلز | any:wheat
 egg noodle, lo mein noodle, chow mein noodle, Hokkien noodle, wonton noodle, chow mein, lo mein, Hakka noodle | fideo de huevo, fideo al huevo | nouille aux œufs | نودلز البيض | is:noodle of:wheat,egg
 ramen, instant noodle, Maggi noodle, ramyun, ramyeon, Indomie | ramen | ramen | رامن, إندومي | is:noodle of:wheat may:egg
 udon, somen | udon | udon | أودون | is:noodle of:wheat
 soba, buckwheat noodle | soba | soba | سوبا | is:noodle of:buckwheat may:wheat
-rice noodle, rice vermicelli, rice stick, pad Thai noodle, pho noodle, banh pho, mai fun, bee hoon, ho fun, vermicelli rice noodle, bihon, idiyappam | fideo de arroz | nouille de riz, vermicelle de riz | نودلز الأرز, شعيرية الأرز | is:noodle of:rice
+rice noodle, rice vermicelli, rice stick, pad Thai noodle, pho noodle, banh pho, mai fun, bee hoon, ho fun, vermicelli rice noodle, bihon, idiyappam, rice ramen, brown rice ramen, rice ramen noodle, brown rice ramen noodle, millet ramen | fideo de arroz | nouille de riz, vermicelle de riz | نودلز الأرز, شعيرية الأرز | is:noodle of:rice
 glass noodle, cellophane noodle, bean thread noodle, mung bean noodle, sweet potato noodle, dangmyeon, bean thread, mung bean vermicelli, bean vermicelli | fideo de cristal | vermicelle de soja | نودلز زجاجية | is:noodle
 shirataki, konjac | shirataki, konjac | konjac | شيراتاكي | is:noodle may:soybean
 wheat noodle, yakisoba, Shanghai noodle, somyeon, kalguksu, pancit canton, misua | fideo de trigo | nouille de blé, nouille chinoise | نودلز القمح | is:noodle of:wheat may:egg

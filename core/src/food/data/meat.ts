@@ -38,7 +38,7 @@ pork chop | chuleta de cerdo | côte de porc | ريش الخنزير | is:pork
 pork shoulder, pork butt, Boston butt, picnic shoulder, picnic roast, pork collar | paleta de cerdo, lacón, cabeza de lomo, bondiola | épaule de porc, échine de porc | كتف الخنزير | is:pork
 pork loin, pork tenderloin, pork fillet | lomo de cerdo, solomillo de cerdo | filet mignon de porc, filet de porc | فيليه الخنزير | is:pork
 spare rib, sparerib, pork rib, baby back rib, baby back, St Louis rib, country style rib, back rib, riblet | costilla de cerdo, costillar de cerdo | travers de porc, côte levée | ضلوع الخنزير | is:pork
-pork rind, crackling, chicharron, pork scratching, pork panko, cracklin | chicharrón, torrezno, corteza de cerdo | couenne | جلد الخنزير | is:pork
+pork rind, crackling, chicharron, pork scratching, pork panko, cracklin, pork rind breadcrumbs, pork rind panko | chicharrón, torrezno, corteza de cerdo | couenne | جلد الخنزير | is:pork
 bacon, rasher, lardon, bacon bits, Canadian bacon, back bacon, peameal, bacon crumble | beicon, bacon, tocino, tocineta, bacón, panceta ahumada | lardon, lard, bacon, poitrine fumée, ventrèche, allumettes de lardons | لحم خنزير مقدد, بيكون | is:pork
 pancetta | panceta curada | pancetta | بانشيتا | is:bacon
 guanciale | guanciale | guanciale | غوانشالي | is:pork
@@ -48,7 +48,7 @@ prosciutto, Parma ham, serrano ham, Iberico ham, prosciutto di Parma, speck, jam
 ham hock | codillo | jambonneau | كراع الخنزير | is:ham
 coppa, capicola, capocollo, gabagool, capicollo, lonza | cabecero de lomo, lomo embuchado | coppa | كابيكولا | is:pork
 sausage, sausage meat, sausagemeat, breakfast link, breakfast sausage, wurst, salsiccia, boerewors, hot link, snags, bangers, sausage crumble | salchicha, embutido | saucisse, chair à saucisse | نقانق, سجق, مقانق | is:meat may:wheat,sulphite any:pork,milk,soybean,mustard-seed
-pork sausage, Italian sausage, chipolata, bratwurst, Cumberland sausage, Toulouse sausage, weisswurst, knockwurst, cotechino, luganega, loukaniko, longanisa, longaniza, brats | longaniza, butifarra, botillo | chipolata, saucisse de Toulouse, saucisse de Morteau, saucisse de Montbéliard, crépinette, diot | نقانق الخنزير | is:sausage of:pork
+pork sausage, Italian sausage, chipolata, bratwurst, Cumberland sausage, Toulouse sausage, weisswurst, knockwurst, cotechino, luganega, loukaniko, longanisa, longaniza, brats | longaniza, butifarra, botillo, compango | chipolata, saucisse de Toulouse, saucisse de Morteau, saucisse de Montbéliard, crépinette, diot | نقانق الخنزير | is:sausage of:pork
 beef sausage, sujuk, sucuk, soujouk | salchicha de res | saucisse de bœuf | سجق بقري, نقانق بقري | is:sausage of:beef
 chicken sausage | salchicha de pollo | saucisse de poulet, saucisse de volaille | نقانق دجاج | is:sausage of:chicken
 chorizo, chouriço, linguiça | chorizo, chistorra, choricito | chorizo | تشوريزو | is:sausage of:pork,paprika may:milk

@@ -32,7 +32,7 @@ MCT oil, MCT | aceite MCT | huile TCM | زيت الدهون المتوسطة | i
 garlic oil, garlic infused oil | aceite de ajo | huile à l'ail | زيت الثوم | is:oil of:garlic
 baking spray, Baker's Joy, cake release | espray desmoldante | spray de démoulage | بخاخ القوالب | may:flour,soybean
 shortening | grasa para repostería | graisse à pâtisserie | دهن الخبز | may:soybean
-vegetable shortening, Crisco, vegetable fat, vegetable ghee, Trex, Copha, vanaspati, dalda | manteca vegetal, grasa vegetal | graisse végétale, Végétaline | سمن نباتي | is:shortening
+vegetable shortening, Crisco, vegetable fat, vegetable ghee, Trex, Copha, vanaspati, dalda, butter flavored Crisco, butter flavored shortening | manteca vegetal, grasa vegetal | graisse végétale, Végétaline | سمن نباتي | is:shortening
 lard, pork fat, pork dripping, pork grease, bacon fat, bacon dripping, bacon grease | manteca de cerdo, unto | saindoux | شحم خنزير, دهن خنزير | of:pork
 animal fat | manteca | graisse animale | دهن حيواني | may:lard,butter,beef
 suet, tallow, beef dripping, beef fat, beef suet, beef tallow | sebo | suif, graisse de bœuf | شحم | of:beef may:wheat

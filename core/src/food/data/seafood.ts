@@ -45,7 +45,7 @@ bonito flakes, bonito, katsuobushi | katsuobushi | bonite | رقائق البو�
 roe, fish egg, tobiko, bottarga, masago, ikura, mentaiko, tarako, lumpfish | hueva | œuf de poisson, œuf de lump, œuf de saumon, œuf de truite, poutargue | بطارخ | is:fish
 caviar, sevruga, osetra | caviar | caviar | كافيار | is:roe
 surimi, crab stick, imitation crab, imitation crabmeat, kani, kanikama, krab, seafood stick | surimi, palito de cangrejo, gulas | surimi | سوريمي | is:fish may:wheat,egg,crab,soybean
-fish cake, fishcake, fish ball, fish finger, fish stick, kamaboko, narutomaki, eomuk, fishball, gefilte fish | palito de pescado | poisson pané, quenelle de brochet | أصابع السمك | is:fish may:wheat,egg,milk,soybean,shrimp
+fish cake, fishcake, fish ball, fish finger, fish stick, kamaboko, narutomaki, eomuk, fishball, gefilte fish | palito de pescado | poisson pané, quenelle de brochet, quenelle | أصابع السمك | is:fish may:wheat,egg,milk,soybean,shrimp
 black cod, sablefish, butterfish | bacalao negro | morue charbonnière | قد أسود | is:fish
 pomfret, pompano | palometa, japuta | castagnole | زبيدي | is:fish
 trevally, jackfish | jurel gigante | carangue | بياض البحر | is:fish

@@ -34,6 +34,7 @@ poppadom, papad, papadum, pappadam, poppadum, pappadum, papadam | papadum | papa
 popcorn | palomitas, palomitas de maíz | pop-corn | فشار, بوشار | of:corn may:butter
 Cracker Jack, caramel corn, caramel popcorn | palomitas de caramelo | pop-corn caramélisé | فشار بالكراميل | is:popcorn may:peanut,soybean
 cheese straw, cheese stick, mozzarella stick | palito de queso | bâtonnet au fromage | أصابع الجبن, أصابع الموزاريلا | of:cheese may:breadcrumbs
+cheese crisp, Whisps, parmesan crisp | crujiente de queso | tuile de fromage | رقائق الجبن | of:cheese may:rennet
 sesame stick | palito de sésamo | bâtonnet au sésame | أصابع السمسم | of:sesame may:flour,soybean
 peanut butter cup, Reese's, Reeses, Reese's cup, Reese's peanut butter cup, PB cup, Reese's Pieces | bombón de cacahuete, Reese's | bouchée à la cacahuète, Reese's | حلوى الفول السوداني, ريسيز | of:peanut,milk-chocolate
 candy, sweets, candies, lollies, sweeties, candy bar, fun size bar | golosina, chuche | bonbon, friandise, confiserie | حلوى, سكاكر | of:sugar any:gelatine,carmine,milk,nut,wheat,soybean,egg
@@ -55,12 +56,13 @@ dulce de leche, cajeta, Carnation caramel | dulce de leche, cajeta, arequipe, ma
 chocolate spread, Nutella, hazelnut spread, chocolate hazelnut spread, Nocciolata, chocolate hazelnut butter | crema de cacao, crema de avellanas, Nutella, Nocilla | pâte à tartiner, Nutella | نوتيلا | of:hazelnut,cocoa,milk may:soybean
 chocolate sauce, chocolate syrup, chocolate topping, chocolate shell, Magic Shell, ice cream topping | sirope de chocolate, salsa de chocolate | sauce au chocolat, sauce chocolat | صوص شوكولاتة, صلصة شوكولاتة | of:chocolate
 praline, gianduja, praline paste, gianduia, pralinoise, gianduiotti | praliné | praliné, pralin, Pralinoise, pâte de praliné | برالين | of:nut,sugar may:milk,soybean
-nougat, turrón, torrone | turrón, turrón de Jijona, turrón de Alicante | nougat | نوغا | of:almond may:egg,honey,wheat,milk,nut,gelatine
+nougat, turrón, torrone, panforte | turrón, turrón de Jijona, turrón de Alicante | nougat | نوغا | of:almond may:egg,honey,wheat,milk,nut,gelatine
 halva, halvah | halva | halva | حلاوة طحينية, حلاوة | of:tahini,sugar may:nut,egg,wheat
 Turkish delight, lokum | delicia turca | loukoum | راحة الحلقوم, حلقوم, ملبن | of:sugar may:nut,gelatine,carmine
 ice cream, gelato, icecream | helado | glace, crème glacée | آيس كريم, بوظة, مثلجات | of:milk may:egg
 vanilla ice cream | helado de vainilla | glace vanille, glace à la vanille | آيس كريم فانيليا | is:ice-cream of:vanilla
 kulfi | kulfi | kulfi | كولفي | is:ice-cream may:nut
+nut ice cream, butter pecan ice cream, Chunky Monkey, spumoni | helado de turrón | glace au praliné | آيس كريم بالمكسرات | is:ice-cream of:nut
 chocolate ice cream | helado de chocolate | glace au chocolat | آيس كريم شوكولاتة | is:ice-cream of:chocolate
 sorbet | sorbete | sorbet | سوربيه | may:fruit,egg
 pudding, flan | flan, pudin | flan | بودينغ, مهلبية | may:milk,egg any:wheat
@@ -77,7 +79,7 @@ Twix | Twix | Twix | تويكس | of:milk-chocolate,flour,caramel
 KitKat, Kit Kat | KitKat | KitKat | كيت كات | of:milk-chocolate,flour
 Bounty bar, Mounds bar, Cherry Ripe | Bounty | Bounty | باونتي | of:chocolate,coconut,milk
 Almond Joy | Almond Joy | Almond Joy | ألموند جوي | of:milk-chocolate,coconut,almond
-Butterfinger, Baby Ruth, Mr Goodbar, Picnic bar, Oh Henry, Nutty Buddy, PayDay bar | Butterfinger | Butterfinger | باترفينغر | of:peanut,sugar,milk may:chocolate,wheat,egg
+Butterfinger, Baby Ruth, Mr Goodbar, Picnic bar, Oh Henry, Nutty Buddy, PayDay bar, Nutty Bar | Butterfinger | Butterfinger | باترفينغر | of:peanut,sugar,milk may:chocolate,wheat,egg
 Heath bar, Skor, Daim, Almond Roca, toffee bits, Heath bits, Heath toffee | Daim | Daim | دايم | of:toffee,almond may:milk-chocolate
 Toblerone | Toblerone | Toblerone | توبليرون | of:milk-chocolate,almond,honey,egg
 Ferrero Rocher, Ferrero, Baci | Ferrero Rocher | Ferrero Rocher | فيريرو روشيه, فيريرو | of:milk-chocolate,hazelnut,flour
@@ -93,12 +95,13 @@ Crunchie, Violet Crumble, honeycomb toffee, cinder toffee, hokey pokey | caramel
 Crunch bar, Nestlé Crunch, Krackel | barrita Crunch | barre Crunch | شوكولاتة كرانش | of:milk-chocolate,rice,barley
 chocolate mint, After Eight, Andes mint, peppermint patty, peppermint patties, Junior Mints, Peppermint Crisp, peppermint bark | After Eight | After Eight | أفتر إيت | of:chocolate,mint may:egg
 chocolate truffle, Lindor, bonbon | trufa de chocolate, bombón | truffe au chocolat | ترافل الشوكولاتة | of:chocolate may:cream,nut,alcohol
+assorted chocolates, box of chocolates, chocolate assortment | bombones surtidos | assortiment de chocolats | شوكولاتة مشكلة | of:chocolate may:nut,wheat,alcohol
 candy melt, candy coating, melting wafer, compound chocolate, candy wafer, CandiQuik | cobertura de colores | pistole colorée | شوكولاتة تغليف | of:sugar may:milk,soybean
 almond bark, vanilla almond bark | corteza de almendra | écorce aux amandes | ألواح التغليف | is:candy-melt may:almond
 candy eye, candy eyeball, edible eye, sugar pearl, edible glitter, lustre dust, luster dust, nonpareils | perla de azúcar | perle de sucre | لؤلؤ السكر | is:sprinkles
 hot fudge, fudge sauce, hot fudge sauce, fudge topping | salsa de fudge | sauce fudge | صوص فدج | of:chocolate,milk
-sugared almond, Jordan almond, dragée | peladilla, almendra garrapiñada | dragée, praline rose | ملبس | of:almond,sugar
-peanut brittle, chikki | palanqueta | croquant aux cacahuètes | فولية | of:peanut,sugar may:butter
+sugared almond, Jordan almond, dragée | peladilla, almendra garrapiñada, garrapiñada | dragée, praline rose | ملبس | of:almond,sugar
+peanut brittle, chikki | palanqueta, Mantecol | croquant aux cacahuètes | فولية | of:peanut,sugar may:butter
 nut brittle, nougatine | guirlache, crocanti | nougatine | كروكان | of:nut,sugar may:butter,sesame
 sesame snap, sesame brittle | barrita de sésamo | barre au sésame | سمسمية | of:sesame,sugar may:honey
 marshmallow fluff, marshmallow creme, marshmallow cream, marshmallow topping | crema de malvavisco | crème de guimauve | كريمة المارشميلو | of:sugar,egg-white
@@ -111,9 +114,10 @@ popcorn kernel, popping corn, unpopped popcorn | maíz para palomitas, maíz pal
 trail mix, snack mix, Chex Mix, party mix, scroggin | cóctel de frutos secos | mélange montagnard, mélange étudiant | خليط المكسرات | may:nut,dried-fruit,chocolate,wheat,sesame
 Bombay mix, chevda, chivda, namkeen, farsan, bhel, bhel puri, chakli, murukku, mathri, gathiya | mezcla Bombay | mélange Bombay | خلطة بومباي | of:chickpea may:nut,wheat,sesame,mustard-seed
 sev, boondi, bhujia | sev | sev | سيف هندي | of:chickpea-flour
-cereal bar, granola bar, muesli bar, protein bar, energy bar, Larabar, Clif bar | barrita de cereales | barre de céréales, barre tendre | لوح الحبوب | may:granola,soybean,egg
+cereal bar, granola bar, muesli bar, protein bar, energy bar, Larabar, Clif bar, RXBAR, Nakd bar, energy bite, energy ball, bliss ball | barrita de cereales | barre de céréales, barre tendre | لوح الحبوب | may:granola,soybean,egg
 Pop-Tart, toaster pastry | Pop-Tart | Pop-Tart | بوب تارت | of:flour may:gelatine,milk,soybean,egg
 baklava, baklawa | baklava | baklava | بقلاوة | of:filo-pastry,nut may:butter,honey
+sellou | sellou | sellou, sfouf | سلو | of:flour,almond,sesame may:butter,honey
 barfi, burfi, peda, kalakand, laddu, ladoo | barfi | barfi | برفي, لدو | of:sugar may:milk,nut,wheat
 kaju katli | kaju katli | kaju katli | كاجو كاتلي | of:cashew,sugar may:ghee
 gulab jamun, rasgulla, rasmalai, jalebi | gulab jamun | gulab jamun | جلاب جامون | of:milk,sugar may:flour,nut
@@ -126,7 +130,8 @@ panna cotta | panna cotta | panna cotta | بانا كوتا | of:cream may:gelat
 tiramisu | tiramisu | tiramisu | تيراميسو | of:mascarpone,ladyfinger,coffee may:alcohol
 calisson | calisson | calisson | كاليسون | of:almond,candied-fruit may:egg
 corn nut, toasted corn snack | kikos, maíz tostado | maïs soufflé grillé | ذرة محمصة | of:corn
-nut chocolate, Turtles, Whatchamacallit, Quality Street, Fruit and Nut bar, Whole Nut, Topic bar, Nutrageous | chocolate con almendras, chocolate con avellanas | chocolat aux noisettes, chocolat aux amandes | شوكولاتة بالمكسرات | of:nut,chocolate
+peanut puff, Bamba | gusanitos de cacahuete | Curly | بامبا | of:peanut,corn
+nut chocolate, Turtles, Whatchamacallit, Quality Street, Fruit and Nut bar, Whole Nut, Topic bar, Nutrageous, Mozartkugel | chocolate con almendras, chocolate con avellanas | chocolat aux noisettes, chocolat aux amandes, mendiant | شوكولاتة بالمكسرات | of:nut,chocolate
 Lion bar, Boost bar, Double Decker, Coffee Crisp, Chokito | barrita Lion | barre Lion | لايون | of:milk-chocolate may:wheat,peanut,egg
 coconut ice cream, nice cream, banana nice cream, coconut milk ice cream | helado vegetal | glace végétale | آيس كريم جوز الهند | may:coconut,banana,milk,nut,soybean
 s'more, s'mores, smore | s'more | s'more | سمورز | of:marshmallow,chocolate,digestive-biscuit

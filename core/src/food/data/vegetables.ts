@@ -12,12 +12,12 @@ green garlic, garlic scape | ajete, ajo tierno | aillet | ثوم أخضر | is:g
 leek | puerro, poro, ajo porro | poireau | كراث, كرات أخضر | is:vegetable
 ginger, ginger root, gingerroot, adrak | jengibre, kion | gingembre | زنجبيل, جنزبيل, سكنجبير | is:vegetable
 galangal | galanga | galanga | خولنجان | is:vegetable
-tomato, plum tomato, Roma tomato, beefsteak tomato, beef tomato, vine tomato, San Marzano tomato, tamatar, San Marzano, Campari tomato, truss tomato, Roma, steak tomato | tomate, jitomate, tomate pera, tomate de pera, tomate perita | tomate, tomate cœur de bœuf, tomate grappe | طماطم, بندورة, طماطة, مطيشة, قوطة | is:vegetable
+tomato, plum tomato, Roma tomato, beefsteak tomato, beef tomato, vine tomato, San Marzano tomato, tamatar, San Marzano, Campari tomato, truss tomato, Roma, steak tomato, egg tomato | tomate, jitomate, tomate pera, tomate de pera, tomate perita | tomate, tomate cœur de bœuf, tomate grappe | طماطم, بندورة, طماطة, مطيشة, قوطة | is:vegetable
 cherry tomato, grape tomato, Sungold, baby plum tomato | tomate cherry, tomate cereza, tomatito | tomate cerise | طماطم كرزية, طماطم شيري, بندورة كرزية | is:tomato
 canned tomato, tinned tomato | tomate en lata, tomate en conserva, tomate triturado | tomate en conserve, tomate en boîte, tomate concassée | طماطم معلبة | is:tomato
 sun-dried tomato, sundried tomato, sun-blushed tomato, sunblush tomato, dried tomato | tomate seco, tomate deshidratado | tomate séchée, tomate confite | طماطم مجففة | is:tomato may:sulphite
 tomatillo | tomatillo, miltomate | tomatille | توماتيو | is:vegetable
-potato, spud, russet, Yukon Gold, Maris Piper, King Edward, aloo, tater, tattie, Desiree, Kipfler, Sebago, Idaho potato, Charlotte potato, Rooster potato, butter potato, butter gold potato | patata, papa | pomme de terre, patate, bintje, ratte, pdt, pomme de terre amandine | بطاطس, بطاطا | is:vegetable
+potato, spud, russet, Yukon Gold, Maris Piper, King Edward, aloo, tater, tattie, Desiree, Kipfler, Sebago, Idaho potato, Charlotte potato, Rooster potato, butter potato, butter gold potato | patata, papa | pomme de terre, patate, bintje, ratte, pdt, pomme de terre amandine, pommes noisettes, pomme noisette | بطاطس, بطاطا | is:vegetable
 new potato, baby potato, salad potato, fingerling, Jersey Royal, creamer potato, chat potato | patata nueva, papa criolla, papita cambray | pomme de terre nouvelle, pomme de terre grenaille, grelot | بطاطس بيبي | is:potato
 sweet potato, kumara, sweetpotato, shakarkandi | boniato, batata, camote | patate douce | بطاطا حلوة, بطاطس حلوة | is:vegetable
 yam, nagaimo, suran | ñame | igname | يام | is:vegetable
@@ -41,14 +41,14 @@ salsify | salsifí | salsifis | لحية التيس | is:vegetable
 jicama | jícama | jicama | جيكاما | is:vegetable
 lotus root | raíz de loto | racine de lotus | جذر اللوتس | is:vegetable
 burdock, gobo | bardana | bardane | أرقطيون | is:vegetable
-water chestnut | castaña de agua | châtaigne d'eau | كستناء الماء | is:vegetable
+water chestnut, water chestnut flour, singhara atta | castaña de agua | châtaigne d'eau | كستناء الماء | is:vegetable
 bamboo shoot, menma | brote de bambú | pousse de bambou | براعم الخيزران | is:vegetable
 heart of palm, palm heart, Palmini, hearts of palm pasta, heart of palm noodle | palmito | cœur de palmier | قلب النخيل, جمار | is:vegetable
 artichoke, globe artichoke | alcachofa, alcaucil | artichaut | خرشوف, أرضي شوكي | is:vegetable
 cardoon | cardo | cardon | خرشوف بري | is:vegetable
 asparagus | espárrago | asperge | هليون | is:vegetable
 eggplant, aubergine, brinjal, baingan, egg plant, garden egg | berenjena | aubergine | باذنجان, بتنجان, بادنجان | is:vegetable
-zucchini, courgette, summer squash, yellow squash, zucchini noodle, zoodle, courgetti, marrow squash, vegetable marrow, pattypan, patty pan squash, crookneck, zuke, zuchini, zucchinis, kousa | calabacín, calabacita, zapallito, zucchini, calabacín redondo | courgette, pâtisson, zucchini | كوسا, كوسة | is:vegetable
+zucchini, courgette, summer squash, yellow squash, zucchini noodle, zoodle, courgetti, marrow squash, vegetable marrow, pattypan, patty pan squash, crookneck, zuke, zuchini, zucchinis, kousa, zucchini spaghetti, zucchini pasta, courgette spaghetti | calabacín, calabacita, zapallito, zucchini, calabacín redondo | courgette, pâtisson, zucchini | كوسا, كوسة | is:vegetable
 squash, winter squash, gourd | zapallo, ayote | courge | قرع | is:vegetable
 pumpkin, pumpkin purée, pie pumpkin, sugar pumpkin, kaddu, Kent pumpkin | calabaza, auyama | potiron, citrouille | يقطين, قرع عسلي | is:squash
 butternut squash, butternut, butternut pumpkin | calabaza moscada, calabaza cacahuete, calabaza violín | courge butternut, butternut, doubeurre, courge musquée | قرع الجوز | is:squash
@@ -65,7 +65,7 @@ red pepper, red bell pepper, red capsicum, red sweet pepper, pimento, pimiento |
 green pepper, green bell pepper, green capsicum | pimiento verde | poivron vert | فلفل أخضر, فليفلة خضراء | is:bell-pepper
 yellow pepper, orange pepper, yellow bell pepper, orange bell pepper | pimiento amarillo | poivron jaune | فلفل أصفر, فليفلة صفراء | is:bell-pepper
 piquillo pepper, piquillo, Peppadew | pimiento del piquillo, piquillo | piquillo | فلفل بيكيو | is:bell-pepper
-chilli, chilli pepper, hot pepper, hot red pepper, hot green pepper, Fresno pepper, Fresno, hari mirch, mirchi, mirch, chilly, chillie, chilie, finger chilli, cherry pepper, Hatch chilli, Hatch, wax pepper | chile, guindilla, ají, pimiento picante, ají picante | piment, piment fort | فلفل حار, فلفل حريف, فلفل أخضر حار, فلفل أحمر حار, فليفلة حارة | is:vegetable
+chilli, chilli pepper, hot pepper, hot red pepper, hot green pepper, Fresno pepper, Fresno, hari mirch, mirchi, mirch, chilly, chillie, chilie, finger chilli, cherry pepper, Hatch chilli, Hatch, wax pepper, fish pepper | chile, guindilla, ají, pimiento picante, ají picante | piment, piment fort | فلفل حار, فلفل حريف, فلفل أخضر حار, فلفل أحمر حار, فليفلة حارة | is:vegetable
 jalapeño, jalepeno, jalapeno pepper, halapeno | jalapeño, cuaresmeño | jalapeño | هالبينو, هالابينو | is:chilli
 serrano chilli, serrano | chile serrano | piment serrano | فلفل سيرانو | is:chilli
 habanero, Scotch bonnet, goat pepper | habanero | habanero, piment antillais | هابانيرو | is:chilli
@@ -96,7 +96,7 @@ collard greens, collard, spring greens | berza | chou cavalier | كرنب ورق
 broccoli, calabrese | brócoli, brécol | brocoli | بروكلي, بروكولي | is:vegetable
 broccolini, Tenderstem, gai lan | bimi | broccolini | بروكليني | is:broccoli
 broccoli rabe, broccoli raab, rapini, turnip greens | grelo | brocoli-rave | أوراق اللفت | is:vegetable
-cauliflower, cauliflower rice, gobi, phool gobi, cauli, riced cauliflower, cauli rice | coliflor | chou-fleur | قرنبيط, قنبيط, زهرة | is:vegetable
+cauliflower, cauliflower rice, gobi, phool gobi, cauli, riced cauliflower, cauli rice, cauliflower couscous | coliflor | chou-fleur | قرنبيط, قنبيط, زهرة | is:vegetable
 romanesco | romanesco | romanesco, chou romanesco | رومانيسكو | is:cauliflower
 spinach, palak, saag | espinaca | épinard | سبانخ | is:vegetable
 chard, Swiss chard, rainbow chard, silverbeet | acelga | blette, bette | سلق | is:vegetable
@@ -123,7 +123,7 @@ rhubarb | ruibarbo | rhubarbe | راوند | is:vegetable
 mirepoix, soffritto, mirepoix mix | mirepoix | mirepoix | ميربوا | is:vegetable of:onion,carrot,celery
 mushroom, shroom, duxelles | champiñón, seta, hongo | champignon | فطر, مشروم, عيش الغراب | is:vegetable
 button mushroom, white mushroom, chestnut mushroom, cremini, crimini, baby bella, Swiss brown mushroom, closed cup mushroom | champiñón blanco, champiñón de París | champignon de Paris | فطر أبيض | is:mushroom
-portobello, portabella, portobella | portobello | portobello | بورتوبيلو | is:mushroom
+portobello, portabella, portobella, portobello steak, portobello mushroom steak | portobello | portobello | بورتوبيلو | is:mushroom
 shiitake, shitake | shiitake | shiitaké | شيتاكي | is:mushroom
 porcini, cep, cèpe | boletus | cèpe, bolet | بورشيني | is:mushroom
 oyster mushroom, king oyster mushroom, king trumpet mushroom | seta de ostra, seta de cardo, gírgola | pleurote | فطر محاري, فطر المحار | is:mushroom

@@ -21,4 +21,5 @@ Ortega Oscar Paso Patak's Penzeys Pepperidge Perdue Pillsbury Planters Plugra Po
 Quaker Rao's Reynolds Ronzoni Rumford SAF Sargento Schär Schwartz Shan Siete Silk Smithfield
 Smucker's Spectrum StarKist Swanson Tate Lyle Tilda Tillamook Toll Torani Tyson Uncle Vahiné Valrhona
 Wholesome Wilton Zatarain's
+Farms Hu Hughes Jovial Justin's Namaste Orgran Pamela's Pascha Pic's Walden
 `;
