@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { refreshEntries } from '../functions/src/catalogue/refresh';
+import { ingredientLines } from '../functions/test/kit/cookbook';
 import {
   button,
   checkScreen,
@@ -15,8 +16,7 @@ import {
 } from './kit';
 
 const uniqueWord = () => `zq${uniqueId().slice(0, 5)}x`;
-const lines = (...texts: string[]) =>
-  texts.map((text, at) => ({ id: String(at), heading: false, text }));
+
 const box = (page: Page) => page.getByRole('searchbox');
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const link = (page: Page, name: string) => page.getByRole('link', { name, exact: true });
@@ -25,7 +25,7 @@ const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: t
 test('says what a pantry really lacks, and shops for the recipe’s own lines', async ({ visit }) => {
   const [cook, viewer] = await Promise.all([makeUser(), makeUser()]);
   const post = (title: string, ...texts: string[]) =>
-    makeRecipe(cook, { title, ingredients: lines(...texts), post: {} });
+    makeRecipe(cook, { title, ingredients: ingredientLines(...texts), post: {} });
   await post('Quesadilla', '100 g cheese', '2 tortillas');
   await post('Fried liver', '1 lb Beef Liver', '1 egg', 'Aluminium foil');
   await post('Ravioli', '2 eggs', '250 g ricotta', 'A rolling pin');
@@ -62,7 +62,7 @@ test('reads a cook’s name and a typo, and keeps or clears what is half typed',
     makeUser(),
     makeUser(),
   ]);
-  const ingredients = lines('1 chicken', '1 onion', '100 g mushrooms');
+  const ingredients = ingredientLines('1 chicken', '1 onion', '100 g mushrooms');
   await makeRecipe(luke, { title: 'Sunday chicken', ingredients, post: {} });
   await makeRecipe(other, { title: 'Monday chicken', ingredients, post: {} });
   await refreshEntries('person', [luke.id, other.id]);
@@ -121,7 +121,7 @@ test('finds a recipe under each cuisine, and not under a time that it exceeds', 
     cuisine: 'mediterranean',
     moreCuisines: ['lebanese'],
     totalMinutes: 10,
-    steps: [{ ...lines('Simmer for 2 hours.')[0], timerSec: null, videoSec: null }],
+    steps: [{ ...ingredientLines('Simmer for 2 hours.')[0], timerSec: null, videoSec: null }],
     post: {},
   });
   await makeRecipe(cook, { title: 'Quick salad', cuisine: 'lebanese', totalMinutes: 10, post: {} });
