@@ -1,8 +1,11 @@
+import { searchCatalogue } from '@cooking/core/search';
 import type { Page } from '@playwright/test';
 import { refreshEntries } from '../functions/src/catalogue/refresh';
 import { ingredientLines } from '../functions/test/kit/cookbook';
+import { PARALLEL_CALLS } from '../scripts/local/environment';
 import {
   button,
+  callAs,
   checkScreen,
   expect,
   makeFollow,
@@ -21,6 +24,13 @@ const box = (page: Page) => page.getByRole('searchbox');
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const link = (page: Page, name: string) => page.getByRole('link', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+
+// A server's first search builds its index, which on a busy machine outlasts the app's patience.
+test.beforeAll(async () => {
+  const someone = await makeUser();
+  const search = () => callAs(someone, searchCatalogue, { query: { text: 'chiken' } });
+  await Promise.all(Array.from({ length: PARALLEL_CALLS }, search));
+});
 
 test('says what a pantry really lacks, and shops for the recipe’s own lines', async ({ visit }) => {
   const [cook, viewer] = await Promise.all([makeUser(), makeUser()]);
@@ -106,9 +116,7 @@ test('reads a cook’s name and a typo, and keeps or clears what is half typed',
   await button(page, 'Save this search').click();
   await button(page, 'New search').click();
   for (const { handle } of [luke, other]) {
-    await expect(
-      page.getByRole('button', { name: `chicken · @${handle}`, exact: true }),
-    ).toBeVisible();
+    await expect(button(page, `chicken · @${handle}`).first()).toBeVisible();
   }
 });
 

@@ -3,6 +3,7 @@ import { requireChromiumWithVideo } from '../local/chromium';
 import { addDemoContent } from '../local/demo-content';
 import { withTestEmulators } from '../local/test-emulators';
 import { withTestStack } from '../local/test-stack';
+import { warmUpFunctions } from '../local/warm-up';
 import { runPlaywright } from './runners';
 import { type Tally, tallyOfCheck, total } from './tally';
 
@@ -10,6 +11,7 @@ export function runBrowserTests(args: string[] = []): Promise<Tally> {
   return withTestStack(async ({ url }) => {
     process.env.APP_URL = url;
     await Promise.all([addDemoContent(), requireChromiumWithVideo()]);
+    await warmUpFunctions();
     return total([await runPlaywright(args), tallyOfCheck(await checkIndexes())]);
   });
 }

@@ -20,7 +20,7 @@ export type NamedCreators<Document> = {
 /** `witnesses` are the documents because of which a name was read, or was not. */
 type NameReading<Document> = { named: NamedCreators<Document> | null; witnesses: Document[] };
 
-const LONGEST_NAME = 4;
+const LONGEST_NAME = 6;
 const MOST_TRIES = 4;
 const MOST_NAMESAKES = 3;
 

@@ -5,7 +5,7 @@ import type { FoodGroup, FoodId, FoodMatch, LineFood } from '../food';
 import { isOptional, parseIngredient } from '../ingredient';
 import type { Language } from '../language';
 import { fold } from '../text';
-import { AND, OR } from '../words';
+import { AND, anyWordOf, OR } from '../words';
 import { CLASSES } from './owning';
 import { meaningfulWords } from './words';
 
@@ -19,9 +19,9 @@ export type Need = {
 };
 
 // Matched against the folded text between two foods.
-const ORS = [...OR].join('|');
+const ORS = anyWordOf(OR);
 const EITHER = new RegExp(`(?:^|[\\s,(/])(?:${ORS})\\s|^\\s*/\\s*$`);
-const BOTH = new RegExp(`^[\\s,،]*(?:${[...AND].join('|')}|&|\\+)(?:\\s|$)|^\\s*[,،][\\s\\d]*$`);
+const BOTH = new RegExp(`^[\\s,،]*(?:${anyWordOf(AND)}|\\+)(?:\\s|$)|^\\s*[,،][\\s\\d]*$`);
 const ONE_NAME = /^(?:[\s-]{0,2}|\s(?:de |d'|of ))$/;
 
 /** Brackets give examples, "liver (chicken or beef)", unless they start with an offer. */
