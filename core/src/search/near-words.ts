@@ -5,7 +5,7 @@ import { Spellings } from '../text/spellings';
 import { mayBeReal } from './dictionary';
 import { languagesOf, STEMMERS } from './inflection';
 import { knownWords } from './lexicon';
-import { knownWordsSounding } from './sounds';
+import { knownWordsSounding, languagesHeard } from './sounds';
 import { indexedWords, isArabic, isMinorWord, isUnspaced } from './words';
 
 export const SHORTEST_TYPO = 4;
@@ -28,7 +28,11 @@ export function orInSingular(word: string, wordsLike: (form: string) => string[]
 }
 
 export function soundAlikes(word: string, language: Language): string[] {
-  return orInSingular(word, (form) => knownWordsSounding(form, language));
+  for (const heard of languagesHeard(word, language)) {
+    const alike = orInSingular(word, (form) => knownWordsSounding(form, heard));
+    if (alike.length > 0) return alike;
+  }
+  return [];
 }
 
 export type IsDoubtful = (word: string, language: Language) => boolean;

@@ -44,6 +44,10 @@ it.each<[Language, string, string]>([
   expect(found({ ingredients: [text], language })).toEqual([food]);
 });
 
+it('corrects a Spanish word to Spanish, whatever the app’s language', () => {
+  expect(searchAll(index, { text: 'chanpiñones' }, everything).correction.text).toMatch(/^champiñ/);
+});
+
 it('leaves a real word alone', () => {
   for (const text of ['cornet', 'lamp', 'rise', 'spinal', 'checking']) {
     expect(searchAll(index, { text }, everything).correction, text).toBeNull();

@@ -96,16 +96,14 @@ const wordsBySound = remembered((language: Sounded) =>
   }),
 );
 
-function languagesHeard(word: string, language: Language): Sounded[] {
+export function languagesHeard(word: string, language: Language): Sounded[] {
   if (isArabic(word)) return ['ar'];
   // Many cook in one language and keep their phone in another.
   return language === 'es' || language === 'fr' ? [language] : ['es', 'fr'];
 }
 
 /** The words in the names of foods and dishes that sound like this one. */
-export function knownWordsSounding(word: string, language: Language): string[] {
-  const alike = languagesHeard(word, language)
-    .flatMap((each) => wordsBySound(each)(groupOf(word)))
-    .flatMap((wordsSounding) => wordsSounding(word));
+export function knownWordsSounding(word: string, language: Sounded): string[] {
+  const alike = wordsBySound(language)(groupOf(word)).flatMap((sounding) => sounding(word));
   return [...new Set(alike)].filter((other) => other !== word);
 }
