@@ -19,7 +19,7 @@ soy flour, soya flour | harina de soja | farine de soja | دقيق الصويا 
 millet flour, ragi flour, bajra flour, bajra atta, ragi atta | harina de mijo | farine de millet | دقيق الدخن | of:millet
 starch | almidón, fécula | fécule, amidon | نشا, نشاء | any:wheat
 cornstarch, cornflour, corn starch, corn flour, maize starch, Clear Jel, ClearJel, cornstarch slurry | maicena, maizena, almidón de maíz, fécula de maíz | fécule de maïs, amidon de maïs, Maïzena | نشا ذرة, نشاء ذرة | is:starch of:corn
-potato starch, potato flour | fécula de patata, fécula de papa, almidón de patata, almidón de papa | fécule de pomme de terre | نشا البطاطس, نشا البطاطا | is:starch of:potato
+potato starch, potato flour, katakuriko | fécula de patata, fécula de papa, almidón de patata, almidón de papa | fécule de pomme de terre | نشا البطاطس, نشا البطاطا | is:starch of:potato
 tapioca, tapioca starch, tapioca flour, cassava flour, sago, tapioca pearl, boba, sabudana, polvilho | tapioca, almidón de yuca, harina de yuca, perla de tapioca | tapioca, farine de manioc, perles du Japon | تابيوكا, ساغو | is:starch of:cassava
 arrowroot, arrowroot flour, arrowroot powder, arrowroot starch | arrurruz | arrow-root | أروروت | is:starch
 wheat starch | almidón de trigo | amidon de blé | نشا القمح | is:starch of:wheat

@@ -1,7 +1,7 @@
 export const CONDIMENTS = `
 stock, broth, bouillon, consommé, bullion, court bouillon, stock concentrate | caldo, consomé, fondo de cocción | bouillon, court-bouillon | مرق | may:celery,onion,carrot,garlic any:meat
 chicken stock, chicken broth, chicken bone broth, chicken consommé | caldo de pollo, caldo de ave, caldo de gallina, consomé de pollo, consomé de ave, consomé de gallina, fondo de pollo | bouillon de poulet, bouillon de volaille, bouillon de poule, fond de poulet, fond de volaille, fond de poule, fond blanc | مرق دجاج, مرق فراخ, شوربة دجاج, شوربة فراخ | is:stock of:chicken
-chicken stock cube, chicken bouillon, chicken base, chicken bouillon cube, chicken cube, chicken powder, chicken stock powder, chicken granules, chicken stock pot | pastilla de caldo de pollo, pastilla de pollo, cubito de pollo, cubito de caldo de pollo | cube de bouillon de volaille, cube de volaille | مكعب مرق دجاج | is:chicken-stock,stock-cube may:milk,egg
+chicken stock cube, chicken bouillon, chicken base, chicken bouillon cube, chicken cube, chicken powder, chicken stock powder, chicken granules, chicken stock pot | pastilla de caldo de pollo, pastilla de pollo, cubito de pollo, cubito de caldo de pollo, Knorr Suiza | cube de bouillon de volaille, cube de volaille | مكعب مرق دجاج | is:chicken-stock,stock-cube may:milk,egg
 beef stock, beef broth, beef consommé, beef bone broth, au jus | caldo de res, caldo de ternera | bouillon de bœuf, fond de bœuf | مرق بقري, مرق لحم بقري | is:stock of:beef
 beef stock cube, beef bouillon, beef base, beef bouillon cube, beef stock powder, beef stock pot, Oxo, Bovril | pastilla de caldo de carne, cubito de carne | cube de bouillon de bœuf, Viandox | مكعب مرق لحم | is:beef-stock,stock-cube may:milk
 meat stock, meat broth, bone broth, brown stock | caldo de carne, caldo de huesos, caldo de cocido | bouillon de viande, fond brun | مرق لحم, مرق عظام | is:stock of:meat
@@ -167,7 +167,7 @@ kimchi | kimchi | kimchi | كيمتشي | of:napa-cabbage,chilli,garlic may:fish
 umeboshi | umeboshi | umeboshi | أوميبوشي | of:plum
 guacamole, guac | guacamole | guacamole | غواكامولي | of:avocado,lime may:onion,cilantro
 baba ganoush, mutabbal, baba ghanoush, baba ghanouj, moutabal, babaganoush | baba ganoush | caviar d'aubergine | بابا غنوج | of:eggplant,tahini may:yogurt,walnut
-pomegranate molasses, pomegranate syrup | melaza de granada | mélasse de grenade | دبس رمان | of:pomegranate
+pomegranate molasses, pomegranate syrup, nar eksisi | melaza de granada | mélasse de grenade | دبس رمان | of:pomegranate
 jam, preserves, conserve, fruit spread, fruit preserve, fruit jelly | mermelada, confitura, jalea de fruta | confiture | مربى | any:fruit
 apricot jam, apricot preserves, apricot glaze | mermelada de albaricoque | confiture d'abricot | مربى مشمش | is:jam of:apricot
 strawberry jam, strawberry preserves, strawberry jelly | mermelada de fresa | confiture de fraise | مربى فراولة | is:jam of:strawberry

@@ -49,7 +49,7 @@ burrata, stracciatella | burrata | burrata | بوراتا | is:cheese
 ricotta, ricotta salata | requesón, ricota | ricotta, brousse | ريكوتا | is:cheese
 mascarpone | mascarpone | mascarpone | ماسكاربوني, ماسكربون | is:cheese
 paneer, chenna, chhena, panir | paneer | paneer | بانير | is:cheese
-cream cheese, Philadelphia, Boursin, Neufchâtel, soft cheese, Philly cheese, creamcheese, cream cheese spread | queso crema, queso de untar, queso para untar, queso Philadelphia, queso untable | fromage à tartiner, fromage à la crème, Saint-Môret, Philadelphia, Kiri, Boursin, St Môret, Carré Frais | جبن كريمي, جبن كريم, كيري | is:cheese
+cream cheese, Philadelphia, Boursin, Neufchâtel, soft cheese, Philly cheese, creamcheese, cream cheese spread, requeijão | queso crema, queso de untar, queso para untar, queso Philadelphia, queso untable | fromage à tartiner, fromage à la crème, Saint-Môret, Philadelphia, Kiri, Boursin, St Môret, Carré Frais | جبن كريمي, جبن كريم, كيري | is:cheese
 cottage cheese, farmer cheese, curd cheese | queso cottage | cottage | جبن قريش, قريش | is:cheese
 quark, fromage blanc, fromage frais | quark, queso batido | fromage blanc, fromage frais, séré, faisselle, petit-suisse | كوارك | is:cheese
 feta | feta | feta | فيتا | is:cheese

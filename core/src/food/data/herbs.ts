@@ -1,7 +1,7 @@
 export const HERBS = `
 herb, fines herbes, mixed herbs, herb mix, herb blend, pizza seasoning, pizza herb | hierba, finas hierbas | herbe, aromate, fines herbes | أعشاب
 parsley | perejil | persil | بقدونس, معدنوس | is:herb
-cilantro, coriander, fresh coriander, coriander leaf, dhania, dhaniya, hara dhania, Chinese parsley, recao | cilantro, culantro | coriandre | كزبرة, كسبرة, قزبر | is:herb
+cilantro, coriander, fresh coriander, coriander leaf, dhania, dhaniya, hara dhania, Chinese parsley, recao, chadon beni, shado beni | cilantro, culantro | coriandre | كزبرة, كسبرة, قزبر | is:herb
 basil | albahaca | basilic | ريحان, حبق | is:herb
 Thai basil, holy basil, tulsi, krapow | albahaca tailandesa | basilic thaï | ريحان تايلندي | is:basil
 mint, spearmint, pudina | menta, hierbabuena, yerbabuena | menthe | نعناع, نعنع | is:herb

@@ -12,7 +12,7 @@ spice | especia | épice | بهارات, توابل, بهار, بزار
 seasoning, seasoning blend, seasoning rub, spice mix, spice blend, spice rub, rub, seasoned salt, seasoning salt, season salt | sazonador, condimento, sazón, mezcla de especias | assaisonnement, mélange d'épices | خلطة بهارات, خلطة توابل | any:celery,mustard-seed,onion,garlic
 seasoning mix, seasoning packet, seasoning sachet, flavor packet, flavour sachet, sauce mix, spaghetti sauce mix, sloppy joe mix, gumbo mix | sobre de sazonador | sachet d'assaisonnement | كيس توابل | is:seasoning any:seasoning,wheat,milk,soybean,chicken
 ranch seasoning, ranch mix, ranch dressing mix, ranch seasoning mix, ranch powder, ranch dip mix, ranch salad dressing mix | sazonador ranch | assaisonnement ranch | بهارات رانش | is:seasoning of:buttermilk,garlic,onion may:soybean
-barbecue rub, BBQ rub, BBQ seasoning, barbecue seasoning, dry rub, steak rub, pork rub, chicken rub, rib rub, Montreal seasoning | sazonador para barbacoa | épices à barbecue, épices à steak | بهارات الشواء | is:seasoning may:paprika,garlic,onion,mustard-seed,celery
+barbecue rub, BBQ rub, BBQ seasoning, barbecue seasoning, dry rub, steak rub, pork rub, chicken rub, rib rub, Montreal seasoning, Kinder's The Blend, Kinder's seasoning, Kinder's rub | sazonador para barbacoa | épices à barbecue, épices à steak | بهارات الشواء | is:seasoning may:paprika,garlic,onion,mustard-seed,celery
 adobo seasoning, Sazón, sazon Goya, all-purpose seasoning, Mrs Dash, Lawry's, Herbamare, Greek seasoning, Cavender's | adobo en polvo, sazón completa | assaisonnement tout usage | بهارات متعددة الاستخدام | is:seasoning may:garlic,onion,celery
 black pepper, pepper, peppercorn, black peppercorn, Tellicherry, kali mirch, blackpepper | pimienta, pimienta negra | poivre, poivre noir, poivre du moulin, mignonnette | فلفل أسود, فلفل, إبزار | is:spice staple
 white pepper, white peppercorn | pimienta blanca | poivre blanc | فلفل أبيض | is:spice
@@ -60,7 +60,7 @@ garlic powder, granulated garlic, garlic granules | ajo en polvo, ajo granulado 
 onion powder, granulated onion, onion granules | cebolla en polvo | oignon en poudre | بودرة بصل, مسحوق بصل, بصل بودرة | is:spice of:onion
 asafoetida, asafetida, hing | asafétida | ase fétide | حلتيت | is:spice may:wheat
 amchur, amchoor, mango powder | amchur | amchoor | أمشور | is:spice of:mango
-dried lime, black lime, loomi | lima seca | citron noir | لومي, ليمون أسود, ليمون مجفف | is:spice of:lime
+dried lime, black lime, loomi, limoo amani, limoo omani | lima seca | citron noir | لومي, ليمون أسود, ليمون مجفف | is:spice of:lime
 annatto, achiote, bijol, atsuete | achiote, onoto | roucou | أناتو | is:spice
 mahlab, mahleb | mahaleb | mahaleb | محلب | is:spice may:almond
 mastic | almáciga | mastic | مستكة, مستكى, مسكة | is:spice

@@ -1,7 +1,7 @@
 export const SWEETS = `
 honey, honeycomb, clover honey, wildflower honey, acacia honey, orange blossom honey, manuka, manuka honey, hot honey | miel, miel de abeja | miel | عسل, عسل نحل | has:honey
 bee pollen, beeswax, royal jelly | polen, jalea real | pollen, gelée royale | حبوب اللقاح, شمع العسل | has:honey
-biscuit, cookie | galleta | biscuit, cookie | بسكويت, بسكوت, كوكيز | of:flour may:soybean any:butter,egg,nut
+biscuit, cookie | galleta, galletita | biscuit, cookie | بسكويت, بسكوت, كوكيز | of:flour may:soybean any:butter,egg,nut
 digestive biscuit, digestive, graham cracker, Marie biscuit, graham, graham wafer, graham crumb, Rich Tea, Maria cookie, Maria biscuit, arrowroot biscuit, Parle-G, Nice biscuit | galleta María, galleta digestive | petit-beurre, biscuit Graham, petit Lu | بسكويت دايجستف, بسكويت شاي, بسكويت ماري | is:biscuit may:milk,honey
 shortbread | galleta de mantequilla | sablé, palet breton | غريبة | is:biscuit of:butter may:egg
 ladyfinger, lady finger, sponge finger, savoiardi, boudoir biscuit, lady's finger biscuit | bizcocho de soletilla, soletilla, vainillas | boudoir, biscuit à la cuillère, biscuit cuillère, biscuit rose, biscuit de Reims, doigt de dame | ليدي فنجر, أصابع الست | is:biscuit of:egg
@@ -24,7 +24,7 @@ amaretti, macaron | amaretti, macaron | macaron, amaretti | ماكارون | of:
 macaroon | cocada | congolais | حلوى جوز الهند | of:egg may:coconut,almond,milk,wheat
 meringue | merengue | meringue | مرنغ, ميرانغ | of:egg-white,sugar
 pavlova, meringue nest, meringue powder | pavlova | pavlova | بافلوفا | is:meringue
-cracker, saltine, Ritz, oyster cracker, water cracker, cream cracker, soda cracker, Triscuit, Wheat Thins, club cracker, Ritz cracker, butter cracker, Jatz, Sao, Ryvita, Tuc | galleta salada, galleta de soda | cracker, craquelin, biscuit soda, Tuc | بسكويت مالح | of:flour any:milk,sesame,soybean
+cracker, saltine, Ritz, oyster cracker, water cracker, cream cracker, soda cracker, Triscuit, Wheat Thins, club cracker, Ritz cracker, butter cracker, Jatz, Sao, Ryvita, Tuc | galleta salada, galleta de soda, galletita de agua, galleta de agua | cracker, craquelin, biscuit soda, Tuc | بسكويت مالح | of:flour any:milk,sesame,soybean
 cheese cracker, Cheez-It, Goldfish cracker, Mini Cheddars | galleta de queso | biscuit au fromage | بسكويت الجبن | is:cracker of:cheese
 pretzel, pretzel twist, pretzel crisp | pretzel | bretzel | بريتزل | of:flour may:milk,sesame
 potato chips, potato chip, crisps, chips, Pringles, Ruffles, kettle chip, potato crisp | patatas chips, papitas, papas fritas de bolsa | chips, croustilles | رقائق البطاطس, شيبس, شيبسي | of:potato any:milk,wheat

@@ -61,7 +61,7 @@ bitter melon, bitter gourd, karela | melón amargo | margose | قرع مر | is:
 cucumber, Kirby, cuke, kheera | pepino | concombre | خيار | is:vegetable
 okra, bhindi, lady's finger okra, bamia | okra, quimbombó, quingombó | gombo | بامية | is:vegetable
 bell pepper, peppers, sweet pepper, capsicum, shimla mirch, Romano pepper, cubanelle, bellpepper | pimiento, morrón, pimiento morrón, chile morrón, ají dulce, chile dulce | poivron | فلفل رومي, فلفل حلو, فلفل بارد, فلفل ألوان, فليفلة | is:vegetable
-red pepper, red bell pepper, red capsicum, red sweet pepper, pimento, pimiento | pimiento rojo | poivron rouge | فلفل رومي أحمر, فلفل أحمر حلو, فليفلة حمراء | is:bell-pepper
+red pepper, red bell pepper, red capsicum, red sweet pepper, pimento, pimiento, tatashe | pimiento rojo | poivron rouge | فلفل رومي أحمر, فلفل أحمر حلو, فليفلة حمراء | is:bell-pepper
 green pepper, green bell pepper, green capsicum | pimiento verde | poivron vert | فلفل أخضر, فليفلة خضراء | is:bell-pepper
 yellow pepper, orange pepper, yellow bell pepper, orange bell pepper | pimiento amarillo | poivron jaune | فلفل أصفر, فليفلة صفراء | is:bell-pepper
 piquillo pepper, piquillo, Peppadew | pimiento del piquillo, piquillo | piquillo | فلفل بيكيو | is:bell-pepper

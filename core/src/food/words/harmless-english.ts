@@ -169,4 +169,5 @@ keto paleo carb fodmap compliant approved allergy allergic allergen intolerant i
 christmas thanksgiving easter halloween festive done highly greasy hardest final directly briefly
 approximate alternately preliminary enjoyable industrial overpowering piquant melty flowering
 crumbling shelling popped stuck fit suffice title sauteeing teensy ish xtra
+pole whisper moon duh galore
 `;

@@ -65,4 +65,5 @@ desayuno estilo forma foto fuego frigorífico nevera refrigerador congelador ing
 mercado mesa momento nota opción paso preparación presentación receta sabor supermercado temporada
 textura tiempo tienda truco variedad versión víspera fritura superficie interior centro rabito
 nervio vena semillita pintar equivalente
+pocillo
 `;

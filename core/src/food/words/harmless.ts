@@ -67,6 +67,6 @@ export const IDIOMS: Translated = {
     pot de yaourt de, pot à yaourt, pour la pâte, pour la sauce, pour la farce, bien mûre,
     très mûre, taille d'une noix, en conserve, en neige, à chair, taille d'une noisette,
     taille d'un œuf, couleur noisette, couleur caramel, al dente, pour la garniture,
-    pour la marinade, pour le moule`,
+    pour la marinade, pour le moule, pointe de couteau, au couteau`,
   ar: 'ملعقة شاي من, ملعقة طعام, ملاعق طعام, ملعقة أكل, ملاعق أكل, دقيقة, دهن الوجه, دهن الصينية',
 };
