@@ -288,7 +288,9 @@ service cloud.firestore {
       }
 
       allow read: if isMe(resource.data.ownerId);
+      // An import derives a collection's id from its name and owner, and nobody else may take it.
       allow create: if id.matches('[A-Za-z0-9-]{1,128}')
+        && (!id.matches('import1-.*') || id.matches('import1-[0-9a-f]{32}-' + request.auth.uid))
         && isValid(request.resource.data)
         && hasAccount(request.auth.uid);
       allow update: if isMe(resource.data.ownerId) && isValid(request.resource.data);

@@ -1,4 +1,4 @@
-export { isFoldedCaption, unfoldCaption } from './caption';
+export { type Caption, isFoldedCaption, unfoldCaption } from './caption';
 export { findDurations, readMinutes } from './durations';
 export { guessLanguage } from './guess-language';
 export { withoutOwnNumber } from './lines';
@@ -9,7 +9,12 @@ export {
   readIngredientList,
   readStepList,
 } from './lists';
-export { findRecipeTexts, readRecipeText } from './read-recipe-text';
+export {
+  findRecipeTexts,
+  findRecipeTextsInSlices,
+  readRecipeText,
+  type RecipeInText,
+} from './read-recipe-text';
 export { readSectionTitle, type Section } from './sections';
 export { laterRecipeStarts } from './several-recipes';
 export { timeAsTyped, typedMinutesSchema, typedTimerSchema } from './typed-times';

@@ -69,7 +69,11 @@ function readLine(raw: string, afterBlank: boolean, afterDivider: boolean): Text
 }
 
 export function splitLines(text: string): TextLine[] {
-  const lines: TextLine[] = [];
+  return [...eachLine(text)];
+}
+
+export function* eachLine(text: string): Generator<TextLine> {
+  let above = '';
   let afterBlank = true;
   let afterDivider = false;
   let loneMarker: TextLine['marker'] = null;
@@ -79,22 +83,23 @@ export function splitLines(text: string): TextLine[] {
     .replace(TABLE_HEAD, '')
     .replace(CHAT_PREFIX, '')
     .split('\n');
-  for (const raw of raws.map(withPlainNumbering)) {
+  for (const [index, typed] of raws.entries()) {
+    const raw = withPlainNumbering(typed, index, raws);
     if (raw.length < LONGEST_BUTTON && BUTTONS.test(raw.trim())) continue;
     if (raw === '' || RULE.test(raw)) {
       // Right under a few words, the same line only underlines them.
-      afterDivider ||= DIVIDER.test(raw) && (afterBlank || endsSentence(lines.at(-1)?.text ?? ''));
+      afterDivider ||= DIVIDER.test(raw) && (afterBlank || endsSentence(above));
       afterBlank = true;
       continue;
     }
     const line = readLine(raw, afterBlank, afterDivider);
     afterDivider = false;
     // "Step 1" on a line of its own marks the line after it.
-    if (line.text) lines.push({ ...line, marker: line.marker ?? loneMarker });
+    if (line.text) yield { ...line, marker: line.marker ?? loneMarker };
+    above = line.text || above;
     loneMarker = line.text ? null : line.marker;
     afterBlank &&= !line.text;
   }
-  return lines;
 }
 
 /** Many sites type a step's number into its text, where it would show beside the app's own. */

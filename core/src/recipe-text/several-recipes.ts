@@ -58,11 +58,11 @@ function startsUntitledList(
 
 function mayBeTitle({ text, marker, section, rank }: OutlineLine): boolean {
   if (section || marker === 'bullet' || text.length > LONGEST_TITLE) return false;
-  if (!/\p{L}/u.test(text) || STEP_HEADING.test(text) || readFacts(text).length > 0) return false;
-  if (marker === 'title') return true;
   // "Stir Fried Rice" is no instruction.
-  const isCapitalised = /^\S+ \p{Lu}/u.test(text);
-  return !/[.,;؟]$/.test(text) && (rank !== null || isCapitalised || !startsWithVerb(text));
+  const isWorded = (): boolean =>
+    rank !== null || /^\S+ \p{Lu}/u.test(text) || !startsWithVerb(text);
+  if (marker !== 'title' && (/[.,;؟]$/.test(text) || !isWorded())) return false;
+  return /\p{L}/u.test(text) && !STEP_HEADING.test(text) && readFacts(text).length === 0;
 }
 
 /** The most prominent title between `from` and the list at `list`, or else the last likely one. */
@@ -143,13 +143,16 @@ function namesPart({ text }: OutlineLine): boolean {
   return /^(?:for|para|pour) \D/i.test(readSectionTitle(text)?.rest ?? '');
 }
 
-/** A text's lines, divided among the recipes that it holds. */
-export function linesOfEachRecipe(lines: readonly TextLine[]): TextLine[][] {
-  const outline = lines.map((line) => ({
+export function withSection(line: TextLine): TextLine & OutlineLine {
+  return {
     ...line,
     section: line.marker === 'number' ? undefined : readSectionTitle(line.text)?.section,
-  }));
-  const starts = [0, ...laterRecipeStarts(outline).map(({ at }) => at)];
+  };
+}
+
+/** A text's lines, divided among the recipes that it holds. */
+export function linesOfEachRecipe(lines: readonly (TextLine & OutlineLine)[]): TextLine[][] {
+  const starts = [0, ...laterRecipeStarts(lines).map(({ at }) => at)];
   return starts.map((start, index) => {
     const [first, ...rest] = lines.slice(start, starts[index + 1]);
     if (!first) return [];

@@ -89,6 +89,12 @@ describe('collections', () => {
   const mine = (client) =>
     newest(query(collection(client, 'collections'), where('ownerId', '==', myId)));
 
+  it("are imported under an id that names their owner, and not under another's", async () => {
+    const importedBy = (id) => `collections/import1-${'0'.repeat(32)}-${id}`;
+    await expectDenied(merge(me, importedBy(otherId), fields()));
+    await expectAllowed(merge(me, importedBy(myId), fields()));
+  });
+
   it('are changed field by field, but never change hands', async () => {
     const path = `collections/${uniqueId()}`;
     await expectAllowed(merge(me, path, fields()));

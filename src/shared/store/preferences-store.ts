@@ -19,7 +19,12 @@ export const usePreferences = create<Preferences>()(
   persist((): Preferences => ({ language: deviceLanguage(), theme: 'system' }), {
     name: 'preferences',
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => ({
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      // On a full device the choice still applies, and the account's settings bring it back.
+      setItem: (key, text) => AsyncStorage.setItem(key, text).catch(() => undefined),
+    })),
     skipHydration: true,
   }),
 );

@@ -17,7 +17,7 @@ import { isMealie, isMealieBackup, mealieDraft } from './mealie';
 import { isMhtml, mhtmlDrafts } from './mhtml';
 import { isNewerArchive, ownPart, ownRecipe, ownShelves } from './own-archive';
 import { isPaprika, paprikaDraft } from './paprika';
-import { pastedRecipes } from './pasted-text';
+import { pastedRecipesInSlices } from './pasted-text';
 import { schemaOrgDraft } from './schema-org';
 import { isTandoor, tandoorDraft } from './tandoor';
 import { webPageDrafts } from './web-page';
@@ -171,7 +171,7 @@ async function documentOfText(text: string, origin: Origin): Promise<RecipeDocum
     if (listed) return documentOfListed(listed);
   }
   if (isPage) return documentOfReadDrafts(webPageDrafts(text, address));
-  const { recipes } = documentOfDrafts(pastedRecipes(text, address));
+  const { recipes } = documentOfDrafts(await pastedRecipesInSlices(text, address, pause));
   return { recipes: recipes.map((recipe) => ({ ...recipe, isPlainText: true })) };
 }
 

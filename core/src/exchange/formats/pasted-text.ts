@@ -1,7 +1,13 @@
 import { findFoods } from '../../food';
 import { parseIngredient } from '../../ingredient';
 import { RECIPE_LIMITS, type RecipeContent } from '../../recipe';
-import { findRecipeTexts, isFoldedCaption, readRecipeText, unfoldCaption } from '../../recipe-text';
+import {
+  findRecipeTexts,
+  isFoldedCaption,
+  findRecipeTextsInSlices,
+  unfoldCaption,
+} from '../../recipe-text';
+import type { Caption, RecipeInText } from '../../recipe-text';
 import { type Draft, type DraftLine, draftWith } from '../draft';
 import { joinPresent } from '../plain-text';
 import { IMPORT_LIMITS, refusal } from '../problem';
@@ -59,21 +65,42 @@ export function captionDrafts(caption: string, title: string): Draft[] {
 
 export type PastedRecipe = { title: string; draft: () => Draft };
 
+function unfolded(text: string): Pick<Caption, 'text' | 'hashtags'> {
+  return isFoldedCaption(text) ? unfoldCaption(text) : { text, hashtags: [] };
+}
+
+function recipesOf(
+  found: RecipeInText[],
+  { text, hashtags }: ReturnType<typeof unfolded>,
+  address: string,
+): PastedRecipe[] {
+  function contentOf({ characters, read }: RecipeInText): RecipeContent {
+    if (characters > IMPORT_LIMITS.plainTextCharacters) throw refusal('recipe-too-long');
+    return read();
+  }
+  if (found.length > 1) {
+    return found.map((one) => ({
+      title: one.firstLine.slice(0, RECIPE_LIMITS.title),
+      draft: () => draftOf(contentOf(one), address),
+    }));
+  }
+  const [only] = found.map(contentOf);
+  if (!only || !isRecipe(only, text)) return [];
+  return [{ title: only.title, draft: () => ({ ...draftOf(only, address), tags: hashtags }) }];
+}
+
 /** The recipes of a text, of which each is read only when asked. Text that is no recipe has none. */
 export function pastedRecipes(text: string, address: string): PastedRecipe[] {
-  const caption = isFoldedCaption(text) ? unfoldCaption(text) : { text, hashtags: [] };
-  const found = findRecipeTexts(caption.text).map(({ firstLine, characters, read }) => ({
-    title: firstLine.slice(0, RECIPE_LIMITS.title),
-    read: (): RecipeContent => {
-      if (characters > IMPORT_LIMITS.plainTextCharacters) throw refusal('recipe-too-long');
-      return read();
-    },
-  }));
-  if (found.length > 1)
-    return found.map(({ title, read }) => ({ title, draft: () => draftOf(read(), address) }));
-  const only = found[0]?.read();
-  if (!only || !isRecipe(only, caption.text)) return [];
-  return [
-    { title: only.title, draft: () => ({ ...draftOf(only, address), tags: caption.hashtags }) },
-  ];
+  const typed = unfolded(text);
+  return recipesOf(findRecipeTexts(typed.text), typed, address);
+}
+
+/** The same for a whole file, which may hold thousands. */
+export async function pastedRecipesInSlices(
+  text: string,
+  address: string,
+  pause: () => Promise<void>,
+): Promise<PastedRecipe[]> {
+  const typed = unfolded(text);
+  return recipesOf(await findRecipeTextsInSlices(typed.text, pause), typed, address);
 }

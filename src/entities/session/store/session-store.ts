@@ -31,12 +31,16 @@ export function useMyId(): string {
 // Stored, so that a sign-out which is cut short is finished at the next launch.
 const LEFT_BY_CHOICE = 'signing-out.v1';
 
+/** The same, for a device that is too full to store it. */
+let leftByChoice: string | null = null;
+
 let stops: (() => void)[] = [];
 let switching = Promise.resolve();
 
 /** A session that merely expired keeps its data, so that nothing unsent is lost. */
 async function eraseWhoeverLeft(signedInId: string | null): Promise<void> {
-  const uid = await AsyncStorage.getItem(LEFT_BY_CHOICE);
+  const uid = leftByChoice ?? (await AsyncStorage.getItem(LEFT_BY_CHOICE));
+  leftByChoice = null;
   if (uid === null) return;
   if (uid !== signedInId) {
     await Promise.all([
@@ -71,7 +75,8 @@ export function watchSession(): () => void {
 
 /** Also clears what the account stored on this device. */
 export async function signOut(): Promise<void> {
-  if (auth.currentUser) await AsyncStorage.setItem(LEFT_BY_CHOICE, auth.currentUser.uid);
+  leftByChoice = auth.currentUser?.uid ?? null;
+  if (leftByChoice) await AsyncStorage.setItem(LEFT_BY_CHOICE, leftByChoice).catch(reportFault);
   await auth.signOut();
   await switching;
 }
