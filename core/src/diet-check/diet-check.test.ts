@@ -13,7 +13,7 @@ const CASES: [string, string, string, string][] = [
   [
     'vegetarian',
     `Worcestershire sauce; pesto; 2 sheets gelatine; parmesan; marshmallows; dashi; lard;
-      vegetarian-fed chicken; caldo de pollo; fond de veau; مرقة دجاج; فطر أبيض أو محار`,
+      vegetarian-fed chicken; caldo de pollo; pollo, vegetales; fond de veau; مرقة دجاج; فطر أبيض أو محار`,
     `stock; manchego; kimchi; red curry paste; refried beans; rice and ribs; a roast with carrots;
       1 can chili; huesos y agua; vegetable rape; légume, rape`,
     'vegetable stock; vegetarian parmesan; paneer; oyster mushrooms; beef tomatoes; agar; جبن نباتي',
@@ -31,7 +31,7 @@ const CASES: [string, string, string, string][] = [
     `80 g oats; sausages; soba; miso; vegetable cube; apple tart; onion rings;
       gluten-free barley; vegan sausage; plain or gluten-free flour; tacos con cebolla;
       flour (GF optional); gluten-free pasta, or normal; regular/gluten-free pasta; popcorn chicken`,
-    `80 g gluten-free oats; gluten-free soy sauce; buckwheat; rice noodles; almond flour;
+    `gluten-free flour (make sure it has xanthan gum); 80 g gluten-free oats; gluten-free soy sauce; buckwheat; rice noodles; almond flour;
       flour (certified gluten-free); pan sin gluten; farine sans gluten; خبز خالٍ من الغلوتين`,
   ],
   [
@@ -39,7 +39,7 @@ const CASES: [string, string, string, string][] = [
     'lactose-free milk; whey; white chocolate chips; dairy-free butter and cheese; سمنة',
     `coconut milk powder; puff pastry; almond milk (or regular); soy milk or 2%; ham and Swiss;
       milk (vegan: oat); creamy tomato sauce; hot cocoa`,
-    'peanut butter; cream of tartar; oat milk; dairy-free yogurt; lait de coco; oat milk, or more',
+    'yaourt végétal nature; زبادي نباتي; Violife cheddar; peanut butter; cream of tartar; oat milk; dairy-free yogurt; lait de coco; oat milk, or more',
   ],
   [
     'egg-free',

@@ -22,6 +22,7 @@ describe.each(['steps', 'description'])('a sentence in the %s', (field) => {
     ['Swirl in some Nutella.', 'nuts'],
     ['Dust the tin with flour.', 'gluten'],
     ['Brush with egg.', 'egg'],
+    ['Instead of chopping the almonds, crush them.', 'nuts'],
     ['Beat the egg and gluten-free flour.', 'egg'],
     ['Packed with walnuts, gluten-free and quick.', 'nuts'],
     ['Espolvorea con almendras.', 'nuts'],
@@ -35,6 +36,9 @@ describe.each(['steps', 'description'])('a sentence in the %s', (field) => {
     ['Make it with or without almonds.', 'nuts'],
     ['Serve with a sprinkling of peanuts.', 'nuts'],
     ['Puedes añadir nueces.', 'nuts'],
+    ['It is not nut-free.', 'nuts'],
+    ['Serve with lime wedges and peanuts.', 'nuts'],
+    ['It would not be the same without the pecans.', 'nuts'],
   ])('"%s" may have %s', (text, avoided) => expect(verdictOf(text, avoided)).toBe('check-label'));
 
   it.each([
@@ -53,6 +57,7 @@ describe.each(['steps', 'description'])('a sentence in the %s', (field) => {
     ['Dip each piece and pour in the batter.', 'egg'],
     ['Good for anyone with a peanut allergy.', 'nuts'],
     ['Add vegan butter.', 'milk'],
+    ['Cook until it resembles ground beef.', 'meat'],
     ['Sírvelo con pollo.', 'meat'],
     ['Des graines au lieu de noisettes.', 'nuts'],
     ['يقدم مع الدجاج', 'meat'],
@@ -62,6 +67,12 @@ describe.each(['steps', 'description'])('a sentence in the %s', (field) => {
 
 it('takes "the milk" of a step for the milk of the list', () => {
   expect(verdictOn({ lines, steps: ['Warm the milk.'] }, 'milk')).toBe('none-found');
+  expect(verdictOn({ lines: ['peanut butter'], steps: ['Fry in butter.'] }, 'milk')).toBe(
+    'contains',
+  );
+  expect(
+    verdictOn({ title: 'Vegan pancakes', lines, steps: ['Add the buttermilk.'] }, 'milk'),
+  ).toBe('none-found');
 });
 
 it.each([
@@ -70,6 +81,9 @@ it.each([
   ['Peanut butter cookies', ['flour', 'butter'], 'nuts', 'contains'],
   ['Praline brownies', ['flour', 'cocoa', 'sugar'], 'nuts', 'contains'],
   ['Tarte aux noix', ['farine', 'beurre'], 'nuts', 'contains'],
+  ['No Bake Almond Bars', ['oats', 'sugar'], 'nuts', 'contains'],
+  ['Tarta sin horno de avellanas', ['galletas'], 'nuts', 'contains'],
+  ['Baklava', ['filo pastry', 'honey'], 'nuts', 'check-label'],
   ['Grilled porkchops', ['salt'], 'pork', 'contains'],
   ['Mushroom spaghetti', ['mushrooms', 'oil'], 'gluten', 'check-label'],
   ['Nut-free pesto', ['basil', 'sunflower seeds'], 'nuts', 'none-found'],
@@ -103,6 +117,9 @@ describe('a claim', () => {
     ['100 g dark chocolate', 'none-found'],
     ['2 tbsp honey or maple syrup', 'none-found'],
     ['1 cup milk of choice', 'none-found'],
+    ['100 g dark chocolate (watch out for milk)', 'none-found'],
+    ['1 cup "buttermilk"', 'none-found'],
+    ['4 tempeh sausages', 'none-found'],
     ['1 cup milk (I use oat)', 'none-found'],
     ['1 tbsp butter (optional)', 'check-label'],
     ['2 zorblats', 'check-label'],

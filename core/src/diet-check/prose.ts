@@ -32,6 +32,7 @@ const MAIN_GROUPS = wordSet('meat seafood bakery grains');
 const BOUGHT_READY: FoodId[] = ['bread', 'tortilla', 'pasta', 'noodle', 'couscous'];
 const FLOURS = wordSet('flour meal starch semolina masa harina farine دقيق طحين');
 const IMITATED = traitSet(['meat', 'fish', 'shellfish', 'egg', 'dairy', 'gluten']);
+const NUTS = traitSet(['tree-nuts', 'peanuts']);
 const NAMES_A_PART = /^\P{L}*(?:(?:for|pour|para) |لل|لتحضير|لعمل)/iu;
 
 /** What an import writes below a description. It says nothing of what goes in. */
@@ -40,6 +41,10 @@ const DETAILS =
 
 const groupOf = (id: FoodId): string => foodById(id)?.group ?? '';
 const isEveryday = ({ words }: ProseFood): boolean => words.every((word) => EVERYDAY.has(word));
+
+const MAY_BE_ASKED_FOR = wordSet('meat mince toast crust');
+const isAskedFor = ({ words, introduced }: ProseFood): boolean =>
+  introduced && words.some((word) => MAY_BE_ASKED_FOR.has(word));
 
 /** Reads a recipe's running text for the foods that its ingredient lines leave out. */
 export class ProseReader {
@@ -69,7 +74,8 @@ export class ProseReader {
       const isOwnDish = this.hasList && isHead && isMixture && groupOf(id) !== 'nuts';
       const isInDoubt = isOwnDish || this.mayBeMadeHere(food) || this.isImitation(food);
       if (isMixture || isInDoubt || claimsDiet) this.named.add(id);
-      if ((isOwnDish || this.isBakedHere(food)) && !this.mayBeBought(id)) return [];
+      const isComplete = !this.mayBeBought(id) && !this.lacksItsNuts(food);
+      if ((isOwnDish || this.isBakedHere(food)) && isComplete) return [];
       const sure = food.sense === 'used' && !isInDoubt && (this.hasList || !isDish(id));
       return mention('title', 0, food, sure, sure && !claimsDiet ? 'doubt' : 'gives-way');
     });
@@ -92,7 +98,7 @@ export class ProseReader {
     for (const { id } of this.unlisted(text)) if (isDish(id)) this.named.add(id);
   }
 
-  step(text: string, index: number): Mention[] {
+  step(text: string, index: number, claimsDiet: boolean): Mention[] {
     return this.unlisted(text).flatMap((food) => {
       const { id, definite, introduced } = food;
       const isReady = introduced && !definite;
@@ -101,8 +107,11 @@ export class ProseReader {
       if (isStage(id) || (isMadeHere && (groupOf(id) === 'bakery' || this.couldMake(id))))
         return [];
       if (id === 'cream' && !isReady && !definite) return [];
-      const sure = food.sense === 'used' && !isMadeHere && !this.isImitation(food);
-      const found = mention('step', index, food, sure, sure ? 'breaks' : 'gives-way');
+      const sure =
+        food.sense === 'used' && !isMadeHere && !this.isImitation(food) && !isEveryday(food);
+      // "The buttermilk" of vegan pancakes is their soured soy milk.
+      const isStandIn = claimsDiet && definite && (food.certain & IMITATED) !== 0;
+      const found = mention('step', index, food, sure, sure && !isStandIn ? 'breaks' : 'gives-way');
       // Only a step asks for a product whose label could be read.
       if (sure && isReady) found.food.possible = food.possible;
       return found;
@@ -123,15 +132,20 @@ export class ProseReader {
     return readProseFoods(text, this.language, (id) => this.inList.has(id)).filter(
       (food) =>
         (food.sense === 'used' || food.sense === 'suggested') &&
-        !(this.hasList && isEveryday(food)) &&
+        !(this.hasList && isEveryday(food) && !isAskedFor(food)) &&
         !this.isListed(food) &&
         ![...this.named].some((named) => isKindOf(named, food.id)),
     );
   }
 
   /** "The milk" is the list's almond milk, and "spaghetti" is its gluten-free pasta. */
-  private isListed({ id, words, certain }: ProseFood): boolean {
-    if (words.length === 1 && words.every((word) => this.listed.words.has(word))) return true;
+  private isListed({ id, words, certain, definite }: ProseFood): boolean {
+    // Nobody fries in peanut butter or butter beans and calls it butter.
+    const isOtherButter =
+      id === 'butter' &&
+      !definite &&
+      !this.listed.foods.some((food) => /dairy|oils/.test(groupOf(food.id)));
+    if (words.length === 1 && this.listed.words.has(words[0] ?? '') && !isOtherButter) return true;
     return this.listed.foods.some(
       (food) =>
         isKindOf(id, food.id) &&
@@ -165,6 +179,11 @@ export class ProseReader {
       ![...FLOURS].some((word) => this.listed.words.has(word)) &&
       !this.listed.foods.some((food) => groupOf(food.id) === 'grains')
     );
+  }
+
+  /** Baklava with neither nuts nor seeds in its list has lost a line. */
+  private lacksItsNuts({ certain }: ProseFood): boolean {
+    return (certain & NUTS) !== 0 && !this.listed.foods.some(({ id }) => groupOf(id) === 'nuts');
   }
 
   /** Whether the list has something that the dish is made from, as basil is for pesto. */

@@ -56,12 +56,16 @@ const traitsOf = (diet: DietId): TraitSet => excludedTraits({ kind: 'diet', valu
 /** A stand-in for "any other kind", which has nothing against any diet. */
 const ANY_KIND: LineFood = { id: '', certain: 0, possible: 0, freeOf: 0, perhapsFreeOf: 0 };
 
-function lineMentions({ foods, choices }: LineFoods, source: Source, optional: boolean): Mention[] {
+function lineMentions(
+  { foods, choices, unsure }: LineFoods,
+  source: Source,
+  optional: boolean,
+): Mention[] {
   return foods.map((food, at) => ({
     ...source,
     food,
-    sure: true,
-    againstClaim: optional ? 'doubt' : 'breaks',
+    sure: !unsure.includes(at),
+    againstClaim: unsure.includes(at) ? 'gives-way' : optional ? 'doubt' : 'breaks',
     alternatives: choices
       .filter(({ among }) => among.includes(at))
       .flatMap(({ among, open }) =>
@@ -143,7 +147,9 @@ function proseMentions(dish: Dish, lines: DishReading['lines'], titleClaims: boo
   });
   for (const { text, heading } of steps) if (heading) reader.stepHeading(text);
   return [
-    ...steps.flatMap(({ text, heading }, index) => (heading ? [] : reader.step(text, index))),
+    ...steps.flatMap(({ text, heading }, index) =>
+      heading ? [] : reader.step(text, index, titleClaims),
+    ),
     ...inTitle,
     ...inHeadings,
     ...reader.description(description, 'description'),

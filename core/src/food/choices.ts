@@ -1,6 +1,7 @@
-import type { Mention } from './neighbours';
+import { areCompound, type Mention } from './neighbours';
 import { gapBefore, type Token } from './tokens';
 import { IMITATED } from './usual-form';
+import { foodById } from './vocabulary';
 import { AND, CHOICE, OR, SWAPS, WITH } from './words';
 
 /** `open` is a food whose kind is left to the cook, such as "milk of choice". */
@@ -17,6 +18,13 @@ function jointOf(text: string, tokens: readonly Token[], left: Mention, right: M
   return /^[,،]/.test(gap) ? ',' : null;
 }
 
+/** "Lentil sausages" may be lentils and no sausage. */
+function isMadeOfPlant(tokens: readonly Token[], plant: Mention, food: Mention): boolean {
+  const isStaple =
+    /^(?:pulses|nuts|grains)$/.test(foodById(plant.id)?.group ?? '') || plant.id === 'coconut';
+  return isStaple && areCompound(tokens, plant, food);
+}
+
 /** The foods of a line that are offered in place of one another. */
 export function choicesAmong(
   text: string,
@@ -27,7 +35,9 @@ export function choicesAmong(
   let first = 0;
   foods.forEach((food, at) => {
     const previous = foods[at - 1];
-    const joint = previous && jointOf(text, tokens, previous, food);
+    const joint =
+      previous &&
+      (isMadeOfPlant(tokens, previous, food) ? 'or' : jointOf(text, tokens, previous, food));
     if (!joint) first = at;
     if (joint !== 'or') return;
     if (choices.at(-1)?.among[0] === first) choices.pop();

@@ -6,6 +6,7 @@ import { addPhrase, type PhraseTree } from './phrase-tree';
 import { allFoods, type FoodId } from './vocabulary';
 import { ARABIC, phraseKeys, wordForms, wordKey, type WordForm } from './word-forms';
 import {
+  CUES,
   FALSE_FRIENDS,
   HARMLESS_WORDS,
   HIDING,
@@ -91,7 +92,8 @@ const lexicon = lazy(() => {
   };
   // Listed in no language, so that their plurals are found and they cast no vote.
   for (const { words } of PARTS) for (const key of phraseKeys(words)) note(lists.known, key, 0);
-  for (const key of [...HIDING, ...PLAIN_MIXTURES]) note(lists.known, key, 0);
+  const cues = Object.values(CUES).flatMap(({ en }) => phraseKeys(en.replace(/,/g, ' ')));
+  for (const key of [...HIDING, ...PLAIN_MIXTURES, ...cues]) note(lists.known, key, 0);
   return LANGUAGES.filter((code) => code !== 'ar').reduce(withLanguage, lists);
 });
 /** Arabic shares no word with the others and is the slowest to fold, so it waits for its first word. */

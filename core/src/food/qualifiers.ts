@@ -34,7 +34,17 @@ export function isFreeSuffix(tokens: readonly Token[], index: number): boolean {
   return !/^(?:range|ranging|run|roaming|of|from)$/.test(keyAt(tokens, index + 1));
 }
 
-export function findQualifiers(tokens: readonly Token[]): Qualifier[] {
+/** A brand or "vegetales" is a food, unless it is English and stands before another: "Daiya cheddar". */
+function isOwnFood(
+  tokens: readonly Token[],
+  foods: ReadonlyMap<number, Mention>,
+  { first, last, language }: Qualifier,
+): boolean {
+  const describesNext = language === IN.en && !!tokens[last + 1]?.joined && foods.has(last + 1);
+  return foods.get(first)?.last === last && !describesNext;
+}
+
+export function findQualifiers(tokens: readonly Token[], foods: readonly Mention[]): Qualifier[] {
   const tree = qualifierTree();
   const found: Qualifier[] = [];
   for (let first = 0; first < tokens.length; first++) {
@@ -45,7 +55,9 @@ export function findQualifiers(tokens: readonly Token[]): Qualifier[] {
     found.push({ ...meaning, first, last: match.last });
     first = match.last;
   }
-  return found;
+  if (found.length === 0) return found;
+  const byStart = new Map(foods.map((food) => [food.first, food]));
+  return found.filter((qualifier) => !isOwnFood(tokens, byStart, qualifier));
 }
 
 type Line = {
@@ -118,7 +130,8 @@ export function claimsByFood(
     foodAt: byToken(tokens.length, foods),
     qualifierAt: byToken(tokens.length, qualifiers),
   };
-  const hedged = tokens.some(({ word }) => HEDGES.has(word.key));
+  const firstHedge = tokens.findIndex(({ word }) => HEDGES.has(word.key));
+  const isOnCondition = /\bif (?:need|nec|req|des|pref|you|pos)|preferabl|ideally/i.test(text);
   const claims = new Map<Mention, Claims>();
   for (const qualifier of qualifiers) {
     const before = keyAt(tokens, qualifier.first - 1);
@@ -127,8 +140,11 @@ export function claimsByFood(
     const following = qualifier.language === IN.en ? foodAfter(line, qualifier) : null;
     const food = following ?? foodBefore(line, qualifier);
     // "Plain or gluten-free flour" and "gluten-free if needed" leave the choice to the cook.
+    // What follows "gluten-free flour" mostly hedges something else: "(make sure it has gum)".
+    const isAskedFor =
+      following === foods[0] && firstHedge > (following?.last ?? 0) && !isOnCondition;
     const optional =
-      hedged ||
+      (firstHedge >= 0 && !isAskedFor) ||
       OR.has(before) ||
       OR.has(keyAt(tokens, qualifier.last + 1)) ||
       (gapBefore(text, tokens, qualifier.first) === '/' &&

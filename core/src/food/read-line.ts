@@ -8,7 +8,7 @@ import type { Mention } from './neighbours';
 import { claimsByFood, findQualifiers, type Claims } from './qualifiers';
 import { foodTraits, isKindOf, type FoodTraits } from './relations';
 import { withLongWordsMended, withWordsMended } from './respell';
-import { foodsDenied } from './sense';
+import { sensesInLine } from './sense';
 import { keyAt, singulars, tokenise, type Span, type Token } from './tokens';
 import { traitSet, type TraitSet } from './traits';
 import { isRemark, unknownFoods } from './unknown-foods';
@@ -21,6 +21,8 @@ export type LineFood = FoodTraits & Claims & { id: FoodId };
 
 export type LineFoods = {
   foods: LineFood[];
+  /** The indexes of the foods that it only talks of: "chocolate (some have milk)". */
+  unsure: number[];
   /** Foods among which the cook may choose, as indexes: "honey or maple syrup". */
   choices: Choice[];
   /** The words of the foods' names, folded and in the singular. */
@@ -103,11 +105,14 @@ type Reading = LineFoods & { unknown: number[] };
 function readTokens(line: string, tokens: readonly Token[], language?: Language | null): Reading {
   const { foods: found, idioms } = findMentions(line, tokens, language);
   const { foods: mentions, misread } = withInvertedName(line, tokens, found);
-  const qualifiers = findQualifiers(tokens);
+  const qualifiers = findQualifiers(tokens, mentions);
 
   const covered = tokens.map(() => false);
   cover(covered, qualifiers);
-  const denied = new Set([...foodsDenied(line, tokens, mentions), ...purposes(tokens, mentions)]);
+  const senses = sensesInLine(line, tokens, mentions);
+  const withSense = (sense: string): Mention[] => mentions.filter((_, at) => senses[at] === sense);
+  const denied = new Set([...withSense('absent'), ...purposes(tokens, mentions)]);
+  const suggested = new Set(withSense('suggested'));
   const used = mentions.filter(
     (food) => !(covered[food.first] && covered[food.last]) && !denied.has(food),
   );
@@ -135,6 +140,7 @@ function readTokens(line: string, tokens: readonly Token[], language?: Language 
   const unknown = unknownFoods(line, tokens, covered, named, language);
   return {
     foods,
+    unsure: used.flatMap((food, at) => (suggested.has(food) ? at : [])),
     choices: choicesAmong(line, tokens, used),
     words: used.flatMap(({ first, last }) => singulars(tokens.slice(first, last + 1))),
     equipment,

@@ -82,7 +82,7 @@ function readSentence(sentence: string, language: Language | null, isKnown: IsKn
     isMeant(tokens, food, judge),
   );
   if (foods.every(({ id }) => isKnown(id))) return [];
-  const qualifiers = findQualifiers(tokens);
+  const qualifiers = findQualifiers(tokens, foods);
   const claims = qualifiers.length > 0 ? claimsByFood(sentence, tokens, foods, qualifiers) : null;
   const senses = sensesOf(sentence, tokens, foods);
   const firstLink = tokens.findIndex(({ word }) => LINKS.has(word.key) || word.linked);
@@ -93,7 +93,7 @@ function readSentence(sentence: string, language: Language | null, isKnown: IsKn
     const isQualifier = qualifiers.some((span) => span.first <= first && last <= span.last);
     const whole: ProseFood = {
       ...qualified(id, claims?.get(food)),
-      sense: isQualifier ? 'absent' : (senses[at] ?? 'used'),
+      sense: isQualifier && senses[at] !== 'suggested' ? 'absent' : (senses[at] ?? 'used'),
       words: singulars(tokens.slice(first, last + 1)),
       sentence,
       definite:

@@ -6,6 +6,7 @@ import type { Mention } from './neighbours';
 import { addPhrase, longestPhrase, type PhraseTree } from './phrase-tree';
 import { isFreeSuffix } from './qualifiers';
 import { gapBefore, keyAt, type Span, type Token } from './tokens';
+import { foodById } from './vocabulary';
 import { phraseKeys } from './word-forms';
 import {
   ADDING,
@@ -30,6 +31,7 @@ type Sentence = { text: string; tokens: readonly Token[]; foods: readonly Mentio
 
 /** How many words may lie between "instead of" and its food. */
 const REACH = 3;
+const LONGEST_REMARK = 120;
 
 const cueTree = lazy(() => {
   const tree: PhraseTree<{ cue: Cue; language: LanguageSet }> = {};
@@ -61,7 +63,11 @@ function governed({ tokens, foods }: Sentence, { cue, last }: FoundCue): Mention
     const key = keyAt(tokens, at);
     if (!tokens[at]?.joined) return undefined;
     // "No-bake walnut bars" hold walnuts.
-    const mayLieBetween = cue === 'denies' ? DETERMINERS.has(key) : !LINKS.has(key);
+    // So does "instead of chopping the walnuts".
+    const mayLieBetween =
+      cue === 'denies'
+        ? DETERMINERS.has(key) || /...ed$/.test(key)
+        : !LINKS.has(key) && !/...ing$/.test(key);
     if (at < food.first && !mayLieBetween) return undefined;
   }
   return food;
@@ -130,28 +136,62 @@ function startOfAccompaniments({ tokens }: Sentence, cues: readonly FoundCue[]):
   return Math.min(phrase?.last ?? Infinity, preposition < 0 ? Infinity : preposition);
 }
 
+/** "Not nut-free", "not the same without pecans". */
+function isDeniedTwice({ tokens }: Sentence, { first }: FoundCue): boolean {
+  if (!/^(?:without|free|allergy|allergies)$/.test(keyAt(tokens, first))) return false;
+  for (let at = first; at > first - 2 * REACH && tokens[at]?.joined; at--)
+    if (/^(?:not|t|never|unsuitable)$/.test(keyAt(tokens, at - 1))) return true;
+  return false;
+}
+
 function denials(sentence: Sentence, cues: readonly FoundCue[], inLists: boolean) {
   const senses = new Map<Mention, Sense>();
   for (const found of cues) {
+    const denial = isDeniedTwice(sentence, found) ? 'suggested' : 'absent';
     if (found.cue === 'deniesBefore')
-      for (const food of deniedBefore(sentence, found, inLists)) senses.set(food, 'absent');
+      for (const food of deniedBefore(sentence, found, inLists)) senses.set(food, denial);
     const food = (found.cue === 'denies' || found.cue === 'compares') && governed(sentence, found);
     if (!food || OR.has(keyAt(sentence.tokens, found.first - 1))) continue;
-    senses.set(food, 'absent');
+    senses.set(food, denial);
     for (const [other, sense] of inLists ? restOfDenial(sentence, food) : [])
       if (!senses.has(other)) senses.set(other, sense);
   }
   return senses;
 }
 
-/** The foods that an ingredient line names only to rule them out: "seeds (instead of nuts)". */
-export function foodsDenied(
+/** A food in scare quotes, or one that gives only its flavour, may well be an imitation. */
+function isInNameOnly({ text, tokens }: Sentence, { first, last }: Mention): boolean {
+  const [start = 0, end = 0] = [tokens[first]?.start, tokens[last]?.end];
+  const isQuoted = /["“«]/.test(text.charAt(start - 1)) && /["”»]/.test(text.charAt(end));
+  return isQuoted || (!!tokens[last + 1]?.joined && /^flavou?r/.test(keyAt(tokens, last + 1)));
+}
+
+/** "Curry paste (some brands have shrimp)": talk in brackets, with no amount of its own. */
+function isInRemark({ text, tokens }: Sentence, { first }: Mention): boolean {
+  const start = tokens[first]?.start ?? 0;
+  const [, before] =
+    /\(([^()]*)$/.exec(text.slice(Math.max(0, start - LONGEST_REMARK), start)) ?? [];
+  return (
+    !!before &&
+    before.trim().split(' ').length >= REACH &&
+    !/\d|\b(?:or|with|plus|and|such|like|e\.?g)\b/i.test(before)
+  );
+}
+
+/** What an ingredient line says of each food: "seeds (instead of nuts)" names the nuts to rule them out. */
+export function sensesInLine(
   text: string,
   tokens: readonly Token[],
   foods: readonly Mention[],
-): Mention[] {
+): Sense[] {
+  const line = { text, tokens, foods };
   // A line is a list of what to use, so "yogurt without sugar, walnuts" denies only the sugar.
-  return [...denials({ text, tokens, foods }, findCues(tokens), false).keys()];
+  const denied = denials(line, findCues(tokens), false);
+  return foods.map(
+    (food, at) =>
+      denied.get(food) ??
+      (isInNameOnly(line, food) || (at > 0 && isInRemark(line, food)) ? 'suggested' : 'used'),
+  );
 }
 
 /** What one sentence of a step, title or description says of each food that it names. */
@@ -178,10 +218,12 @@ export function sensesOf(
   return foods.map((food) => {
     const denial = denied.get(food);
     if (denial) return denial;
-    if (food.first <= accompaniments || isServedOnTop) return suggests ? 'suggested' : 'used';
+    if (food.first <= accompaniments || isServedOnTop)
+      return suggests || isInNameOnly(sentence, food) ? 'suggested' : 'used';
     const isGarnish = garnishes.some(
       ({ first, last }) => first - food.last <= 2 && food.first - last <= REACH,
     );
-    return isGarnish ? 'suggested' : 'beside';
+    // Nuts are nobody's side dish.
+    return isGarnish || foodById(food.id)?.group === 'nuts' ? 'suggested' : 'beside';
   });
 }

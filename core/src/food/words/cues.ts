@@ -20,14 +20,15 @@ const pairs = (firsts: string, seconds: string): string =>
 // Model-labelled.
 export const CUES: Record<Cue, Translated> = {
   denies: {
-    en: `no, not, nor, zero, never, non, minus, mock, faux, fake, imitation,
+    en: `without, free of, free from, no, not, nor, zero, never, non, minus,
       ${pairs('not, t, never', 'contain, use, need, have, require, call for, eat, like, miss')}`,
-    es: 'no, ni, nada de, falso, falsa, no lleva, no llevan, no contiene, no tiene, no necesita',
-    fr: 'ni, pas de, faux, fausse, zéro, aucun, aucune, plus besoin de, pas besoin de',
-    ar: 'لا, ليس, لا يحتوي على, لا تحتوي على, لا نحتاج',
+    es: 'sin, libre de, no, ni, nada de, falso, falsa, no lleva, no llevan, no contiene, no tiene, no necesita',
+    fr: 'sans, ni, pas de, faux, fausse, zéro, aucun, aucune, plus besoin de, pas besoin de',
+    ar: `بدون, دون, بلا, من غير, خالي من, خال من, خالية من, لا, ليس, لا يحتوي على,
+      لا تحتوي على, لا نحتاج`,
   },
   compares: {
-    en: `without, free of, free from, instead of, in place of, in lieu of, rather than, than, unlike,
+    en: `instead of, in place of, in lieu of, rather than, than, unlike,
       replaces, replacing, mimic, mimics, imitate, imitates, resemble, resembling, similar to,
       reminiscent of, reminds me of, akin to, allergic to, intolerant to, avoid, avoiding, no need for,
       as you would, ${pairs('substitute, substitution, replacement, stand in', 'for')},
@@ -35,12 +36,12 @@ export const CUES: Record<Cue, Translated> = {
       ${pairs('size, consistency, texture, thickness, colour, color, shape, look, feel', 'of')},
       ${pairs('taste, tasting, look, looking, feel, smell, just, much, bit, exactly, shaped', 'like')},
       ${pairs('thick, big, large, small, smooth, soft, fine, good, same', 'as')}`,
-    es: `sin, libre de, en lugar de, en vez de, sustituto de, alternativa a, parecido a, parecida a,
+    es: `en lugar de, en vez de, sustituto de, alternativa a, parecido a, parecida a,
       similar a, tamaño de, consistencia de, textura de, alérgico a, alergia a, sabe a, parezca`,
-    fr: `sans, au lieu de, à la place de, à la place du, à la place des, plutôt que, substitut de,
+    fr: `au lieu de, à la place de, à la place du, à la place des, plutôt que, substitut de,
       alternative à, alternative au, taille de, grosseur de, consistance de, texture de, ressemble à,
       allergique à, allergique aux, allergie aux, remplace`,
-    ar: `بدون, دون, بلا, من غير, خالي من, خال من, خالية من, بدلا من, بدلا عن, بدل, بديل, عوضا عن,
+    ar: `بدلا من, بدلا عن, بدل, بديل, عوضا عن,
       بحجم, قوام, يشبه, تشبه, حساسية, حساسية من`,
   },
   deniesBefore: {
@@ -67,7 +68,7 @@ export const CUES: Record<Cue, Translated> = {
   },
   suggests: {
     en: `optional, optionally, if you, if desired, if using, if not, if liked, if preferred, feel free,
-      you can, you could, you may, you might, can be, can also, could be, also works, also work,
+      you can, you would, you could, you may, you might, can be, can also, could be, also works, also work,
       works too, try, swap, swapped, substitute, substituted, sub, replace, replaced, alternatively,
       variation, omit, skip, leave out, or without, whatever, of choice, your choice, your favourite,
       your favorite, such as, for example, traditionally, usually, typically, sometimes, some people`,

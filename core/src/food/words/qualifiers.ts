@@ -23,7 +23,7 @@ export const QUALIFIERS: { removes: readonly Trait[]; phrases: Translated }[] = 
     removes: ['gluten'],
     phrases: freeOf(
       { en: 'gluten', es: 'gluten, TACC', fr: 'gluten', ar: 'غلوتين, جلوتين' },
-      { en: 'GF, glutenfree' },
+      { en: 'GF, glutenfree, Schär, Jovial, Banza, Better Batter, measure for measure' },
     ),
   },
   {
@@ -71,19 +71,19 @@ export const QUALIFIERS: { removes: readonly Trait[]; phrases: Translated }[] = 
   {
     removes: NOT_VEGAN,
     phrases: {
-      en: 'vegan, plant based',
-      es: 'vegano, vegana',
-      fr: 'végane, végétalien, végétalienne',
-      ar: 'نباتي صرف, نباتية صرفة, فيغان',
+      en: "vegan, plant based, plant, Violife, Daiya, Tofutti, Miyoko, Miyoko's, Kite Hill, Alpro, Oatly, Follow Your Heart,  Earth Balance, Califia",
+      es: 'vegano, vegana, vegetal',
+      fr: 'végane, végétalien, végétalienne, végétal, végétale',
+      ar: 'نباتي صرف, نباتية صرفة, فيغان, نباتي, نباتية',
     },
   },
   {
     removes: NOT_VEGETARIAN,
     phrases: {
-      en: 'vegetarian, meatless, meat free',
+      en: 'vegetarian, meatless, meat free, mock, faux, fake',
       es: 'vegetariano, vegetariana',
       fr: 'végétarien, végétarienne, végé',
-      ar: 'نباتي, نباتية',
+      ar: 'بدون لحم',
     },
   },
   {
