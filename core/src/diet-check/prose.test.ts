@@ -132,6 +132,15 @@ describe('a claim', () => {
     expect(verdictOn({ ...recipe, diets: ['vegan'] }, 'vegan')).toBe(verdict);
   });
 
+  it('does not cover a food that only a step adds', () => {
+    expect(
+      verdictOn(
+        { title: 'Gluten-free soup', lines: plain, steps: ['Stir in the barley.'] },
+        'gluten',
+      ),
+    ).toBe('contains');
+  });
+
   it('never clears a nut that the recipe names', () => {
     const claimed = { lines: plain, diets: ['nut-free' as const] };
     expect(verdictOn({ ...claimed, steps: ['Sprinkle with almonds.'] }, 'nuts')).toBe('contains');

@@ -27,11 +27,15 @@ const EVERYDAY = wordSet(`loaf roll patty burger toast wrap crust meat mince cur
 /** In "steak sauce" and "burger buns", the first word is what the dish goes with. */
 const MADE_FOR = wordSet(`sauce rub marinade seasoning spice dressing dip glaze brine gravy topping
   bun buns syrup stuffing`);
+const FILLING_GROUPS = wordSet('meat seafood pulses nuts grains bakery');
 const MAIN_GROUPS = wordSet('meat seafood bakery grains');
 
 const BOUGHT_READY: FoodId[] = ['bread', 'tortilla', 'pasta', 'noodle', 'couscous'];
 const FLOURS = wordSet('flour meal starch semolina masa harina farine دقيق طحين');
 const IMITATED = traitSet(['meat', 'fish', 'shellfish', 'egg', 'dairy', 'gluten']);
+const STOOD_IN_FOR = wordSet(
+  'milk buttermilk cream sour-cream butter cheese yogurt egg mayonnaise flour meat',
+);
 const NUTS = traitSet(['tree-nuts', 'peanuts']);
 const NAMES_A_PART = /^\P{L}*(?:(?:for|pour|para) |لل|لتحضير|لعمل)/iu;
 
@@ -43,8 +47,6 @@ const groupOf = (id: FoodId): string => foodById(id)?.group ?? '';
 const isEveryday = ({ words }: ProseFood): boolean => words.every((word) => EVERYDAY.has(word));
 
 const MAY_BE_ASKED_FOR = wordSet('meat mince toast crust');
-const isAskedFor = ({ words, introduced }: ProseFood): boolean =>
-  introduced && words.some((word) => MAY_BE_ASKED_FOR.has(word));
 
 /** Reads a recipe's running text for the foods that its ingredient lines leave out. */
 export class ProseReader {
@@ -110,7 +112,7 @@ export class ProseReader {
       const sure =
         food.sense === 'used' && !isMadeHere && !this.isImitation(food) && !isEveryday(food);
       // "The buttermilk" of vegan pancakes is their soured soy milk.
-      const isStandIn = claimsDiet && definite && (food.certain & IMITATED) !== 0;
+      const isStandIn = claimsDiet && STOOD_IN_FOR.has(id) && (definite || !introduced);
       const found = mention('step', index, food, sure, sure && !isStandIn ? 'breaks' : 'gives-way');
       // Only a step asks for a product whose label could be read.
       if (sure && isReady) found.food.possible = food.possible;
@@ -132,7 +134,7 @@ export class ProseReader {
     return readProseFoods(text, this.language, (id) => this.inList.has(id)).filter(
       (food) =>
         (food.sense === 'used' || food.sense === 'suggested') &&
-        !(this.hasList && isEveryday(food) && !isAskedFor(food)) &&
+        !(this.hasList && isEveryday(food) && !this.isAskedFor(food)) &&
         !this.isListed(food) &&
         ![...this.named].some((named) => isKindOf(named, food.id)),
     );
@@ -151,6 +153,14 @@ export class ProseReader {
         isKindOf(id, food.id) &&
         food.freeOf !== 0 &&
         (certain & ~food.certain & ~food.freeOf) === 0,
+    );
+  }
+
+  /** "Pour into a crust", or "brown the mince" when the list has nothing of the kind. */
+  private isAskedFor({ words, introduced, definite }: ProseFood): boolean {
+    const lacksFilling = !this.listed.foods.some(({ id }) => FILLING_GROUPS.has(groupOf(id)));
+    return (
+      (introduced || (definite && lacksFilling)) && words.some((word) => MAY_BE_ASKED_FOR.has(word))
     );
   }
 

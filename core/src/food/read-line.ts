@@ -100,6 +100,17 @@ function purposes(tokens: readonly Token[], mentions: readonly Mention[]): Menti
   });
 }
 
+/** The last word of "rice flour, plus more flour". */
+function repeats(tokens: readonly Token[], [named, ...others]: readonly Mention[]): Mention[] {
+  const noun = keyAt(tokens, named?.last ?? -1);
+  return others.filter(
+    ({ first, last }) =>
+      first === last &&
+      keyAt(tokens, first) === noun &&
+      /^(?:more|extra)$/.test(keyAt(tokens, first - 1)),
+  );
+}
+
 type Reading = LineFoods & { unknown: number[] };
 
 function readTokens(line: string, tokens: readonly Token[], language?: Language | null): Reading {
@@ -111,7 +122,11 @@ function readTokens(line: string, tokens: readonly Token[], language?: Language 
   cover(covered, qualifiers);
   const senses = sensesInLine(line, tokens, mentions);
   const withSense = (sense: string): Mention[] => mentions.filter((_, at) => senses[at] === sense);
-  const denied = new Set([...withSense('absent'), ...purposes(tokens, mentions)]);
+  const denied = new Set([
+    ...withSense('absent'),
+    ...purposes(tokens, mentions),
+    ...repeats(tokens, mentions),
+  ]);
   const suggested = new Set(withSense('suggested'));
   const used = mentions.filter(
     (food) => !(covered[food.first] && covered[food.last]) && !denied.has(food),

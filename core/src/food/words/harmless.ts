@@ -36,7 +36,7 @@ export const FALSE_FRIENDS: Translated = {
 /** Phrases that hold a food's name, or a doubtful word, and put no food in the dish. */
 export const IDIOMS: Translated = {
   en: `walnut size, walnut sized, pea size, pea sized, egg sized, size of a walnut, size of a pea,
-    size of an egg, the pan, for pan, ice bath, tea spoon, table spoon, soup spoon, coffee spoon,
+    size of an egg, go nuts, goes nuts, went nuts, nutshell, the pan, for pan, ice bath, tea spoon, table spoon, soup spoon, coffee spoon,
     dessert spoon, tea cup, pan juices, roasting juices, cooking juices, for topping, as topping,
     for coating, for glazing, to glaze, to roll, to toast, no salt added, no added salt,
     no sugar added, no added sugar, low salt, reduced salt, low sugar, seeds removed,
