@@ -5,6 +5,12 @@ for (const [name, value] of Object.entries(globalThis.nodeNetwork)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// A phone has no Buffer. Where there is one, this library takes Expo's decoder for Node's.
+const { Buffer: nodeBuffer } = globalThis;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
