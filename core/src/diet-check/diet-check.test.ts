@@ -16,7 +16,7 @@ const CASES: [string, string, string, string][] = [
       vegetarian-fed chicken; caldo de pollo; pollo, vegetales; fond de veau; مرقة دجاج; فطر أبيض أو محار`,
     `stock; manchego; kimchi; red curry paste; refried beans; rice and ribs; a roast with carrots;
       1 can chili; huesos y agua; vegetable rape; légume, rape`,
-    'vegetable stock; vegetarian parmesan; paneer; oyster mushrooms; beef tomatoes; agar; جبن نباتي',
+    'water or stock; vegetable stock; vegetarian parmesan; paneer; oyster mushrooms; beef tomatoes; agar; جبن نباتي',
   ],
   [
     'vegan',

@@ -61,9 +61,12 @@ function lineMentions(
   source: Source,
   optional: boolean,
 ): Mention[] {
+  // Nobody reads the label of a second choice, or of what a line only talks of.
+  const isSecond = (at: number): boolean =>
+    unsure.includes(at) || choices.some(({ spare }) => spare.includes(at));
   return foods.map((food, at) => ({
     ...source,
-    food,
+    food: isSecond(at) ? { ...food, possible: food.certain } : food,
     sure: !unsure.includes(at),
     againstClaim: unsure.includes(at) ? 'gives-way' : optional ? 'doubt' : 'breaks',
     alternatives: choices

@@ -4,14 +4,17 @@ import { IMITATED } from './usual-form';
 import { foodById } from './vocabulary';
 import { AND, CHOICE, OR, SWAPS, WITH } from './words';
 
-/** `open` is a food whose kind is left to the cook, such as "milk of choice". */
-export type Choice = { among: number[]; open: boolean };
+/**
+ * `spare` are those that follow an "or" and that a cook need never buy. `open` is a food whose kind
+ * is left to the cook, such as "milk of choice".
+ */
+export type Choice = { among: number[]; spare: number[]; open: boolean };
 
 function jointOf(text: string, tokens: readonly Token[], left: Mention, right: Mention) {
   const between = tokens.slice(left.last + 1, right.first).map(({ word }) => word.key);
   const offer = between.findIndex((key) => OR.has(key) || SWAPS.has(key));
   const gap = gapBefore(text, tokens, left.last + 1);
-  if (offer >= 0) return between.slice(offer).some((key) => AND.has(key)) ? null : 'or';
+  if (offer >= 0) return between.slice(offer).some((key) => AND.has(key)) ? null : 'offer';
   if (between.some((key) => AND.has(key) || WITH.has(key))) return null;
   // "Soy sauce (tamari for gluten-free)".
   if (/^[/(]/.test(gap) && between.length === 0) return 'or';
@@ -33,17 +36,23 @@ export function choicesAmong(
 ): Choice[] {
   const choices: Choice[] = [];
   let first = 0;
+  let spare: number[] = [];
   foods.forEach((food, at) => {
     const previous = foods[at - 1];
     const joint =
       previous &&
       (isMadeOfPlant(tokens, previous, food) ? 'or' : jointOf(text, tokens, previous, food));
-    if (!joint) first = at;
-    if (joint !== 'or') return;
+    if (!joint) [first, spare] = [at, []];
+    if (joint === 'offer') spare.push(at);
+    if (!joint || joint === ',') return;
     if (choices.at(-1)?.among[0] === first) choices.pop();
-    choices.push({ among: foods.slice(first, at + 1).map((_, next) => first + next), open: false });
+    choices.push({
+      among: foods.slice(first, at + 1).map((_, next) => first + next),
+      spare,
+      open: false,
+    });
   });
   const isOpen =
     IMITATED.has(foods[0]?.id ?? '') && tokens.some(({ word }) => CHOICE.has(word.key));
-  return isOpen ? [...choices, { among: [0], open: true }] : choices;
+  return isOpen ? [...choices, { among: [0], spare: [], open: true }] : choices;
 }
