@@ -150,11 +150,21 @@ export function withSection(line: TextLine): TextLine & OutlineLine {
   };
 }
 
+/** Under "# Family recipes", the first recipe's own title has the rank of the second's. */
+function withoutBookTitle(lines: (TextLine & OutlineLine)[], next?: OutlineLine): TextLine[] {
+  const [first] = lines;
+  if (!first?.rank || !next?.rank || first.rank >= next.rank) return lines;
+  const own = lines.find(({ rank, section }) => section || rank === next.rank);
+  return own && !own.section ? [own, ...lines.slice(1).filter((line) => line !== own)] : lines;
+}
+
 /** A text's lines, divided among the recipes that it holds. */
 export function linesOfEachRecipe(lines: readonly (TextLine & OutlineLine)[]): TextLine[][] {
   const starts = [0, ...laterRecipeStarts(lines).map(({ at }) => at)];
   return starts.map((start, index) => {
-    const [first, ...rest] = lines.slice(start, starts[index + 1]);
+    const end = starts[index + 1] ?? lines.length;
+    const own = lines.slice(start, end);
+    const [first, ...rest] = index === 0 ? withoutBookTitle(own, lines[end]) : own;
     if (!first) return [];
     // "2. Pancakes" numbers the recipe, not a step.
     const isNumberedTitle = starts.length > 1 && first.marker === 'number';

@@ -29,6 +29,7 @@ export type Product = {
 const SOLD_FRESH = new Set(['parsley', 'cilantro', 'chives', 'lemongrass']);
 /** As often a powder as not. */
 const ALSO_A_POWDER = /^(?:ginger|turmeric|chilli|red-pepper|bell-pepper)$/;
+const SOLD_BY_STRENGTH = /sherry|wine|cider|curry|powder|salsa|sauce|cheddar|tofu|^oat/;
 /** These count a form in which the food is sold: stock cubes, cinnamon sticks, cheese slices. */
 const FORMS = new Set(['cube', 'stick', 'slice', 'sheet', 'ball', 'bar', 'rack', 'ear']);
 const CUT_AT_HOME = /^(?:butter|celery|bread|bacon|lemon|lime|onion|tomato|ginger|cucumber)$/;
@@ -77,6 +78,8 @@ function isProduce(food: Food | undefined): boolean {
 
 /** Whether a word beside this food's name leaves the product as it is. */
 function changesNothing(word: string, food: Food | undefined): boolean {
+  // Medium sherry and medium salsa are strengths, not sizes.
+  if (word === 'medium' && SOLD_BY_STRENGTH.test(food?.id ?? '')) return false;
   if (SAME_PRODUCT.has(word)) return true;
   if (!food) return false;
   const { id, group } = food;

@@ -2,7 +2,8 @@
 import { type Fields, heading, paragraphs, type Reader } from './fields';
 import { piecesFrom, ruledTitle, unwrapped, withContinuations } from './text-layout';
 
-const START = /^[ \t]*[*{] *Exported +from +MasterCook.*$/gim;
+/** Other programs write the same layout under their own names. */
+const START = /^[ \t]*[*{] *Exported +from +.*$/gim;
 const COLUMNS_RULE = /^[ \t]*-{6,} +-{8,} +-{10,}.*\n?/m;
 const END_RULE = /^[ \t]*(?:- ){8,}.*/m;
 const IN_COLUMNS = /^[ \d/.-]{8} {2}.{12} {2}\S/;
@@ -25,8 +26,8 @@ function endOfIngredients(lines: string[]): number {
 }
 
 function fieldsOf(text: string): Fields | 'damaged' {
-  const [head = '', body] = text.split(COLUMNS_RULE);
-  if (body === undefined) return 'damaged';
+  const [head = '', body, unmarkedRecipe] = text.split(COLUMNS_RULE);
+  if (body === undefined || unmarkedRecipe !== undefined) return 'damaged';
   const stated = (pattern: RegExp): string => pattern.exec(head)?.[1]?.trim() ?? '';
   const [main = '', ...afterRule] = body.split(END_RULE);
   const lines = main.split('\n');

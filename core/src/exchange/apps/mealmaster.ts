@@ -3,8 +3,12 @@
 import { type Fields, heading, ingredientLine, type Reader } from './fields';
 import { piecesFrom, ruledTitle, unwrapped, withContinuations } from './text-layout';
 
-const START = /^[ \t]*(?:MMMMM|-----).{0,60}(?:Meal-?Master|Now You're Cooking).*\n\s*Title *:/gim;
-const END = /^(?:MMMMM|-----|-{60,})[ \t]*$/m;
+const SIGN =
+  /^[ \t]*(?:MMMMM|-----.{0,60}(?:Meal-?Master|Now You're Cooking|Recipe via)).*\n\s*Title *:/im;
+/** A collection mixes recipes from many programs, each with its own words on this line. */
+const START = /^[ \t]*(?:MMMMM|-----).*\n\s*Title *:/gim;
+/** The surest first, since directions may hold a rule of dashes too. */
+const ENDS = [/^MMMMM[ \t]*$/m, /^-----[ \t]*$/m, /^-{60,}[ \t]*$/m];
 const HEAD_LINE = /^\s*(Title|Categories|Yield|Servings|Contributor|Source|Prep\w* Time) *:(.*)/i;
 const INGREDIENT = /^([ \d./-]{7}) ([A-Za-z ]{2}) (.*)$/;
 const MISALIGNED = /^\s*(\d[\d./ -]{0,6}(?<![. ])) +(?:([A-Za-z]{1,2}) +)?(.{1,45})$/;
@@ -35,13 +39,17 @@ function columnsOf(line: string, mayBeMisaligned: boolean): RegExpExecArray[] {
   return loose ? [loose] : [];
 }
 
+function titleOf(line: string): string {
+  return ruledTitle(line.replace(/^MMMMM/, '').trim());
+}
+
 /** Reads down the left column and then the right, a group at a time. */
 function readIngredients(lines: string[]): { ingredients: string[]; rest: string[] } {
   const ingredients: string[] = [];
   const right: string[] = [];
   let end = 0;
   for (const [at, line] of lines.entries()) {
-    const title = ruledTitle(line.replace(/^MMMMM/, '').trim());
+    const title = titleOf(line);
     const [first, second] = columnsOf(line, ingredients.length === 0 || at === end);
     if (title) ingredients.push(...right.splice(0), heading(title));
     else if (first) {
@@ -56,8 +64,27 @@ function readIngredients(lines: string[]): { ingredients: string[]; rest: string
   return { ingredients: whole, rest: lines.slice(end) };
 }
 
+/** A part, such as an icing, may list its ingredients under its title among the directions. */
+function readParts(lines: string[]): { ingredients: string[]; directions: string[] } {
+  const opensPart = (at: number): boolean => {
+    const below = titleOf(lines[at] ?? '') && (lines[at + 1] || lines[at + 2]);
+    return !!below && /\d/.test(INGREDIENT.exec(below)?.[1] ?? '');
+  };
+  const firstRest = lines.length - readIngredients(lines).rest.length;
+  const starts = [0, ...lines.flatMap((_, at) => (at >= firstRest && opensPart(at) ? at : []))];
+  const parts = starts.map((start, at) => readIngredients(lines.slice(start, starts[at + 1])));
+  return {
+    ingredients: parts.flatMap(({ ingredients }) => ingredients),
+    directions: parts.flatMap(({ ingredients: [title = ''], rest }, at) =>
+      at > 0 && rest.some(Boolean) ? [`\n${title}\n`, ...rest] : rest,
+    ),
+  };
+}
+
 function fieldsOf(text: string): Fields | 'damaged' {
-  const [whole = '', after] = text.slice(text.indexOf('\n')).split(END);
+  const body = text.slice(text.indexOf('\n'));
+  const end = ENDS.find((mark) => mark.test(body));
+  const [whole = '', after] = end ? body.split(end) : [body];
   const lines = whole.split('\n').map((line) => line.trimEnd());
   const headEnd = lines.findIndex((line) => line && !HEAD_LINE.test(line));
   if (headEnd < 0 && after === undefined) return 'damaged';
@@ -66,10 +93,10 @@ function fieldsOf(text: string): Fields | 'damaged' {
     .map((line) => HEAD_LINE.exec(line));
   const stated = (label: RegExp): string =>
     head.find((match) => label.test(match?.[1] ?? ''))?.[2]?.trim() ?? '';
-  const { ingredients, rest } = readIngredients(lines.slice(head.length));
-  const marked = rest.map((line) => {
-    const title = ruledTitle(line.replace(/^MMMMM/, '').trim());
-    return title ? `\n${heading(title)}\n` : line;
+  const { ingredients, directions } = readParts(lines.slice(head.length));
+  const marked = directions.map((line) => {
+    const title = titleOf(line);
+    return title ? `\n${heading(title)}\n` : line.replace(/^ *-{3,}$/, '');
   });
   return {
     title: stated(/title/i),
@@ -86,6 +113,6 @@ function fieldsOf(text: string): Fields | 'damaged' {
 }
 
 export const readMealMaster: Reader = ({ text }) => {
-  const pieces = piecesFrom(text, START);
+  const pieces = SIGN.test(text) ? piecesFrom(text, START) : [];
   return pieces.length > 0 ? pieces.map((piece) => ({ read: () => fieldsOf(piece) })) : null;
 };

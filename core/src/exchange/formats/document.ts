@@ -171,7 +171,11 @@ async function documentOfText(text: string, origin: Origin): Promise<RecipeDocum
     if (listed) return documentOfListed(listed);
   }
   if (isPage) return documentOfReadDrafts(webPageDrafts(text, address));
-  const { recipes } = documentOfDrafts(await pastedRecipesInSlices(text, address, pause));
+  const hasMarks = /\.(?:md|markdown)$/i.test(name);
+  const pasted = await pastedRecipesInSlices(text, address, pause);
+  const { recipes } = documentOfDrafts(
+    pasted.map(({ title, draft }) => ({ title, draft: () => ({ ...draft(), hasMarks }) })),
+  );
   return { recipes: recipes.map((recipe) => ({ ...recipe, isPlainText: true })) };
 }
 

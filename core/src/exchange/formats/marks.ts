@@ -21,7 +21,7 @@ const EMPHASIS = [
   /(?<![\p{L}\p{N}*_/=\\])([*_])(?=[^\s*_])([^*_\n]{0,1000}?[^\s*_])\1(?![\p{L}\p{N}*_])/gu,
 ];
 const LINK_TO_RECIPE =
-  /\[recipe:([^\]\n]{1,200})\]|\[\[(?:[^\]|\n]{1,200}\|)?([^\]\n]{1,200})\]\]|\[([^[\]\n]{1,200})\]\((?:[./#][^\s()]*)\)/g;
+  /\[recipe:([^\]\n]{1,200})\]|\[\[(?:[^\]|\n]{1,200}\|)?([^\]\n]{1,200})\]\]|\[([^[\]\n]{1,200})\]\((?:[./#]|(?!https?:)[a-z]{2,20}:\/\/)[^\s()]*\)/g;
 const RULE = /^[ \t]*(?:[-*_=+~][ \t]*){3,}$/gm;
 const PART_OF_DISH =
   /(?:cookies?|biscuits?|cakes?|icing|frosting|glaze|filling|topping|crust|dough|batter|pastry|sauce|dressing|marinade|salad|syrup|base|masa|relleno|salsa|pâte|garniture|glaçage|عجينة|حشوة|صلصة)$/iu;

@@ -40,8 +40,13 @@ function draftOf(content: RecipeContent, address: string): Draft {
   });
 }
 
+/** "1 cup = 240 ml" is a row of a conversion table. */
+const EQUATION = /^\P{L}{0,9}\p{N}.{0,60}= ?\p{N}/u;
+
 /** Any prose can be split into a title and steps, so it takes a list to make a recipe. */
-function isRecipe({ ingredients }: RecipeContent, text: string): boolean {
+function isRecipe({ ingredients, steps }: RecipeContent, text: string): boolean {
+  const equations = ingredients.filter((line) => EQUATION.test(line.text));
+  if (steps.length === 0 && equations.length > ingredients.length / 2) return false;
   return ingredients.length > 0 && (LIST_TITLE.test(text) || ingredients.some(isEvidentIngredient));
 }
 

@@ -71,6 +71,8 @@ it.each([
   ['100 g milk chocolate', '100 ml chocolate milk'],
   ['100 g rice flour', '100 g glutinous rice flour'],
   ['2 eggs', '1 eggplant'],
+  ['100 ml medium sherry', '100 ml sherry'],
+  ['1 tsp medium curry powder', '1 tsp curry powder'],
   ['50 g butter', '50 g vegan butter'],
   ['50 g butter, salted', '50 g butter, unsalted'],
   ['100 g flour', '100 g flour (gluten-free)'],
