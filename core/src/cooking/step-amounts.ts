@@ -42,6 +42,7 @@ type Reading = number | 'unclear' | 'no-food';
 
 const LONGEST_GAP = 12;
 const FEWEST_DEGREES = 50;
+const COUNTED_FOODS = /^(?:egg|bay)|(?:cube|breast|thigh)$/;
 const ROUGH_COUNTS = /^(?:couple|dozen|docena|douzaine|dizaine)$/;
 
 function isMeasured({ unit }: Amount): boolean {
@@ -114,7 +115,7 @@ function thingEnd(tokens: readonly Token[], food: FoodMatch): number | null {
 /** "An egg" is one of something that is counted, and "a sauce" is not. */
 function isCountable(food: FoodMatch | undefined): boolean {
   const group = foodById(food?.id ?? '')?.group;
-  return group === 'vegetables' || group === 'fruit' || /^(?:egg|bay)/.test(food?.id ?? '');
+  return group === 'vegetables' || group === 'fruit' || COUNTED_FOODS.test(food?.id ?? '');
 }
 
 function isNoAmountOfFood(step: Step, amount: Amount, food: FoodMatch | undefined): boolean {
@@ -123,13 +124,17 @@ function isNoAmountOfFood(step: Step, amount: Amount, food: FoodMatch | undefine
   const isWord = tokens[first]?.kind !== 'number';
   const isOne = isWord && (amount.qtyMax ?? qty) === 1;
   if (isOne && (isTouch(unit) || (setsPace(step, amount) && !isMeasured(amount)))) return true;
+  // A 900 g tin is for baking in, but a 400 g tin of tomatoes and 2 bowls of rice are food.
+  const holdsFood = EQUIPMENT.test(keyAt(tokens, next)) && !!foodFrom(step, next + 1);
+  if (holdsFood && (!isOne || isMeasured(amount))) return false;
   if (isMeasured(amount)) return !food && EQUIPMENT.test(keyAt(tokens, next));
   if (unitMatch) return isOne && !food && first < numberNext;
   // "Half the flour" and "1/3 of the cheese" are shares, which hold at any size.
   const isPartOfOne = /^(?:an?|un[ae]?)$/.test(keyAt(tokens, next - 1));
   const isShare = OF_THE.has(keyAt(tokens, numberNext)) || (isWord && !food);
   if (qty < 1 && isShare && !isPartOfOne) return true;
-  if (isOne) return !isCountable(food) || OF_THE.has(keyAt(tokens, next));
+  const isCounted = isCountable(food) || (!!food && keyAt(tokens, first) === 'one');
+  if (isOne) return !isCounted || OF_THE.has(keyAt(tokens, next));
   if (food) return qty >= FEWEST_DEGREES && NOT_A_COUNT_AFTER.has(keyAt(tokens, first - 1));
   if (qty >= FEWEST_DEGREES || NOT_A_COUNT_AFTER.has(keyAt(tokens, first - 1))) return true;
   // "The eggs (3)", "the eggs (about 3)"
