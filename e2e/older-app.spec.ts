@@ -105,7 +105,7 @@ test('an app that is too old says so, and sends its outbox after the update', as
   await lockout.delete();
   await page.context().unrouteAll({ behavior: 'ignoreErrors' });
   await button(page, 'Update the app').click();
-  await expect(page.getByRole('heading', { name: 'Roti' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await expect.poll(() => stored(`recipes/${id}`)).toMatchObject({ title: 'Roti' });
   await expect
     .poll(() => stored(`accounts/${me.id}`))
