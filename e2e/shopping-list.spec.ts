@@ -195,11 +195,13 @@ test('a list follows corrections and servings on two devices, and keeps its tick
 
 test('a pantry result’s cart adds the missing lines to what is listed', async ({ visit }) => {
   const [cook, author] = await Promise.all([makeUser(), makeUser()]);
-  const { id } = await makeRecipe(author, {
+  const recipe = await makeRecipe(author, {
     title: 'Liver fry',
     post: {},
     ingredients: lines('1 lb Beef Liver', '2 eggs', '2 leeks'),
   });
+  const { id } = recipe;
+  await makeSave(cook, recipe);
   const page = await visit(cook, '/search');
   await button(page, 'What can I cook?').click();
   await page.getByRole('checkbox', { name: 'egg', exact: true }).click();
@@ -229,6 +231,33 @@ test('a pantry result’s cart adds the missing lines to what is listed', async 
   }).toPass();
   await expect(item(tablet, 'Leeks, 3')).toBeChecked();
   await expect(item(tablet, 'Eggs, 3')).toBeVisible();
+});
+
+test('a device that never had the list says so offline, and then has all of it', async ({
+  visit,
+}) => {
+  const cook = await makeUser();
+  await db.doc(`accounts/${cook.id}/shopping/typed`).set({ v: 1, text: 'napkins', marks: {} });
+  const page = await visit(cook, 'about:blank');
+  await page
+    .context()
+    .route(/Listen\/channel/, (route) =>
+      route.request().postData()?.includes('shopping') ? route.abort() : route.continue(),
+    );
+  await page.goto('/shopping-list');
+  await page.getByLabel('Add an item').waitFor();
+  await goOffline(page);
+  await page.getByLabel('Add an item').fill('candles');
+  await page.keyboard.press('Enter');
+  const notice = shown(page, 'This is only what you added on this device');
+  await expect(notice).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+
+  await page.context().unrouteAll();
+  await goOnline(page);
+  await expect(item(page, 'Napkins')).toBeVisible({ timeout: 30_000 });
+  await expect(item(page, 'Candles')).toBeVisible();
+  await expect(notice).toBeHidden();
 });
 
 test('one recipe leaves as text or a printed page, with its words kept as words', async ({
