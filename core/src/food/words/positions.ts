@@ -54,7 +54,7 @@ export const PLAIN_MIXTURES = wordSet('paste blend mix medley mixture');
 
 /** The forms in which any food comes: "feta crumbles", "oil spray". */
 export const FORMS =
-  wordSet(`morsel crown crumble concentrate nectar spray ball crumb bark wheel bar shell
+  wordSet(`pearl morsel crown crumble concentrate nectar spray ball crumb bark wheel bar shell
   crust`);
 
 /** The forms in which a dish is sold. */

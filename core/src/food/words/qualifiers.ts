@@ -96,7 +96,7 @@ export const QUALIFIERS: { removes: readonly Trait[]; phrases: Translated }[] = 
     phrases: freeOf(
       { en: 'lactose, fat', es: 'lactosa, grasa', fr: 'lactose, gras', ar: 'لاكتوز, دسم' },
       {
-        en: 'low fat, full fat, reduced fat, half fat, non fat, vegetarian fed, vegetarian feed',
+        en: 'low fat, medium fat, high fat, full fat, reduced fat, half fat, non fat, vegetarian fed, vegetarian feed',
         es: 'bajo en grasa, baja en grasa',
         fr: 'matière grasse',
       },
