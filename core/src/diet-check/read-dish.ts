@@ -65,7 +65,10 @@ function lineMentions(
   const isSecond = (at: number): boolean =>
     unsure.includes(at) || choices.some(({ spare }) => spare.includes(at));
   return foods.map((food, at) => ({
-    ...source,
+    // Spreading objects here would take a third of the whole reading.
+    place: source.place,
+    index: source.index,
+    text: source.text,
     food: isSecond(at) ? { ...food, possible: food.certain } : food,
     sure: !unsure.includes(at),
     againstClaim: unsure.includes(at) ? 'gives-way' : optional ? 'doubt' : 'breaks',
@@ -181,7 +184,7 @@ export function readDish(given: Dish): DishReading {
     if (heading) underOptionalHeading = isOptional(text);
     if (heading || !text.trim()) return;
     const read = readLineFoods(text, language);
-    lines.push({ ...read, line, text });
+    lines.push(Object.assign(read, { line, text }));
     const source = { place: 'ingredient', index: line, text } as const;
     mentions.push(...lineMentions(read, source, underOptionalHeading || isOptional(text)));
   });
