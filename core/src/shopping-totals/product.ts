@@ -1,8 +1,16 @@
 import { findFoods, foodById, foodName, foodNames, type Food } from '../food';
-import { isMeasure, isTouch, type ParsedIngredient, tokenize, unitAt } from '../ingredient';
+import {
+  isMeasure,
+  isTouch,
+  keyAt,
+  type ParsedIngredient,
+  spanOf,
+  tokenize,
+  unitAt,
+} from '../ingredient';
 import { LANGUAGES, type Language } from '../language';
 import { fold } from '../text';
-import { AND, OR } from '../words';
+import { AND, OF, OR, PLAIN_SIZES } from '../words';
 import {
   CANNED,
   CUT,
@@ -30,6 +38,8 @@ const SOLD_FRESH = new Set(['parsley', 'cilantro', 'chives', 'lemongrass']);
 /** As often a powder as not. */
 const ALSO_A_POWDER = /^(?:ginger|turmeric|chilli|red-pepper|bell-pepper)$/;
 const SOLD_BY_STRENGTH = /sherry|wine|cider|curry|powder|salsa|sauce|cheddar|tofu|^oat/;
+/** A large one of these is another packet, while a large egg or onion stands in for a small one. */
+const SOLD_BY_SIZE = /^(?:shrimp|scallop|conchiglie|pasta|marshmallow)$|tortilla$/;
 /** These count a form in which the food is sold: stock cubes, cinnamon sticks, cheese slices. */
 const FORMS = new Set(['cube', 'stick', 'slice', 'sheet', 'ball', 'bar', 'rack', 'ear']);
 const CUT_AT_HOME = /^(?:butter|celery|bread|bacon|lemon|lime|onion|tomato|ginger|cucumber)$/;
@@ -76,10 +86,15 @@ function isProduce(food: Food | undefined): boolean {
   return food?.group === 'vegetables' || food?.group === 'fruit';
 }
 
+function isSize(word: string): boolean {
+  return PLAIN_SIZES.has(word) && !/^(?:sized|packed|heaped|level)$/.test(word);
+}
+
 /** Whether a word beside this food's name leaves the product as it is. */
 function changesNothing(word: string, food: Food | undefined): boolean {
   // Medium sherry and medium salsa are strengths, not sizes.
   if (word === 'medium' && SOLD_BY_STRENGTH.test(food?.id ?? '')) return false;
+  if (isSize(word) && SOLD_BY_SIZE.test(food?.id ?? '')) return false;
   if (SAME_PRODUCT.has(word)) return true;
   if (!food) return false;
   const { id, group } = food;
@@ -133,7 +148,9 @@ function isForTheCook(remark: string, food: Food | undefined): boolean {
     if (kind !== 'word') return key !== '%' && key !== '00';
     const followsNumber = tokens[at - 1]?.kind === 'number';
     return (
-      PREPARATION.has(key) || changesNothing(key, food) || (followsNumber && unitAt(tokens, at))
+      (PREPARATION.has(key) && !(isSize(key) && tokens.length === 1)) ||
+      changesNothing(key, food) ||
+      (followsNumber && unitAt(tokens, at))
     );
   });
 }
@@ -171,18 +188,36 @@ function plain(name: string, food: Food | undefined): string {
   return kept[0] === undefined || OR.has(fold(kept[0])) ? name : kept.join(' ');
 }
 
+/** The size of a can whose weight is not given, as typed: "large tin", "lata grande", "(small)". */
+function canSizeOf({ original, unit, packSize, name, note, layout }: ParsedIngredient): string[] {
+  if ((unit !== 'can' && unit !== 'jar') || packSize) return [];
+  if (isSize(fold(note))) return [note];
+  const { tokens } = layout;
+  const can = tokens.findIndex((_, at) => unitAt(tokens, at)?.spelling.unit === unit);
+  const size = [can - 1, can + 1].find((at) => {
+    const word = keyAt(tokens, at);
+    return isSize(word) && (OF.has(keyAt(tokens, at + 1)) || !wordsOf(name).includes(word));
+  });
+  if (can < 0 || size === undefined) return [];
+  const { start, end } = spanOf(tokens, Math.min(can, size), Math.max(can, size) + 1);
+  return [original.slice(start, end)];
+}
+
 export function productOf(parsed: ParsedIngredient, language: Language | null): Product {
   const { original, name, note } = parsed;
   const { words, head, food } = readName(name, language);
-  const remarks = note
-    .split(/[,;،] |\. /)
-    .filter((remark) => remark && !isForTheCook(remark, food));
-  const more = remarks.flatMap(wordsOf).filter((word) => !SAME_PRODUCT.has(word));
-  const told = more.map(usualWord);
+  const canSize = canSizeOf(parsed);
+  const noted = note.split(/[,;،] |\. /).filter((remark) => remark && !isForTheCook(remark, food));
+  const remarks = [...new Set([...canSize, ...noted])];
+  const more = noted
+    .flatMap(wordsOf)
+    .filter((word) => !SAME_PRODUCT.has(word) || (isSize(word) && !changesNothing(word, food)));
+  const told = [...more, ...canSize.flatMap(wordsOf).filter(isSize)].map(usualWord);
   const key = `${[...new Set([...words, ...told, ...formOf(parsed, food)])].sort().join(' ')}/${head}`;
   const withRemarks = (text: string): string => {
     if (remarks.length === 0 || original.includes(`${name},`)) return [text, ...remarks].join(', ');
     return `${text} (${remarks.join(', ')})`;
   };
-  return { key, remarks, name: withRemarks(name), plainName: withRemarks(plain(name, food)) };
+  const plainName = withRemarks(plain(name, food));
+  return { key, remarks, name: canSize.length > 0 ? plainName : withRemarks(name), plainName };
 }
