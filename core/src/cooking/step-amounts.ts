@@ -14,6 +14,7 @@ import type { Amount, Token } from '../ingredient';
 import type { Language } from '../language';
 import { fold } from '../text';
 import {
+  AFTER_A_BARE_COUNT,
   AT_A_TIME,
   BEFORE_THE_FOOD,
   DIVIDING,
@@ -24,8 +25,10 @@ import {
   NOT_A_COUNT_AFTER,
   NOT_FOOD,
   OF_THE,
+  ONE_PIECE,
   PER_PIECE,
   PORTIONS,
+  TAKING,
 } from './step-words';
 
 export type StepAmounts = {
@@ -43,6 +46,7 @@ type Reading = number | 'unclear' | 'no-food';
 const LONGEST_GAP = 12;
 const FEWEST_DEGREES = 50;
 const COUNTED_FOODS = /^(?:egg|bay)|(?:cube|breast|thigh)$/;
+const MEASURED_BY_LENGTH = /^(?:ginger|galangal|turmeric|cinnamon|lemongrass|kombu|cucumber)/;
 const ROUGH_COUNTS = /^(?:couple|dozen|docena|douzaine|dizaine)$/;
 
 function isMeasured({ unit }: Amount): boolean {
@@ -118,12 +122,30 @@ function isCountable(food: FoodMatch | undefined): boolean {
   return group === 'vegetables' || group === 'fruit' || COUNTED_FOODS.test(food?.id ?? '');
 }
 
+/** "Use 3 for the top" and "set aside two" count a food that was named before. */
+function isBareCount({ tokens }: Step, { first, next, qty, unitMatch }: Amount): boolean {
+  if (unitMatch || qty < 1 || qty >= FEWEST_DEGREES || !TAKING.has(keyAt(tokens, first - 1)))
+    return false;
+  const after = keyAt(tokens, next);
+  return /^[.,;!]?$/.test(after) || AFTER_A_BARE_COUNT.has(after);
+}
+
+/** "A 2-inch piece of ginger", but neither a cut nor the depth of "1 inch of water". */
+function isLengthOfFood(step: Step, { first, next, unit }: Amount): boolean {
+  const { tokens } = step;
+  if (unit !== 'length' || keyAt(tokens, first - 1) === 'into') return false;
+  const piece = [next, next + 1, next + 2].find((at) => ONE_PIECE.has(keyAt(tokens, at)));
+  if (piece !== undefined && foodFrom(step, piece + 1)) return true;
+  return MEASURED_BY_LENGTH.test(foodFrom(step, next)?.id ?? '');
+}
+
 function isNoAmountOfFood(step: Step, amount: Amount, food: FoodMatch | undefined): boolean {
   const { tokens } = step;
   const { first, numberNext, next, qty, unit, unitMatch } = amount;
   const isWord = tokens[first]?.kind !== 'number';
   const isOne = isWord && (amount.qtyMax ?? qty) === 1;
   if (isOne && (isTouch(unit) || (setsPace(step, amount) && !isMeasured(amount)))) return true;
+  if (isBareCount(step, amount) && !setsPace(step, amount)) return false;
   // A 900 g tin is for baking in, but a 400 g tin of tomatoes and 2 bowls of rice are food.
   const holdsFood = EQUIPMENT.test(keyAt(tokens, next)) && !!foodFrom(step, next + 1);
   if (holdsFood && (!isOne || isMeasured(amount))) return false;
@@ -207,7 +229,7 @@ export function stepAmounts(text: string, language: Language | null): StepAmount
   const step = { text, tokens, amounts, foods: findFoods(text, language) };
   const sentences = sentencesOf(step);
   const scalable: StepAmounts['scalable'] = [];
-  let hasUnclear = hasUnreadAmount(step);
+  let hasUnclear = hasUnreadAmount(step) || amounts.some((amount) => isLengthOfFood(step, amount));
   for (const amount of joined(
     tokens,
     amounts.filter(({ unit }) => measuresFood(unit)),

@@ -34,14 +34,34 @@ export const NOT_A_COUNT_AFTER = wordSet(`
   using step steps mark gas speed level setting number no # at to on oven paso etape thermostat th
   horno four الخطوه`);
 
+const LINKS = wordSet(`
+  at and or to for of in on by with the a an is are will if then until before after
+  de du y et en par por`);
+
+/** After one of these, a number with no noun still counts food: "use 3 for the top". */
+export const TAKING = wordSet(`
+  use reserve keep save aside add take remove remaining other last
+  usa usar reserva reservar guarda guardar aparta apartar anade anadir
+  utilisez utiliser reservez reserver gardez garder ajoutez ajouter
+  استخدم استخدمي احتفظ احتفظي اضف اضيفي`);
+export const AFTER_A_BARE_COUNT = wordSet('as para pour', LINKS);
+
+/** "A 2 cm piece of ginger" is an amount. "2 cm pieces" are a way to cut. */
+export const ONE_PIECE = wordSet(
+  'piece knob nub chunk stick length strip trozo pedazo morceau قطعه',
+);
+
 /** What a step counts that is no food. */
-export const NOT_FOOD = wordSet(`
+export const NOT_FOOD = wordSet(
+  `
   time times side sides layer layers batch batches addition additions turn turns fold folds part
   parts half halves third thirds quarter quarters way ways direction end ends hand hands finger
   fingers fork forks knife knives hole holes cut cuts slit slits people step steps stage stages
-  full filled done cooked month months at and or to for of in on by with the a an is are will if then until before after
-  vez veces lado lados capa capas partes fois cote cotes couche couches de du y et a en par por
-  مره مرات طبقات`);
+  full filled done cooked month months
+  vez veces lado lados capa capas partes fois cote cotes couche couches
+  مره مرات طبقات`,
+  LINKS,
+);
 
 /** Steps share these out, so "1 slice of ham" is mostly for one sandwich. */
 export const PORTIONS = wordSet('slice piece strip sheet ball scoop batter dough masa pate');
