@@ -9,7 +9,13 @@ import {
   type RecipeContent,
   recipeContentSchema,
 } from '../recipe';
-import { guessLanguage, looksLikeHeading, readYield } from '../recipe-text';
+import {
+  guessLanguage,
+  looksLikeHeading,
+  readSectionTitle,
+  readYield,
+  type Section,
+} from '../recipe-text';
 import { fold } from '../text';
 import type { ReadRecipe } from './cookbook-item';
 import { detailsOf } from './details';
@@ -40,6 +46,15 @@ function tidy(lines: DraftLine[]): DraftLine[] {
     if (heading) return { text: heading, heading: true };
     return text ? { ...line, text } : [];
   });
+}
+
+/** A list that was pasted into its app with its title starts with the line "Directions". */
+function withoutOwnTitle(lines: DraftLine[], section: Section): DraftLine[] {
+  const [first, ...others] = lines;
+  // As a heading, "Preparation" may be the first of several groups.
+  if (!first || (first.heading ?? looksLikeHeading(first.text, others[0]?.text))) return lines;
+  const title = first.text.endsWith('.') ? null : readSectionTitle(first.text);
+  return title?.section === section && !title.rest && others.length > 0 ? others : lines;
 }
 
 function languageOf({ languageTag, title, ingredients, steps }: Draft): Language | null {
@@ -75,6 +90,8 @@ function contentOf(draft: Draft, keywords: string[], labels: ImportLabels): Reci
     { ...draft, tags: distinctNames([...otherCuisines, ...draft.tags]) },
     labels,
   );
+  const ingredients = withoutOwnTitle(tidy(draft.ingredients), 'ingredients');
+  const steps = withoutOwnTitle(tidy(draft.steps), 'steps');
   return {
     title: oneLine(draft.title) || labels.untitled,
     description: joinPresent([draft.description, details], '\n\n'),
@@ -83,12 +100,12 @@ function contentOf(draft: Draft, keywords: string[], labels: ImportLabels): Reci
     diets: [...new Set([...draft.diets, ...keywords].flatMap(dietsClaimed))],
     ...readYield(oneLine(draft.yield)),
     totalMinutes: totalMinutesOf(draft.times),
-    ingredients: tidy(draft.ingredients).map(({ text, heading }, index, lines) => ({
+    ingredients: ingredients.map(({ text, heading }, index, lines) => ({
       id: '',
       text,
       heading: heading ?? looksLikeHeading(text, lines[index + 1]?.text),
     })),
-    steps: tidy(draft.steps).map(({ text, heading, timerSec = null }, index, lines) => ({
+    steps: steps.map(({ text, heading, timerSec = null }, index, lines) => ({
       id: '',
       text,
       heading:

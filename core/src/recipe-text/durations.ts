@@ -55,11 +55,14 @@ function extend(tokens: readonly Token[], draft: Draft, amount: Amount): boolean
   const gap = amount.first - draft.next;
   const link = gap === 1 ? keyAt(tokens, draft.next) : '';
   const top = amount.qtyMax ?? amount.qty;
+  // In "rest 1 hour 2 times" and "rest 1 hour 2. Bake", one digit is no minutes.
+  const after = tokens[amount.next];
+  const endsTime = !after || (after.kind === 'mark' && keyAt(tokens, amount.first - 1) === 'h');
   const bareMinutes =
     amount.unit === null &&
     gap === 0 &&
     draft.size === SECONDS.hour &&
-    /^\d\d$|^1\/2$|^½$/.test(keyAt(tokens, amount.first)) &&
+    (endsTime ? /^\d\d?$|^1\/2$|^½$/ : /^\d\d$|^1\/2$|^½$/).test(keyAt(tokens, amount.first)) &&
     top < 60;
   const size = isTime(amount.unit) ? SECONDS[amount.unit] : null;
   if (bareMinutes || (size !== null && size < draft.size && (gap === 0 || AND.has(link)))) {

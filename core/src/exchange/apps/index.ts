@@ -16,6 +16,7 @@ import { readMasterCookXml } from './mastercook-xml';
 import { readMealMaster } from './mealmaster';
 import { entriesOf, fieldsOfEntries, isMapping, listRecords } from './named-fields';
 import { readRecipeKeeper } from './recipe-keeper';
+import { readRecipeMd } from './recipemd';
 import { readRecipeMl } from './recipeml';
 import { isOtherTable, readTable } from './table';
 import { readYaml } from './yaml-file';
@@ -34,6 +35,7 @@ const MARKUP_READERS: Reader[] = [
 const TEXT_READERS: Reader[] = [
   readMealMaster,
   readMasterCookText,
+  readRecipeMd,
   readTable,
   readCooklang,
   readLabelledText,

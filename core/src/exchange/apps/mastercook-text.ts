@@ -7,6 +7,9 @@ const START = /^[ \t]*[*{] *Exported +from +.*$/gim;
 const COLUMNS_RULE = /^[ \t]*-{6,} +-{8,} +-{10,}.*\n?/m;
 const END_RULE = /^[ \t]*(?:- ){8,}.*/m;
 const IN_COLUMNS = /^[ \d/.-]{8} {2}.{12} {2}\S/;
+const NAME_COLUMN = /^ {12}/;
+const STEP_NUMBER = /^(?:step )?\d{1,2}[.):] +(?=\p{L})/iu;
+const SENTENCE = /^\p{Lu}(?:\S* +){2}.*[.!]$|^\p{Lu}(?:\S* +){9}/u;
 const QUOTED_FIELD = /^([A-Z][\w ]{0,30}(?:\([^()\n]*\))?): *\n +"([^]{0,5000}?)"[ \t]*$/gm;
 const NUTRITION = /^Per serving.*(?:\n.+)*/im;
 
@@ -15,13 +18,23 @@ function ingredientOf(line: string): string {
   return heading(ruledTitle(text)) || text.replace(/(?<=\S) +-- +/, ', ').replace(/\s+/g, ' ');
 }
 
-/** The list ends at a blank line, unless the columns go on below it. */
+/** Mail may have wrapped an ingredient, or squeezed the columns so that only the words can tell. */
+function startsDirections(line: string, hasColumns: boolean): boolean {
+  const text = line.trim();
+  if (IN_COLUMNS.test(line) || NAME_COLUMN.test(line) || ruledTitle(text)) return false;
+  return STEP_NUMBER.test(text) || (hasColumns ? /^\p{Lu}|^\p{L}.*[.!]$/u : SENTENCE).test(text);
+}
+
+/** The list ends at a blank line or a direction, unless the columns go on below it. */
 function endOfIngredients(lines: string[]): number {
   const goesOn = (at: number): boolean => {
-    const next = lines.slice(at, at + 4).find((line) => line.trim()) ?? '';
+    const next = lines.slice(at, at + 3).find((line) => line.trim()) ?? '';
     return IN_COLUMNS.test(next);
   };
-  const end = lines.findIndex((line, at) => !line.trim() && !goesOn(at));
+  const hasColumns = lines.some((line) => IN_COLUMNS.test(line));
+  const end = lines.findIndex(
+    (line, at) => (!line.trim() || startsDirections(line, hasColumns)) && !goesOn(at + 1),
+  );
   return end < 0 ? lines.length : end;
 }
 
