@@ -100,7 +100,7 @@ const SHOWING_NOBODY = `
   editPost deletePost saveRecipe deleteRecipe importRecipes settleSaves editComment actOnComments
   saveCommentSettings switchComments countShare markRead sendReport stateRegion redeemReceipt
   verifyIdentity withdrawDiamonds orderBoost checkMayGoLive startLive hostLive endLive leaveLive
-  acceptBattle leaveBattle editEntries editRecipe checkAppVersion`.match(/\w+/g);
+  acceptBattle leaveBattle editEntries editRecipe checkAppVersion requestUploads`.match(/\w+/g);
 
 const FOR_MODERATORS = ['listOpenReports', 'listRunningBoosts', 'listModerationLog', 'moderate'];
 const WALKED_APART = ['listBlocked', 'getMyData'];

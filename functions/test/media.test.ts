@@ -1,4 +1,11 @@
-import { MEDIA_TYPES, MEGABYTE, requestUpload, UPLOAD_BYTES_A_MONTH } from '@cooking/core/media';
+import {
+  MEDIA_TYPES,
+  MEGABYTE,
+  requestUpload,
+  requestUploads,
+  UPLOAD_BYTES_A_MONTH,
+  uploadMonthOf,
+} from '@cooking/core/media';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { uploadTotals } from '../src/media/allowance';
@@ -134,6 +141,42 @@ describe('the allowance', () => {
     }
     expect(await servedOf(6)).toBe(6);
     expect(await servedOf(20)).toBeLessThanOrEqual(6);
+  });
+});
+
+describe('uploading several files', () => {
+  const ask = (user, uploads) => callAs(user, requestUploads, { uploads });
+  const fileOf = (user, bytes) => ({ path: `${user.id}/${uniqueId()}.jpg`, bytes });
+
+  it('gives each its own address, in order', async () => {
+    const bodies = [picture, Buffer.concat([picture, picture])];
+    const uploads = bodies.map(({ length }) => fileOf(owner, length));
+    const targets = await ask(owner, uploads);
+    for (const [at, body] of bodies.entries()) {
+      expect(await put(targets[at], body)).toBe(204);
+      expect(Buffer.from(await (await get(uploads[at].path)).arrayBuffer())).toEqual(body);
+    }
+  });
+
+  it('refuses all for one at no charge, and counts a repeat once', async () => {
+    const user = await makeUser();
+    const [month, totals] = [uploadMonthOf(Date.now()), uploadTotals.doc(user.id)];
+    await totals.set({ bytesByMonth: { [month]: UPLOAD_BYTES_A_MONTH - 2 * MEGABYTE } });
+    const fitting = [fileOf(user, MEGABYTE), fileOf(user, 1)];
+    for (const [more, code] of [
+      [[fileOf(owner, 1)], 'not-allowed'],
+      [[fileOf(user, MEDIA_TYPES.jpg.maxBytes + 1)], 'file-too-large'],
+      [[fileOf(user, MEGABYTE)], 'upload-limit'],
+      [Array.from({ length: 49 }, () => fileOf(user, 1)), 'invalid-input'],
+    ]) {
+      await expect(ask(user, [...fitting, ...more])).rejects.toMatchObject({ code });
+    }
+    const stranger = { id: uniqueId() };
+    await expect(ask(stranger, [fileOf(stranger, 1)])).rejects.toThrow('no-account');
+
+    await Promise.all([ask(user, fitting), ask(user, fitting)]);
+    const used = (await totals.get()).get('bytesByMonth')[month];
+    expect(UPLOAD_BYTES_A_MONTH - used).toBe(0.75 * MEGABYTE);
   });
 });
 

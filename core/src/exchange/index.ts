@@ -13,5 +13,5 @@ export {
   problemOf,
   requireImportableSize,
 } from './problem';
-export { type ImportResult, type ReportLine, runImport } from './run-import';
+export { type ImportResult, type ReadyBatch, type ReportLine, runImport } from './run-import';
 export { startArchive } from './write-archive';

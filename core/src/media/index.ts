@@ -46,16 +46,26 @@ export function uploadMonthOf(time: number): string {
 
 export type MediaRefusalCode = 'file-too-large' | 'upload-limit';
 
+const uploadSchema = z.object({ path: mediaPathSchema, bytes: z.int().positive() });
+const uploadTargetSchema = z.object({ url: z.string(), headers: z.record(z.string(), z.string()) });
+
 /** Answers with where to PUT the file's bytes, and the headers to send. */
 export const requestUpload = callable(
   'requestUpload',
-  z.object({
-    path: mediaPathSchema,
-    bytes: z.int().positive(),
+  uploadSchema.extend({
     /** The file is removed unless a post takes it within a day. */
     forPost: z.boolean().optional(),
   }),
-  z.object({ url: z.string(), headers: z.record(z.string(), z.string()) }),
+  uploadTargetSchema,
+);
+
+export const UPLOADS_A_REQUEST = 50;
+
+/** The same for several files, in their order. If one is refused, all are, at no charge. */
+export const requestUploads = callable(
+  'requestUploads',
+  z.object({ uploads: z.array(uploadSchema).min(1).max(UPLOADS_A_REQUEST) }),
+  z.array(uploadTargetSchema),
 );
 
 /** Refused while the caller's profile, or a post or recipe of theirs, still shows the file. */

@@ -6,7 +6,7 @@ import {
   uploadMonthOf,
   type MediaRefusalCode,
 } from '@cooking/core/media';
-import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentData, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { versioned } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Caller } from '../shared/serve';
@@ -14,29 +14,41 @@ import type { Upload } from './store';
 
 export const uploadTotals = db.collection('uploadTotals');
 
+function requireRoom(stored: DocumentSnapshot, more: number, now: number): void {
+  const used = stored.get('bytesByMonth')?.[uploadMonthOf(now)] ?? 0;
+  if (used + more <= UPLOAD_BYTES_A_MONTH) return;
+  const gigabytes = UPLOAD_BYTES_A_MONTH / GIGABYTE;
+  throw new Refusal<MediaRefusalCode>('upload-limit', { gigabytes });
+}
+
+/** The fields that count these files, or null if they repeat the last request. */
+function chargeOn(stored: DocumentSnapshot, uploads: Upload[], now: number): DocumentData | null {
+  const lastFile = uploads.map(({ path, bytes }) => `${path} ${bytes}`).join();
+  const isRepeat = stored.get('lastFile') === lastFile;
+  const charge = isRepeat ? 0 : uploads.reduce((sum, { bytes }) => sum + chargeFor(bytes), 0);
+  requireRoom(stored, charge, now);
+  if (isRepeat) return null;
+  const bytesByMonth = { [uploadMonthOf(now)]: FieldValue.increment(charge) };
+  return versioned({ bytesByMonth, lastFile });
+}
+
 /**
  * Counts a file towards the month's allowance, or refuses it. It adds and then reads, since a
- * transaction would make an import's parallel uploads abort each other.
+ * transaction would make a device's parallel requests abort each other.
  */
-export async function chargeUpload(
-  { path, bytes }: Upload,
-  { userId, now }: Caller,
-): Promise<void> {
+export async function chargeUpload(upload: Upload, { userId, now }: Caller): Promise<void> {
   const totals = uploadTotals.doc(userId);
-  const month = uploadMonthOf(now);
-  const file = `${path} ${bytes}`;
+  const fields = chargeOn(await totals.get(), [upload], now);
+  if (!fields) return;
+  await totals.set(fields, { merge: true });
+  requireRoom(await totals.get(), 0, now);
+}
 
-  function requireRoom(stored: DocumentSnapshot, more: number): void {
-    if ((stored.get('bytesByMonth')?.[month] ?? 0) + more <= UPLOAD_BYTES_A_MONTH) return;
-    const gigabytes = UPLOAD_BYTES_A_MONTH / GIGABYTE;
-    throw new Refusal<MediaRefusalCode>('upload-limit', { gigabytes });
-  }
-
-  const before = await totals.get();
-  if (before.get('lastFile') === file) return requireRoom(before, 0);
-  const charge = chargeFor(bytes);
-  requireRoom(before, charge);
-  const bytesByMonth = { [month]: FieldValue.increment(charge) };
-  await totals.set(versioned({ bytesByMonth, lastFile: file }), { merge: true });
-  requireRoom(await totals.get(), 0);
+/** Counts all of the files, or refuses them and counts none. */
+export async function chargeUploads(uploads: Upload[], { userId, now }: Caller): Promise<void> {
+  const totals = uploadTotals.doc(userId);
+  await db.runTransaction(async (transaction) => {
+    const fields = chargeOn(await transaction.get(totals), uploads, now);
+    if (fields) transaction.set(totals, fields, { merge: true });
+  });
 }

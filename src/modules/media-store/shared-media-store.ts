@@ -1,13 +1,15 @@
 import { Refusal } from '@cooking/core/contract';
-import { removeMedia, requestUpload } from '@cooking/core/media';
+import { removeMedia, requestUpload, requestUploads } from '@cooking/core/media';
 import { call } from '@/modules/firebase';
 import { config } from '@/shared/config';
 import { deviceFiles } from './device-files';
 import { unlessStalled } from './stall-watch';
-import type { MediaStore } from './types';
+import type { MediaStore, UploadTarget } from './types';
 
 const ALREADY_THERE = 412;
 const WRONG_TYPE = 415;
+/** The server's addresses last 15 minutes, and the upload needs some of them. */
+const RESERVED_FOR_MS = 10 * 60_000;
 
 /** Stable for the life of the file, so that every cache can keep it. */
 export function sharedMediaUrl(path: string): string {
@@ -19,13 +21,25 @@ export function downloadShared(path: string): Promise<string> {
   return deviceFiles.download(sharedMediaUrl(path));
 }
 
-type SharedFile = { uri: string; forPost?: boolean; signal?: AbortSignal };
+export type Reservation = { target: UploadTarget; until: number };
+
+/** Asks in one call where up to `UPLOADS_A_REQUEST` files go. Give each answer to `put`. */
+export async function reserveUploads(
+  uploads: { path: string; bytes: number }[],
+): Promise<Reservation[]> {
+  const until = Date.now() + RESERVED_FOR_MS;
+  return (await call(requestUploads, { uploads })).map((target) => ({ target, until }));
+}
+
+type SharedFile = { uri: string; forPost?: boolean; reserved?: Reservation; signal?: AbortSignal };
 
 /** Holds what other people may see. A function says where each file goes. */
 export const sharedMediaStore: MediaStore<SharedFile> = {
-  put: async (path, { uri, forPost = false, signal }, onProgress) => {
-    const bytes = await deviceFiles.sizeOf(uri);
-    const target = await call(requestUpload, { path, bytes, forPost });
+  put: async (path, { uri, forPost = false, reserved, signal }, onProgress) => {
+    const target =
+      reserved && Date.now() < reserved.until
+        ? reserved.target
+        : await call(requestUpload, { path, bytes: await deviceFiles.sizeOf(uri), forPost });
     const status = await unlessStalled((stopped, onSignOfLife) => {
       function report(share: number): void {
         onSignOfLife();

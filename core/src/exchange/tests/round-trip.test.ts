@@ -9,16 +9,21 @@ import { jpeg, opened, outlines, paprikaEntry, read, SOUP, zipOf } from './kit';
 
 function cookbook() {
   const titles = new Map();
+  const dropped = [];
   return {
     titles,
     batchSize: 2,
     pause: async () => {},
     idOf: ({ fingerprint }) => (titles.has(fingerprint) ? fingerprint : null),
-    add: async (recipes) =>
-      recipes.map(({ fingerprint, title }) => {
-        titles.set(fingerprint, title);
-        return { status: 'added', id: fingerprint };
-      }),
+    dropped,
+    prepare: async (recipes) => ({
+      add: async () =>
+        recipes.map(({ fingerprint, title }) => {
+          titles.set(fingerprint, title);
+          return { status: 'added', id: fingerprint };
+        }),
+      drop: () => dropped.push(...recipes.map(({ title }) => title)),
+    }),
   };
 }
 
@@ -40,6 +45,44 @@ describe('running an import', () => {
     const target = cookbook();
     expect(await statuses(file, target)).toEqual(['added', 'failed', 'added']);
     expect(await statuses(file, target)).toEqual(['already-there', 'failed', 'already-there']);
+  });
+
+  it('prepares the next batch while one is added, and drops it if that fails', async () => {
+    const target = cookbook();
+    let onNextPrepared;
+    const nextPrepared = new Promise((resolve) => (onNextPrepared = resolve));
+    const add = () => nextPrepared.then(() => Promise.reject(new Error('Lost.')));
+    async function prepare(recipes) {
+      if (recipes[0].title === 'Lentil Soup') return { ...(await target.prepare(recipes)), add };
+      onNextPrepared();
+      return target.prepare(recipes);
+    }
+    await expect(statuses(file, { ...target, prepare })).rejects.toThrow('Lost.');
+    await expect.poll(() => target.dropped).toEqual(['Red Lentil Soup']);
+    expect(target.titles.size).toBe(0);
+  });
+
+  it('reports a batch before the failure to prepare the next', async () => {
+    const target = cookbook();
+    const prepare = (recipes) =>
+      recipes[0].title === 'Lentil Soup'
+        ? target.prepare(recipes)
+        : Promise.reject(new Error('Full.'));
+    const run = runImport(await opened(file), { ...target, prepare });
+    expect((await run.next()).value).toMatchObject([{ status: 'added' }, { status: 'failed' }]);
+    await expect(run.next()).rejects.toThrow('Full.');
+  });
+
+  it('adds nothing more once it is cancelled', async () => {
+    const target = cookbook();
+    const pause = async () => {
+      if (prepared === 2) throw new Error('Cancelled.');
+    };
+    let prepared = 0;
+    const prepare = (recipes) => target.prepare(recipes).finally(() => prepared++);
+    await expect(statuses(file, { ...target, prepare, pause })).rejects.toThrow('Cancelled.');
+    await expect.poll(() => target.dropped).toEqual(['Red Lentil Soup']);
+    expect([...target.titles.values()]).toEqual(['Lentil Soup']);
   });
 
   it('keeps two different recipes of one title', async () => {

@@ -1,46 +1,10 @@
 import { COOKBOOK_LIMITS, importedId } from '@cooking/core/cookbook';
-import type { ImportedRecipe, ImportResult, ReportLine } from '@cooking/core/exchange';
-import { removeMedia } from '@cooking/core/media';
-import { RECIPE_LIMITS, type RecipeContent, withPhotos } from '@cooking/core/recipe';
+import type { ImportedRecipe, ImportResult, ReadyBatch, ReportLine } from '@cooking/core/exchange';
+import { type RecipeContent, withPhotos } from '@cooking/core/recipe';
 import { addImported, findInCookbook, restoreShelves, syncCookbookOf } from '@/entities/cookbook';
-import { callStep, wish } from '@/modules/outbox';
 import { loadEngine, openJob, pausing } from './engine';
 import type { ImportJob } from './import-job';
-import { importPhoto } from './import-photo';
-
-const PHOTOS_AT_ONCE = 6;
-
-/** The server keeps the file if a recipe turns out to show it. */
-function releasePhoto({ path }: Uploaded): void {
-  void wish({ key: `import-photo/${path}`, value: null, steps: [callStep(removeMedia, { path })] });
-}
-
-type Uploaded = { path: string; stepId?: string };
-
-async function uploadPhotos(
-  uid: string,
-  recipes: ImportedRecipe[],
-  signal: AbortSignal,
-): Promise<Map<ImportedRecipe, Uploaded[]>> {
-  const pause = pausing(signal);
-  const paths = new Map<ImportedRecipe, Uploaded[]>();
-  const waiting = [...recipes];
-  const uploaders = Array.from({ length: PHOTOS_AT_ONCE }, async () => {
-    for (let recipe = waiting.shift(); recipe; recipe = waiting.shift()) {
-      const uploaded: Uploaded[] = [];
-      paths.set(recipe, uploaded);
-      for (const photo of recipe.photos.slice(0, 1 + RECIPE_LIMITS.morePhotos)) {
-        const path = await importPhoto(uid, photo, signal);
-        if (path) uploaded.push({ path, stepId: photo.stepId });
-        await pause();
-      }
-    }
-  });
-  const failure = (await Promise.allSettled(uploaders)).find((end) => end.status === 'rejected');
-  if (!failure) return paths;
-  [...paths.values()].flat().forEach(releasePhoto);
-  throw failure.reason;
-}
+import { releasePhoto, type Uploaded, uploadPhotos } from './import-photos';
 
 function withUploaded(content: RecipeContent, photos: Uploaded[] = []): RecipeContent {
   const stepIds = photos.map(({ stepId }) => stepId);
@@ -51,16 +15,13 @@ function withUploaded(content: RecipeContent, photos: Uploaded[] = []): RecipeCo
   );
 }
 
-async function addBatch(
-  uid: string,
-  recipes: ImportedRecipe[],
-  signal: AbortSignal,
-): Promise<ImportResult[]> {
-  const known = await Promise.all(
-    recipes.map((one) => findInCookbook(uid, one, one.photos.length)),
-  );
-  const wantingPhotos = recipes.filter((_, at) => known[at]?.takesPhotos ?? true);
-  const paths = await uploadPhotos(uid, wantingPhotos, signal);
+type Batch = {
+  recipes: ImportedRecipe[];
+  known: Awaited<ReturnType<typeof findInCookbook>>[];
+  paths: Map<ImportedRecipe, Uploaded[]>;
+};
+
+async function addBatch(uid: string, { recipes, known, paths }: Batch): Promise<ImportResult[]> {
   const outcomes = await addImported(
     uid,
     recipes.map((recipe) => ({
@@ -91,6 +52,22 @@ async function addBatch(
   });
 }
 
+async function prepareBatch(
+  uid: string,
+  recipes: ImportedRecipe[],
+  signal: AbortSignal,
+): Promise<ReadyBatch<ImportResult>> {
+  const known = await Promise.all(
+    recipes.map((one) => findInCookbook(uid, one, one.photos.length)),
+  );
+  const wantingPhotos = recipes.filter((_, at) => known[at]?.takesPhotos ?? true);
+  const paths = await uploadPhotos(uid, wantingPhotos, signal);
+  return {
+    add: () => addBatch(uid, { recipes, known, paths }),
+    drop: () => [...paths.values()].flat().forEach(releasePhoto),
+  };
+}
+
 type Run = {
   job: ImportJob;
   /** The lines of an earlier run, after which this one starts. */
@@ -115,7 +92,7 @@ export async function performImport(
       const known = await findInCookbook(uid, recipe, recipe.photos.length);
       return known && !known.differs && !known.restores ? known.id : null;
     },
-    add: (recipes: ImportedRecipe[]) => addBatch(uid, recipes, signal),
+    prepare: (recipes: ImportedRecipe[]) => prepareBatch(uid, recipes, signal),
     pause: pausing(signal),
   };
   const all = [...report];
