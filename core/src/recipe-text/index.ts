@@ -11,7 +11,7 @@ export {
 } from './lists';
 export {
   findRecipeTexts,
-  findRecipeTextsInSlices,
+  findRecipeTextsInSteps,
   readRecipeText,
   type RecipeInText,
 } from './read-recipe-text';

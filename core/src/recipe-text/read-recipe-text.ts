@@ -1,6 +1,6 @@
 import type { Language } from '../language';
 import { RECIPE_LIMITS, type RecipeContent } from '../recipe';
-import { fitsLength } from '../text';
+import { fitsLength, inOneGo, mapInSteps, type Steps } from '../text';
 import { withWholeFacts } from './broken-lines';
 import { readFacts, type Fact } from './facts';
 import { guessLanguage } from './guess-language';
@@ -17,9 +17,6 @@ import { linesOfEachRecipe, withSection } from './several-recipes';
 
 type Sorted = Record<Section, TextLine[]> & { facts: Fact[] };
 
-type SectionedLine = ReturnType<typeof withSection>;
-
-const LINES_BETWEEN_PAUSES = 200;
 const HASHTAGS = /^(?:#[\p{L}\p{N}_]+(?:\s+|$)){2,}$/u;
 
 /** One line may be the whole list, when there is no other. */
@@ -124,23 +121,13 @@ export type RecipeInText = { firstLine: string; characters: number; read: () => 
 
 /** Each recipe of a text that may hold several. There is always at least one. */
 export function findRecipeTexts(text: string): RecipeInText[] {
-  return recipesAmong(splitLines(text).map(withSection));
+  return inOneGo(findRecipeTextsInSteps(text));
 }
 
-/** The same for a text of any length, awaiting `pause` now and then so that the screen can draw. */
-export async function findRecipeTextsInSlices(
-  text: string,
-  pause: () => Promise<void>,
-): Promise<RecipeInText[]> {
-  const lines: SectionedLine[] = [];
-  for (const line of eachLine(text)) {
-    if (lines.push(withSection(line)) % LINES_BETWEEN_PAUSES === 0) await pause();
-  }
-  return recipesAmong(lines);
-}
-
-function recipesAmong(all: readonly SectionedLine[]): RecipeInText[] {
-  return linesOfEachRecipe(all).map((lines) => ({
+/** The same for a text of any length. */
+export function* findRecipeTextsInSteps(text: string): Steps<RecipeInText[]> {
+  const all = yield* mapInSteps(eachLine(text), withSection);
+  return yield* mapInSteps(yield* linesOfEachRecipe(all), (lines) => ({
     firstLine: lines[0]?.text ?? '',
     characters: lines.reduce((sum, line) => sum + line.text.length + 1, 0),
     read: () => recipeOfLines(lines, null),

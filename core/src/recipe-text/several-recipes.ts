@@ -1,5 +1,6 @@
 import { findFoods } from '../food';
 import { isHeading } from '../ingredient';
+import { mapInSteps, type Steps } from '../text';
 import { readFacts } from './facts';
 import type { TextLine } from './lines';
 import { readSectionTitle, type Section, startsWithVerb } from './sections';
@@ -108,7 +109,7 @@ export type RecipeStart = { at: number; hasTitle: boolean };
  * Where each recipe after the first begins: a list of ingredients that follows a method and has a
  * method of its own. It reads few lines closely, so that a long text costs little.
  */
-export function laterRecipeStarts(lines: readonly OutlineLine[]): RecipeStart[] {
+export function* laterRecipeStarts(lines: readonly OutlineLine[]): Steps<RecipeStart[]> {
   const starts: RecipeStart[] = [];
   const titlesEndInColons = !lines[0]?.section && !!lines[0]?.text.endsWith(':');
   const nextTitles = nextListTitles(lines);
@@ -118,6 +119,7 @@ export function laterRecipeStarts(lines: readonly OutlineLine[]): RecipeStart[] 
   let awaitsMethod: RecipeStart | null = null;
 
   for (const [at, line] of lines.entries()) {
+    yield;
     const isTitled = line.section === 'ingredients';
     if (isListing && !isTitled) {
       if (!isMethod(line) || (!line.section && titlesLists && nextTitles[at] === 'steps')) continue;
@@ -159,9 +161,11 @@ function withoutBookTitle(lines: (TextLine & OutlineLine)[], next?: OutlineLine)
 }
 
 /** A text's lines, divided among the recipes that it holds. */
-export function linesOfEachRecipe(lines: readonly (TextLine & OutlineLine)[]): TextLine[][] {
-  const starts = [0, ...laterRecipeStarts(lines).map(({ at }) => at)];
-  return starts.map((start, index) => {
+export function* linesOfEachRecipe(
+  lines: readonly (TextLine & OutlineLine)[],
+): Steps<TextLine[][]> {
+  const starts = [0, ...(yield* laterRecipeStarts(lines)).map(({ at }) => at)];
+  return yield* mapInSteps(starts, (start, index): TextLine[] => {
     const end = starts[index + 1] ?? lines.length;
     const own = lines.slice(start, end);
     const [first, ...rest] = index === 0 ? withoutBookTitle(own, lines[end]) : own;

@@ -1,3 +1,4 @@
 export * from './direction';
 export * from './fold';
 export * from './length';
+export * from './slices';

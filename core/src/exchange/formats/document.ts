@@ -1,5 +1,6 @@
 // Tells a file's format from its contents, and finds its recipes.
 import { Gunzip } from 'fflate';
+import { inSlices } from '../../text';
 import type { Listed, TextFile } from '../apps/fields';
 import { gzipSize, unpack } from '../archive/inflate';
 import type { ReadRecipe, Shelves } from '../cookbook-item';
@@ -170,7 +171,7 @@ async function documentOfText(text: string, origin: Origin): Promise<RecipeDocum
     if (typeof listed === 'string') throw refusal(listed);
     if (listed) return documentOfListed(listed);
   }
-  if (isPage) return documentOfReadDrafts(webPageDrafts(text, address));
+  if (isPage) return documentOfReadDrafts(await inSlices(webPageDrafts(text, address), pause));
   const hasMarks = /\.(?:md|markdown)$/i.test(name);
   const pasted = await pastedRecipesInSlices(text, address, pause);
   const { recipes } = documentOfDrafts(
@@ -185,7 +186,7 @@ export async function documentOfBytes(packed: Uint8Array, origin: Origin): Promi
   const bytes = size === null ? packed : await unpack(packed, Gunzip, origin.pause);
   const foreign = foreignKindOf(bytes, origin.name);
   if (foreign) throw refusal(foreign);
-  if (isMhtml(bytes)) return documentOfReadDrafts(mhtmlDrafts(bytes));
+  if (isMhtml(bytes)) return documentOfReadDrafts(await inSlices(mhtmlDrafts(bytes), origin.pause));
   const decoded = decodeText(bytes, origin.contentType);
   await origin.pause();
   // DOS programs end a file with Ctrl-Z.

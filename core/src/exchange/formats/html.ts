@@ -1,5 +1,6 @@
 import { decodeHTMLAttribute } from 'entities';
 import { Parser } from 'htmlparser2';
+import { inOneGo, type Steps } from '../../text';
 import { linesOf } from '../plain-text';
 
 export type HtmlElement = {
@@ -26,6 +27,7 @@ const MARKUP = new RegExp(
   `</?(?:${BLOCKS}|a|b|i|u|em|strong|span|font|img|sub|sup|small)(?:\\s[^<>]*)?/?>`,
   'i',
 );
+const ELEMENTS_A_STEP = 10;
 const TABS = /\t/g;
 const UNSEEN_TAGS = new Set(['script', 'style', 'noscript', 'template', 'svg']);
 
@@ -74,20 +76,28 @@ class ShallowParser extends Parser {
 }
 
 /** The document's root, and all its elements in order. */
-export function parseHtml(
-  html: string,
-  syntax: 'html' | 'xml' = 'html',
-): { root: HtmlElement; elements: HtmlElement[] } {
+type Parsed = { root: HtmlElement; elements: HtmlElement[] };
+type Syntax = 'html' | 'xml';
+
+export function parseHtml(html: string, syntax: Syntax = 'html'): Parsed {
+  return inOneGo(parseHtmlInSteps(html, syntax));
+}
+
+export function* parseHtmlInSteps(html: string, syntax: Syntax = 'html'): Steps<Parsed> {
+  let isPaused = false;
   const root: HtmlElement = { tag: '', attributes: {}, children: [] };
   const elements: HtmlElement[] = [];
   const open = [root];
-  const parser = new ShallowParser(
+  const parser: ShallowParser = new ShallowParser(
     {
       onopentag(tag, attributes) {
         const element = { tag, attributes, children: [] };
         open.at(-1)?.children.push(element);
         elements.push(element);
         open.push(element);
+        // Feeding it the page in pieces would cut words in two.
+        isPaused ||= elements.length % ELEMENTS_A_STEP === 0;
+        if (isPaused) parser.pause();
       },
       ontext: (text) => open.at(-1)?.children.push(text),
       onclosetag: () => open.pop(),
@@ -96,6 +106,11 @@ export function parseHtml(
   );
   parser.depth = () => open.length;
   parser.end(html);
+  while (isPaused) {
+    yield;
+    isPaused = false;
+    parser.resume();
+  }
   return { root, elements };
 }
 

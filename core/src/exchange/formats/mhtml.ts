@@ -1,6 +1,7 @@
 // The MIME libraries need Node's streams or a Blob of bytes, which a phone has neither of.
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { fromByteArray, toByteArray } from 'base64-js';
+import type { Steps } from '../../text';
 import { decodeText } from '../decode-text';
 import type { Draft, DraftPhoto } from '../draft';
 import { isWebAddress } from '../plain-text';
@@ -48,7 +49,7 @@ function pictureName(address: string): string {
     .replace(/(?:-\d+x\d+|-scaled)?(?:\.\w{3,4})+$/, '');
 }
 
-export function mhtmlDrafts(bytes: Uint8Array): Draft[] {
+export function* mhtmlDrafts(bytes: Uint8Array): Steps<Draft[]> {
   const file = partOf(latin1toString(bytes));
   const [, quoted, bare] =
     /boundary=(?:"([^"]+)"|([^\s;]+))/i.exec(file.header('Content-Type')) ?? [];
@@ -70,7 +71,7 @@ export function mhtmlDrafts(bytes: Uint8Array): Draft[] {
   const address = [file.header('Snapshot-Content-Location'), page.header('Content-Location')].find(
     isWebAddress,
   );
-  return webPageDrafts(decodeText(bytesOf(page), page.header('Content-Type')), address ?? '').map(
-    (draft) => ({ ...draft, photos: draft.photos.map(embedded) }),
-  );
+  const html = decodeText(bytesOf(page), page.header('Content-Type'));
+  const drafts = yield* webPageDrafts(html, address ?? '');
+  return drafts.map((draft) => ({ ...draft, photos: draft.photos.map(embedded) }));
 }

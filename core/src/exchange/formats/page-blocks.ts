@@ -1,3 +1,4 @@
+import type { Steps } from '../../text';
 import { linesOf, oneLine } from '../plain-text';
 import { childElements, type HtmlElement, isBlock, isList, isUnseen, visibleText } from './html';
 
@@ -61,10 +62,11 @@ function labelledCells(table: HtmlElement): string[] {
 }
 
 /** An item with a list inside it is that list's title. */
-function blocksOfItem(item: HtmlElement, list: HtmlElement, zone: List | null): Block[] {
-  const inner = childElements(item)
-    .filter(isList)
-    .flatMap((sublist) => blocksOf(sublist, item, zone));
+function* blocksOfItem(item: HtmlElement, list: HtmlElement, zone: List | null): Steps<Block[]> {
+  const sublists: Block[][] = [];
+  for (const sublist of childElements(item).filter(isList))
+    sublists.push(yield* blocksOf(sublist, item, zone));
+  const inner = sublists.flat();
   const children = item.children.filter((child) => !isList(child));
   const text = oneLine(visibleText({ ...item, children }));
   const isTitle = inner.length > 0 && /^\D{1,40}$/.test(text);
@@ -72,7 +74,7 @@ function blocksOfItem(item: HtmlElement, list: HtmlElement, zone: List | null): 
   return text ? [own, ...inner] : inner;
 }
 
-function blocksOf(element: HtmlElement, parent: HtmlElement, around: List | null): Block[] {
+function* blocksOf(element: HtmlElement, parent: HtmlElement, around: List | null): Steps<Block[]> {
   const { tag, children } = element;
   const names = namesOf(element);
   if (isUnseen(element) || isFurniture(element)) return [];
@@ -80,7 +82,7 @@ function blocksOf(element: HtmlElement, parent: HtmlElement, around: List | null
   const rank = Number(/^h([1-6])$/.exec(tag)?.[1]) || null;
   const blockOf = (text: string): Block => ({ text, list: null, rank, zone });
   if (rank) return linesOf(oneLine(visibleText(element))).map(blockOf);
-  if (tag === 'li') return blocksOfItem(element, parent, zone);
+  if (tag === 'li') return yield* blocksOfItem(element, parent, zone);
   const cells = tag === 'table' ? labelledCells(element) : [];
   if (cells.length > 0) return cells.map(blockOf);
   if (namesColumns(element)) return [];
@@ -96,7 +98,8 @@ function blocksOf(element: HtmlElement, parent: HtmlElement, around: List | null
       inline.push(child);
     else {
       endParagraph();
-      parts.push(blocksOf(child, element, zone));
+      parts.push(yield* blocksOf(child, element, zone));
+      yield;
     }
   }
   endParagraph();
@@ -114,6 +117,6 @@ function blocksOf(element: HtmlElement, parent: HtmlElement, around: List | null
 }
 
 /** The page's own text, a line at a time, without its menus, comments and advertisements. */
-export function pageBlocks(root: HtmlElement): Block[] {
+export function pageBlocks(root: HtmlElement): Steps<Block[]> {
   return blocksOf(root, root, null);
 }

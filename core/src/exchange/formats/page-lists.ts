@@ -6,6 +6,7 @@ import {
   readRecipeText,
   readStepList,
 } from '../../recipe-text';
+import { mapInSteps, type Steps } from '../../text';
 import type { Draft, DraftLine } from '../draft';
 import { IMPORT_LIMITS, refusal } from '../problem';
 import type { HtmlElement } from './html';
@@ -135,7 +136,7 @@ function recipeIn(page: Page): Partial<Draft> {
 }
 
 /** Where each recipe begins, on a page that gives several under titles of their own. */
-function recipeStarts({ blocks, sections }: Page): number[] {
+function* recipeStarts({ blocks, sections }: Page): Steps<number[]> {
   const outline = blocks.map(({ text, list, rank }, at) => ({
     text,
     rank,
@@ -149,7 +150,9 @@ function recipeStarts({ blocks, sections }: Page): number[] {
     afterBlank: true,
     section: sections[at],
   }));
-  const later = laterRecipeStarts(outline).flatMap(({ at, hasTitle }) => (hasTitle ? at : []));
+  const later = (yield* laterRecipeStarts(outline)).flatMap(({ at, hasTitle }) =>
+    hasTitle ? at : [],
+  );
   const [second] = later;
   if (second === undefined) return [];
   // The first title is like the second, and the last such above the first list.
@@ -176,11 +179,11 @@ type Visible = {
 };
 
 /** What a reader would find, for a page whose data lacks it. */
-export function visibleRecipes(root: HtmlElement): Visible {
-  const page = pageOf(pageBlocks(root));
-  const starts = recipeStarts(page);
+export function* visibleRecipes(root: HtmlElement): Steps<Visible> {
+  const page = yield* pageOf(yield* pageBlocks(root));
+  const starts = yield* recipeStarts(page);
   if (starts.length > IMPORT_LIMITS.recipes) throw refusal('too-many-recipes');
-  const parts = starts.map((start, index) => {
+  const parts = yield* mapInSteps(starts, (start, index) => {
     const blocks = page.blocks.slice(start, starts[index + 1]);
     const sections = page.sections.slice(start, starts[index + 1]);
     const title = sections[0] ? '' : (blocks[0]?.text.replace(/^\d+[.)] /, '') ?? '');

@@ -1,6 +1,6 @@
 import { isHeading } from '../../ingredient';
 import { readSectionTitle, type Section } from '../../recipe-text';
-import { fold } from '../../text';
+import { fold, mapInSteps, type Steps } from '../../text';
 import type { Block, List } from './page-blocks';
 
 // The plain titles of the app's own four languages are read by `readSectionTitle`.
@@ -42,8 +42,8 @@ function sectionOf({ text, list, rank }: Block): Section | undefined {
   );
 }
 
-export function pageOf(blocks: Block[]): Page {
-  return { blocks, sections: blocks.map(sectionOf) };
+export function* pageOf(blocks: Block[]): Steps<Page> {
+  return { blocks, sections: yield* mapInSteps(blocks, sectionOf) };
 }
 
 export function startsWithAmount(line?: { text: string }): boolean {

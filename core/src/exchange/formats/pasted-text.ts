@@ -4,10 +4,11 @@ import { RECIPE_LIMITS, type RecipeContent } from '../../recipe';
 import {
   findRecipeTexts,
   isFoldedCaption,
-  findRecipeTextsInSlices,
+  findRecipeTextsInSteps,
   unfoldCaption,
 } from '../../recipe-text';
 import type { Caption, RecipeInText } from '../../recipe-text';
+import { inSlices } from '../../text';
 import { type Draft, type DraftLine, draftWith } from '../draft';
 import { joinPresent } from '../plain-text';
 import { IMPORT_LIMITS, refusal } from '../problem';
@@ -107,5 +108,5 @@ export async function pastedRecipesInSlices(
   pause: () => Promise<void>,
 ): Promise<PastedRecipe[]> {
   const typed = unfolded(text);
-  return recipesOf(await findRecipeTextsInSlices(typed.text, pause), typed, address);
+  return recipesOf(await inSlices(findRecipeTextsInSteps(typed.text), pause), typed, address);
 }

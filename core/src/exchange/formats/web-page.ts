@@ -1,8 +1,9 @@
 import { decodeHTMLAttribute } from 'entities';
+import type { Steps } from '../../text';
 import { type Draft, draftWith } from '../draft';
 import { isWebAddress, joinPresent } from '../plain-text';
 import { IMPORT_LIMITS, refusal } from '../problem';
-import { type HtmlElement, parseHtml, visibleText } from './html';
+import { type HtmlElement, parseHtmlInSteps, visibleText } from './html';
 import { parseJson } from './json';
 import { graphOf } from './linked-data';
 import { microdataRecipes } from './microdata';
@@ -94,7 +95,7 @@ function withSource(known: Draft[], more: Draft[]): Draft[] {
 }
 
 /** Each source is asked only for what those before it lack. */
-function draftsOfPage(root: HtmlElement, elements: HtmlElement[]): Draft[] {
+function* draftsOfPage(root: HtmlElement, elements: HtmlElement[]): Steps<Draft[]> {
   const isLinkedData = ({ tag, attributes }: HtmlElement): boolean =>
     tag === 'script' && /ld\+json/i.test(attributes.type ?? '');
   const sources = [
@@ -115,7 +116,7 @@ function draftsOfPage(root: HtmlElement, elements: HtmlElement[]): Draft[] {
   const [main, ...others] = listed.length === 0 && drafts.length === 1 ? drafts : listed;
   const needsNoMore = main && (others.length > 0 ? listsFilled(main) === 2 : isComplete(main));
   if (needsNoMore) return listed;
-  const { whole, parts } = visibleRecipes(root);
+  const { whole, parts } = yield* visibleRecipes(root);
   const several = distinctRecipes(parts.map(draftWith));
   if (several.length > 1 && (!main || listsFilled(main) < 2)) return several;
   // On a page of several, the data speaks of the one whose title it has.
@@ -127,11 +128,11 @@ function draftsOfPage(root: HtmlElement, elements: HtmlElement[]): Draft[] {
   return listsFilled(visible) === 2 ? [visible] : [];
 }
 
-export function webPageDrafts(html: string, address: string): Draft[] {
-  const { root, elements } = parseHtml(html);
+export function* webPageDrafts(html: string, address: string): Steps<Draft[]> {
+  const { root, elements } = yield* parseHtmlInSteps(html);
   const page = factsOfPage(elements);
 
-  const stated = draftsOfPage(root, elements);
+  const stated = yield* draftsOfPage(root, elements);
   const drafts = stated.length > 0 ? stated : captionedDrafts(elements);
   const exported =
     !address && drafts.length === 1 && drafts[0] && asPaprikaPage(drafts[0], elements);
