@@ -12,6 +12,7 @@ import { inSlices } from '../../text';
 import { type Draft, type DraftLine, draftWith } from '../draft';
 import { joinPresent } from '../plain-text';
 import { IMPORT_LIMITS, refusal } from '../problem';
+import { isPlan } from './plans';
 
 function isEvidentIngredient({ text }: DraftLine): boolean {
   return parseIngredient(text).unit !== null || findFoods(text).length > 0;
@@ -91,7 +92,7 @@ function recipesOf(
     }));
   }
   const [only] = found.map(contentOf);
-  if (!only || !isRecipe(only, text)) return [];
+  if (!only || !isRecipe(only, text) || isPlan(only, text, LIST_TITLE.test(text))) return [];
   return [{ title: only.title, draft: () => ({ ...draftOf(only, address), tags: hashtags }) }];
 }
 
