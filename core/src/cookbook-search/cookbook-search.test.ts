@@ -62,6 +62,16 @@ it.each([
   ).toEqual(ids);
 });
 
+it.each([{ caption: 'Now with walnuts' }, { hashtags: ['walnut'] }, { diets: ['vegan'] }])(
+  'remakes a saved recipe’s document when only its post is edited: %j',
+  (edit) => {
+    const madeWith = (post) =>
+      madeFrom(kept('soup', { ...all[0].content, post }).item, collections);
+    expect(madeWith({ ...video, ...edit })).not.toBe(madeWith(video));
+    expect(madeWith({ ...video, likeCount: 5 })).toBe(madeWith(video));
+  },
+);
+
 it('remakes a document after an edit or a loss of access, and not after cooking', () => {
   const { item } = all[0];
   const isStale = (fields) =>

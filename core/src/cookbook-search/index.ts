@@ -20,8 +20,7 @@ function extrasOf(item: Item, collections: Collections): SearchExtras {
 
 export function madeFrom(item: Item, collections: Collections): string {
   const extras = Object.values(extrasOf(item, collections));
-  // A post does not say when its caption was edited.
-  const version = item.kind === 'video' ? item.fetchedAt : item.version;
+  const version = [item.version, item.postWords];
   return JSON.stringify([SEARCH_DOCUMENT_VERSION, item.face && version, titleOf(item), ...extras]);
 }
 

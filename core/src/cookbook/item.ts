@@ -37,6 +37,8 @@ export type Item = CookbookEntry & {
   face: Face | null;
   /** The `updatedAt` of the recipe, or the `createdAt` of the video; 0 until the content arrives. */
   version: number;
+  /** What its post says of the dish. A post has no version, so this tells when it was edited. */
+  postWords?: string;
   differs: boolean;
   fetchedAt: number;
 };
@@ -83,11 +85,16 @@ export function faceOf({ recipe, post, author }: Omit<Content, 'before'>): Face 
   return post && faceOfPost({ ...post, recipe: null }, author);
 }
 
+function wordsOf({ caption, hashtags, cuisine, diets }: Post): string {
+  return [caption, hashtags, cuisine, diets].join('\n');
+}
+
 export function itemOf(entry: CookbookEntry, content: Content | null, fetchedAt: number): Item {
   return {
     ...entry,
     face: content && faceOf(content),
     version: content?.recipe?.updatedAt ?? content?.post?.createdAt ?? 0,
+    ...(content?.post && { postWords: wordsOf(content.post) }),
     differs: Boolean(content?.before),
     fetchedAt,
   };

@@ -11,7 +11,17 @@ import { entryOf, shelveOwn, writeEntry } from './entries';
 // see it, stamps the entry. What it then shows is decided when it is read.
 
 const STAMPS_A_BATCH = 400;
-const POST_FIELDS = ['visibility', 'status', 'expiresAt', 'thumbPath', 'caption', 'recipe.id'];
+const POST_FIELDS = [
+  'visibility',
+  'status',
+  'expiresAt',
+  'thumbPath',
+  'caption',
+  'hashtags',
+  'cuisine',
+  'diets',
+  'recipe.id',
+];
 const PROFILE_FIELDS = ['handle', 'displayName'];
 
 const saves = db.collection('saves');
