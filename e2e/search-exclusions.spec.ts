@@ -84,7 +84,7 @@ test('every way of refusing a food lists the sure, then the doubtful, and never 
   visit,
 }) => {
   const [cook, viewer] = await Promise.all([makeUser(), makeUser()]);
-  const { 'Plum tart': tart } = await publish(cook);
+  const { 'Plum tart': tart, 'Sugar biscuits': biscuits } = await publish(cook);
   const search = `/search?creator=${cook.id}`;
   const page = await visit(viewer, `${search}&text=no+nuts`, TALL);
   for (const text of ['no nuts', 'nut-free', 'without nuts']) {
@@ -161,6 +161,9 @@ test('every way of refusing a food lists the sure, then the doubtful, and never 
   await button(page, /^Diets and allergens/).click();
   await expect(page.getByRole('dialog')).toContainText('Loaded with pistachios');
   await checkScreen(page, 'outcomes-findings');
+  await page.goto(`/recipe/${biscuits.id}`);
+  await expect(button(page, /^Diets and allergens.*nuts/)).toBeVisible();
+  await expect(link(page, 'Nut-free')).toBeHidden();
 });
 
 /** As an earlier version left them: made under its rules, and with nothing found in any dish. */

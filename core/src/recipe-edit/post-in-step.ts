@@ -1,7 +1,7 @@
 import type { Post } from '../post';
 import type { Recipe, RecipeContent } from '../recipe';
 import { recipeOnPost } from '../recipe-time';
-import { uncontradictedDiets } from './check';
+import { unbrokenDiets } from '../search';
 
 /** Whether the post shows nothing but its recipe and that recipe's photo. */
 export function isOnlyItsRecipe(post: Post, { photoPath }: RecipeContent): boolean {
@@ -10,7 +10,7 @@ export function isOnlyItsRecipe(post: Post, { photoPath }: RecipeContent): boole
 
 /**
  * What changes on a post when its recipe is edited. A cuisine or diet that was chosen for the post
- * alone stays, unless an ingredient now contradicts it.
+ * alone stays, unless the recipe now breaks it.
  */
 export function postInStep(post: Post, before: Recipe, after: RecipeContent): Partial<Post> {
   const { photoPath } = after;
@@ -19,7 +19,7 @@ export function postInStep(post: Post, before: Recipe, after: RecipeContent): Pa
   return {
     recipe: recipeOnPost(before.id, after),
     cuisine: after.cuisine === before.cuisine ? post.cuisine : after.cuisine,
-    diets: [...new Set([...after.diets, ...uncontradictedDiets(after, ownDiets)])],
+    diets: unbrokenDiets({ ...post, diets: ownDiets }, after),
     ...(followsPhoto && {
       mediaPaths: photoPath === null ? [] : [photoPath],
       thumbPath: photoPath,

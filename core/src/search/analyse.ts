@@ -1,5 +1,6 @@
 import { cuisineLineage, cuisineNamed } from '../cuisine';
-import { readDish } from '../diet-check';
+import type { DietId } from '../diet';
+import { judge, readDish } from '../diet-check';
 import type { CheckedLine, Dish as CheckedDish } from '../diet-check';
 import { ingredientFoods } from '../food';
 import type { Post } from '../post';
@@ -114,6 +115,16 @@ export function postedDish(
     ingredients: recipe?.ingredients ?? [],
     steps: recipe?.steps ?? [],
   };
+}
+
+/** The diet tags that may be shown. A step or a caption can break one that no ingredient does. */
+export function unbrokenDiets(...[post, recipe]: Parameters<typeof postedDish>): DietId[] {
+  const dish = postedDish(post, recipe);
+  if (dish.diets.length === 0) return [];
+  const reading = readDish(dish);
+  return [...new Set(dish.diets)].filter(
+    (value) => judge(reading, { kind: 'diet', value }).verdict !== 'contains',
+  );
 }
 
 /** A post and its recipe are one document, under the post's id. Any other post is a "video". */

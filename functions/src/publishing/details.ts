@@ -4,7 +4,9 @@ import { hashtagsIn, type PostDetails, type PublishingRefusalCode } from '@cooki
 import type { Recipe } from '@cooking/core/recipe';
 import { checkRecipe } from '@cooking/core/recipe-edit';
 import { recipeOnPost } from '@cooking/core/recipe-time';
+import { unbrokenDiets } from '@cooking/core/search';
 import type { Transaction } from 'firebase-admin/firestore';
+import uniq from 'lodash/uniq';
 import { refreshEntries } from '../catalogue/refresh';
 import { settleCookbooks } from '../cookbook/announce';
 import { loadOwnRecipe } from '../recipe/own-recipe';
@@ -39,12 +41,13 @@ export async function readRecipeFor(
 
 export function fieldsOf(details: PostDetails, recipe: Recipe | null): DetailFields {
   const { caption, kind, visibility, commentsOn, allowRemix } = details;
+  const hashtags = hashtagsIn(details);
   return {
     caption,
-    hashtags: hashtagsIn(details),
+    hashtags,
     kind,
     cuisine: details.cuisine ?? recipe?.cuisine ?? null,
-    diets: [...new Set([...(recipe?.diets ?? []), ...details.diets])],
+    diets: recipe ? unbrokenDiets({ ...details, hashtags }, recipe) : uniq(details.diets),
     recipe: recipe && recipeOnPost(recipe.id, recipe),
     visibility,
     commentsOn,

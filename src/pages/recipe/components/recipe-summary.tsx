@@ -26,7 +26,7 @@ export function RecipeSummary({ cooking }: { cooking: Cooking }): ReactElement {
       <StoredConflicts view={view} />
       <ChangedBanner recipeId={recipe.id} />
       {recipe.description !== '' && <Description text={recipe.description} />}
-      <RecipeTags recipe={recipe} />
+      <RecipeTags post={view.post} recipe={recipe} />
       {recipe.ingredients.length > 0 && <DietFindings post={view.post} recipe={recipe} />}
     </View>
   );
