@@ -92,7 +92,10 @@ function matches(recipe, query) {
     query.diets.every(isFreeOf('diet')) &&
     anyOrNone(query.creators, (id) => id === recipe.authorId) &&
     (query.maxMinutes === null || (recipe.totalMinutes ?? Infinity) <= query.maxMinutes) &&
-    (query.pantry.length === 0 || needs === 0 || missingOf(recipe, query.pantry).length < needs)
+    (query.pantry.length === 0 ||
+      query.text !== '' ||
+      needs === 0 ||
+      missingOf(recipe, query.pantry).length < needs)
   );
 }
 

@@ -133,7 +133,8 @@ export function sift<Document extends SearchDocument>(
     query.pantry.length > 0
       ? new PantryCover(index, query.pantry, query.language, allOf(outcomes.exclusions))
       : null;
-  const missingCounts = pantry?.missingCounts(candidates) ?? null;
+  const namesDish = clauses.some(({ required }) => required);
+  const missingCounts = pantry?.missingCounts(candidates, namesDish) ?? null;
   const { groups } = index.columns;
 
   const accepts: Match<Document>['accepts'] = (at, group, outcome = 'sure') => {

@@ -70,6 +70,23 @@ it('still finds what having would not serve for', () => {
   expect(titlesFound(dishes, { ingredients: ['beef'] })).toEqual(['Broth']);
 });
 
+it.each([
+  ['2 wraps. Any will do, and you can decide if you want them folded', 1],
+  ['2 carrots, or more if you like', 1],
+  ['1 cup rice (use brown if desired)', 1],
+  ['1 chilli, if you like it hot', 0],
+  ['50 g olives (you can leave them out if you want)', 0],
+  ['2 carrots, or more if you like (optional)', 0],
+])('"%s" has %i missing', (line, count) => {
+  expect(missing([line], [])).toHaveLength(count);
+});
+
+it('lists a dish with nothing at hand only when words ask for it', () => {
+  const dishes = [dish('Fried liver', ['1 lb beef liver']), dish('Steak', ['1 lb beef'])];
+  expect(titlesFound(dishes, { pantry: ['beef'] })).toEqual(['Steak']);
+  expect(titlesFound(dishes, { pantry: ['beef'], text: 'fried' })).toEqual(['Fried liver']);
+});
+
 it('never misses equipment', () => {
   expect(missing(['aluminium foil', 'A slow cooker', '2 baking dishes'], [])).toEqual([]);
 });

@@ -101,8 +101,9 @@ export class PantryCover {
     this.patterns = this.items.flatMap(({ patterns }) => patterns);
   }
 
-  /** For each of the slots. `NOTHING_AT_HAND` for a dish that the pantry does nothing for. */
-  missingCounts(slots: Int32Array): Int32Array {
+  /** For each of the slots. `NOTHING_AT_HAND` if the pantry does nothing for a dish not asked for. */
+  missingCounts(slots: Int32Array, areAskedFor: boolean): Int32Array {
+    const whenLackingAll = areAskedFor ? 0 : NOTHING_AT_HAND;
     const { needs } = this.index.columns;
     const covered = freshBits(this.index.slots.length);
     const lists = new Set<Int32Array>();
@@ -121,7 +122,7 @@ export class PantryCover {
           : countBits(~(covered[slot] ?? 0) & ~(-1 << needed));
       // Without a branch, which the processor would guess wrong for one recipe in three.
       const lacksAll = ((needed - 1 - count) & -count) >> 31;
-      counts[at] = count | (lacksAll & NOTHING_AT_HAND);
+      counts[at] = count | (lacksAll & whenLackingAll);
     }
     return counts;
   }
