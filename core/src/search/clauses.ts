@@ -4,6 +4,7 @@ import type { Language } from '../language';
 import { findDishNames } from './dish-names';
 import type { SearchChip } from './filter';
 import { kindTerms } from './food-terms';
+import { mayBeSlip } from './near-words';
 import type { SearchQuery } from './query';
 import type { SearchIndex } from './search-index';
 import { PLACE, SIGN } from './terms';
@@ -80,10 +81,19 @@ export function textClauses(index: SearchIndex, query: SearchQuery, chips: Searc
     return optional(word, [...optionsOf.asTyped(word.text), inEnglish]);
   }
 
+  /** "Egg-free" raises an "Egg-free cake", but not an "Egg roll". A typo is looked up by itself. */
+  function inChip(word: Word): Clause {
+    const chip = chips.find((one) => overlaps(one, word));
+    const refuses = chip?.filter.kind === 'without' || chip?.filter.kind === 'diet';
+    if (!refuses || mayBeSlip(word.text)) return asTyped(word);
+    const pattern = typed.filter((one) => overlaps(chip, one)).map((one) => [one.text]);
+    return optional(word, [{ pattern, quality: QUALITY.spelledAsTyped, lastPlace: PLACE.tags }]);
+  }
+
   function clausesOf(word: Word): Clause[] {
     const at = words.indexOf(word);
     const beingTyped = word === typed[typed.length - 1];
-    if (at < 0) return [asTyped(word)];
+    if (at < 0) return [inChip(word)];
 
     const food = isUnspaced(word.text) ? undefined : foods.find((span) => overlaps(span, word));
     const isWholeName = food !== undefined && food.start >= word.start && food.end <= word.end;

@@ -10,6 +10,7 @@ import {
   SearchIndex,
   searchQuerySchema,
   suggest,
+  unbrokenDiets,
   vouchedFor,
 } from '.';
 import { exclusionsNamed, judge, readDish } from '../diet-check';
@@ -220,5 +221,44 @@ describe('what contains the food', () => {
     const fromList = (query) =>
       searchAll(index, { text: 'stew', ...query }, everything).avoidedInDoubt;
     expect([fromList({ avoid }), fromList({ without: ['peanut'] })]).toEqual([true, false]);
+  });
+});
+
+it('raises a title with the whole refusal, and not one with the refused food’s name', () => {
+  const index = new SearchIndex([
+    dish('Egg roll bowl', ['1 cabbage'], { createdAt: 1 }),
+    dish('Egg-free batter', ['100 g flour'], { createdAt: 2 }),
+    dish('Leek soup', ['1 leek'], { createdAt: 3 }),
+  ]);
+  const { documents } = searchAll(index, { text: 'egg-free' }, everything);
+  expect(documents.map(({ title }) => title)).toEqual([
+    'Egg-free batter',
+    'Leek soup',
+    'Egg roll bowl',
+  ]);
+});
+
+it('takes "chickn" for a slip, and not for the plant-based kind', () => {
+  const found = (line, query) =>
+    searchAll(new SearchIndex([dish('Stew', [line])]), query, everything).documents;
+  expect(found('1 chicken', { text: 'chickn' })).toHaveLength(1);
+  expect(found('500 g chickn', { diets: ['vegetarian'] })).toEqual([]);
+});
+
+describe('the diet tags that are shown', () => {
+  const biscuits = {
+    title: 'Biscuits',
+    diets: ['nut-free', 'vegan'],
+    ingredients: [{ text: '200 g flour' }, { text: '100 g margarine' }],
+  };
+  const post = { caption: '', hashtags: [], diets: ['vegan', 'halal'] };
+
+  it.each([
+    [{}, {}, ['vegan', 'halal', 'nut-free']],
+    [{}, { steps: [{ text: 'Sprinkle with chopped almonds.' }] }, ['vegan', 'halal']],
+    [{}, { steps: [{ text: 'Brush with the beaten egg.' }] }, ['halal', 'nut-free']],
+    [{ caption: 'Loaded with pistachios' }, {}, ['vegan', 'halal']],
+  ])('leave out those that %j or %j breaks', (ofPost, ofRecipe, shown) => {
+    expect(unbrokenDiets({ ...post, ...ofPost }, { ...biscuits, ...ofRecipe })).toEqual(shown);
   });
 });
