@@ -122,7 +122,7 @@ export function unbrokenDiets(...[post, recipe]: Parameters<typeof postedDish>):
   const dish = postedDish(post, recipe);
   if (dish.diets.length === 0) return [];
   const reading = readDish(dish);
-  return [...new Set(dish.diets)].filter(
+  return [...new Set([...(recipe?.diets ?? []), ...dish.diets])].filter(
     (value) => judge(reading, { kind: 'diet', value }).verdict !== 'contains',
   );
 }

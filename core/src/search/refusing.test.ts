@@ -254,9 +254,9 @@ describe('the diet tags that are shown', () => {
   const post = { caption: '', hashtags: [], diets: ['vegan', 'halal'] };
 
   it.each([
-    [{}, {}, ['vegan', 'halal', 'nut-free']],
+    [{}, {}, ['nut-free', 'vegan', 'halal']],
     [{}, { steps: [{ text: 'Sprinkle with chopped almonds.' }] }, ['vegan', 'halal']],
-    [{}, { steps: [{ text: 'Brush with the beaten egg.' }] }, ['halal', 'nut-free']],
+    [{}, { steps: [{ text: 'Brush with the beaten egg.' }] }, ['nut-free', 'halal']],
     [{ caption: 'Loaded with pistachios' }, {}, ['vegan', 'halal']],
   ])('leave out those that %j or %j breaks', (ofPost, ofRecipe, shown) => {
     expect(unbrokenDiets({ ...post, ...ofPost }, { ...biscuits, ...ofRecipe })).toEqual(shown);
