@@ -52,6 +52,11 @@ function writeAsDevice({ id, word }, other) {
     [`notificationSettings/${id}`]: { seenAt: 1 },
     [`searchLists/${id}`]: { pantry: [word] },
     [`accounts/${id}/shopping/${uniqueId()}`]: { text: word, marks: {} },
+    [`accounts/${id}/recipeEdits/${uniqueId()}`]: {
+      appliedIds: [word],
+      conflicts: [],
+      open: false,
+    },
     [`typing/${id}_${other.id}`]: { fromId: id, toId: other.id, token: uniqueId() },
     [`storyMarks/${id}_${other.id}`]: { viewerId: id, authorId: other.id, seenUpTo: 1 },
     [`liveGates/${liveId}_${id}_text`]: { liveId, userId: id, kind: 'text' },
