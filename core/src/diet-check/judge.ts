@@ -104,10 +104,9 @@ export function judge(dish: DishReading, exclusion: Exclusion): Finding {
   if (exclusion.kind === 'diet' && CLAIMED_DIET_IDS.some((id) => id === exclusion.value))
     return { verdict: 'none-found', evidence: [] };
 
+  const isVouchedFor = traits !== null && (traits & ~dish.vouchedInGaps) === 0;
   for (const gap of dish.gaps) {
-    // With no ingredients to check, a diet is the author's word.
-    const isClaimed = traits !== null && (traits & ~dish.claimed) === 0;
-    if (gap.why === 'no-ingredients' && isClaimed) vouched.push(gap);
+    if (isVouchedFor) vouched.push(gap);
     else if (gap.why === 'unread-language') mayHave.unshift(gap);
     else mayHave.push(gap);
   }

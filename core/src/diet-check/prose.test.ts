@@ -122,7 +122,7 @@ describe('a claim', () => {
     ['4 tempeh sausages', 'none-found'],
     ['1 cup milk (I use oat)', 'none-found'],
     ['1 tbsp butter (optional)', 'check-label'],
-    ['2 zorblats', 'check-label'],
+    ['2 zorblats', 'none-found'],
     ['2 tbsp butter or ghee', 'contains'],
     ['1 chicken, fried in oil or water', 'contains'],
   ])('of vegan is checked against "%s": %s', (line, verdict) => {
@@ -145,6 +145,7 @@ describe('a claim', () => {
     const claimed = { lines: plain, diets: ['nut-free' as const] };
     expect(verdictOn({ ...claimed, steps: ['Sprinkle with almonds.'] }, 'nuts')).toBe('contains');
     expect(verdictOn({ ...claimed, description: 'With almonds.' }, 'nuts')).toBe('contains');
+    expect(verdictOn({ ...claimed, lines: ['rice', '2 zorblats'] }, 'nuts')).toBe('check-label');
     expect(verdictOn({ ...claimed, lines: ['walnuts or raisins'] }, 'nuts')).toBe('check-label');
   });
 

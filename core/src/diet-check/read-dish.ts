@@ -43,8 +43,8 @@ export type DishReading = {
   gaps: Evidence[];
   /** The diets that the author claims, in a field, the title or a tag, and that nothing breaks. */
   claims: DietId[];
-  /** The traits that those rule out. */
-  claimed: TraitSet;
+  /** The traits that those claims rule out even in the gaps. */
+  vouchedInGaps: TraitSet;
 };
 
 const NUTS = traitSet(['tree-nuts', 'peanuts']);
@@ -139,6 +139,15 @@ function gapsOf(
   return unknown.map((source) => gap('unknown-word', source));
 }
 
+/**
+ * A vegan cook's unknown spice is vegan, and with no ingredients a diet is the author's word. An
+ * unknown word may still be a nut, and nobody has checked a claim in a language that we cannot read.
+ */
+function vouchedIn([gap]: readonly Evidence[], claimed: TraitSet): TraitSet {
+  if (gap?.why === 'no-ingredients') return claimed;
+  return gap?.why === 'unknown-word' ? claimed & ~NUTS : 0;
+}
+
 function proseMentions(dish: Dish, lines: DishReading['lines'], titleClaims: boolean): Mention[] {
   const { title = '', description = '', tags = [], ingredients, steps = [] } = dish;
   const listed = {
@@ -201,5 +210,14 @@ export function readDish(given: Dish): DishReading {
   );
   const claimed = claims.reduce((traits, diet) => traits | traitsOf(diet), 0);
   const foods = mentions.map((mention) => underClaims(mention, claimed));
-  return { lines, title, description, foods, gaps: gapsOf(dish, lines), claims, claimed };
+  const gaps = gapsOf(dish, lines);
+  return {
+    lines,
+    title,
+    description,
+    foods,
+    gaps,
+    claims,
+    vouchedInGaps: vouchedIn(gaps, claimed),
+  };
 }

@@ -28,8 +28,8 @@ import { PLACE, SIGN, signed } from './terms';
 const HAS_TRAIT = `${SIGN.contains}:`;
 const MAY_HAVE_TRAIT = `${SIGN.checkLabel}:`;
 const READ_FOOD = `${SIGN.contains}.`;
-const UNREAD = `${SIGN.checkLabel}*`;
-const UNLISTED = `${SIGN.checkLabel}-`;
+const GAP = `${SIGN.checkLabel}*`;
+const VOUCHED_GAP = `${SIGN.checkLabel}-`;
 
 const TRAIT_BITS = TRAITS.map((trait) => traitSet([trait]));
 
@@ -58,20 +58,20 @@ function foodOfTerm(term: string): {
 }
 
 /** What a search document keeps of a dish's reading. */
-export function exclusionTerms({ foods, gaps, claims, claimed }: DishReading): string[] {
+export function exclusionTerms({ foods, gaps, claims, vouchedInGaps }: DishReading): string[] {
   let [has, mayHave] = [0, 0];
   for (const { food, sure } of foods) {
     if (sure) has |= food.certain;
     mayHave |= food.possible;
   }
-  const isUnlisted = gaps.some(({ why }) => why === 'no-ingredients');
-  if (isUnlisted) mayHave |= ~claimed;
+  const isPartlyVouched = gaps.length > 0 && vouchedInGaps !== 0;
+  if (isPartlyVouched) mayHave |= ~vouchedInGaps;
   return [
     ...signed(SIGN.tagged, claims),
     ...traitTerms(HAS_TRAIT, has),
     ...traitTerms(MAY_HAVE_TRAIT, mayHave & ~has),
     ...foods.map(foodTerm),
-    ...(isUnlisted ? [UNLISTED] : gaps.length > 0 ? [UNREAD] : []),
+    ...(isPartlyVouched ? [VOUCHED_GAP] : gaps.length > 0 ? [GAP] : []),
   ];
 }
 
@@ -83,7 +83,7 @@ const anyOf = (terms: string[]): Condition[] => (terms.length > 0 ? [{ pattern: 
 const conditionsForFood = byTerms((index) => {
   const read = index.termsStarting(READ_FOOD).map(foodOfTerm);
   return remembered((avoided: FoodId): ExclusionConditions => {
-    const terms = { contains: [] as string[], 'check-label': [UNREAD, UNLISTED] };
+    const terms = { contains: [] as string[], 'check-label': [GAP, VOUCHED_GAP] };
     const related = foodsRelatedTo(avoided);
     for (const { term, food, sure, addsDoubts } of read) {
       if (!addsDoubts && !related.has(food.id)) continue;
@@ -101,7 +101,7 @@ export function exclusionConditions(index: SearchIndex, exclusion: Exclusion): E
     const isAuthorsClaim = CLAIMED_DIET_IDS.some((id) => id === exclusion.value);
     return {
       contains: anyOf(traitTerms(HAS_TRAIT, traits)),
-      doubtful: isAuthorsClaim ? [] : anyOf([...traitTerms(MAY_HAVE_TRAIT, traits), UNREAD]),
+      doubtful: isAuthorsClaim ? [] : anyOf([...traitTerms(MAY_HAVE_TRAIT, traits), GAP]),
     };
   }
   if (exclusion.kind === 'food') return conditionsForFood(index)(exclusion.value);
@@ -111,6 +111,6 @@ export function exclusionConditions(index: SearchIndex, exclusion: Exclusion): E
     (place === PLACE.description && index.columns.needs[slot] === NO_INGREDIENTS);
   return {
     contains: [{ pattern: wordForms(exclusion.value), where }],
-    doubtful: anyOf([UNREAD, UNLISTED]),
+    doubtful: anyOf([GAP, VOUCHED_GAP]),
   };
 }
