@@ -291,6 +291,11 @@ test('an author’s edit, narrowing and deletion reach my cookbook, and my copy 
   await button(page, 'Keep my own copy').click();
   await expect(shown(page, 'This private copy is yours')).toBeVisible();
 
+  const withMyNote = db
+    .collection(`cookbooks/${me.id}/entries`)
+    .where('notes', 'array-contains', 'Less salt');
+  await expect.poll(async () => (await withMyNote.get()).size).toBe(2);
+
   await page.goto('/cookbook');
   await expect(card(page, 'Naan')).toHaveCount(2);
   const placeholder = page.getByRole('link', { name: 'Naan, No longer available' });

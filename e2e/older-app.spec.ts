@@ -60,6 +60,9 @@ test('what a newer server adds breaks no screen, and no save erases it', async (
     .poll(() => stored(`recipes/${recipe.id}`))
     .toMatchObject({ title: 'Roti', cuisine: 'indian', diets: ['vegan'] });
 
+  // Saving goes back, which would cut a new page's loading short.
+  await expect(button(page, 'Save recipe')).toBeHidden();
+  await expect(page).toHaveURL(`/recipe/${recipe.id}`);
   await page.goto('/interests');
   const interest = (name) => page.getByRole('checkbox', { name, exact: true });
   await interest('Thai').click();

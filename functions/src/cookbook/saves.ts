@@ -29,6 +29,8 @@ async function settleSave(
     ]);
     if (!entry.get('saved') || !found) {
       transaction.delete(reference);
+      // The deletion may be announced only after this record has gone.
+      if (save.exists && entry.get('saved')) writeEntry(transaction, userId, { id });
       return;
     }
     const { recipe, post, author, visible } = found;
